@@ -1,0 +1,27 @@
+export interface Formula {
+  tex: string;
+  /** On a line of its own, rather than within a sentence. */
+  display: boolean;
+}
+
+/** A part of a formula after which a line may break. Lengths are in em. */
+export interface FormulaPiece {
+  /** Drawn in `currentColor`. */
+  svg: string;
+  width: number;
+  height: number;
+  /** How far it reaches below the baseline. */
+  depth: number;
+  gapBefore: number;
+}
+
+export interface TypesetFormula {
+  pieces: FormulaPiece[];
+  /** What a screen reader says. */
+  spoken: string;
+}
+
+export interface Typesetter {
+  /** One result for each formula: null where its TeX is invalid. */
+  typeset(formulas: readonly Formula[]): Promise<(TypesetFormula | null)[]>;
+}
