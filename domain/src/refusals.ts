@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Each way in which the server can say no, with its HTTP status. */
+/** Each way in which a request can fail, with its HTTP status. */
 export const REFUSAL_STATUS = {
   invalid: 400,
   signed_out: 401,
@@ -14,6 +14,7 @@ export const REFUSAL_STATUS = {
   bad_photo: 422,
   too_many: 429,
   server_error: 500,
+  unreachable: 502,
   ai_unavailable: 503,
 } as const;
 export type RefusalCode = keyof typeof REFUSAL_STATUS;
@@ -44,4 +45,12 @@ export function notAllowed(): Refusal {
 /** What to tell the user about any failure. */
 export function messageOf(error: unknown): string {
   return error instanceof Refusal ? error.message : 'Something went wrong. Please try again.';
+}
+
+/** The input as the schema reads it, or a refusal with the schema's first complaint. */
+export function parseOrRefuse<T>(schema: z.ZodType<T>, input: unknown): T {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw new Refusal('invalid', issue?.message ?? 'Invalid input', { field: issue?.path.join('.') });
 }

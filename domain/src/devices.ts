@@ -1,0 +1,8 @@
+export const deviceCollections = {};
+
+export const deviceWrites = {};
+
+export interface DeviceEvent {
+  type: 'pin_switched';
+  deviceId: string;
+}

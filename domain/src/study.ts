@@ -1,0 +1,3 @@
+export const studyCollections = {};
+
+export const studyWrites = {};
