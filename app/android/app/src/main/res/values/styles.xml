@@ -1,0 +1,10 @@
+<resources>
+
+    <!-- From Android 12, the launch screen is the icon on this window background. -->
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="android:windowBackground">@color/ground</item>
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="colorAccent">@color/accent</item>
+    </style>
+
+</resources>
