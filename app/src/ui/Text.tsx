@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { typeScale, useTheme, type ColorName, type TextVariant } from './theme';
+import { useFont } from './textScale';
+import { useTheme, type ColorName, type TextVariant } from './theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   strong?: boolean;
@@ -18,12 +19,13 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const font = useFont(variant);
   return (
     <NativeText
       {...props}
       style={[
         styles.text,
-        styles[variant],
+        font,
         { color: colors[color] },
         strong && styles.strong,
         center && styles.center,
@@ -34,7 +36,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  ...typeScale,
   text: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
   strong: { fontWeight: '600' },
   center: { textAlign: 'center' },

@@ -15,6 +15,7 @@ export const typeScale = {
   label: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   detail: { fontSize: 15, lineHeight: 20, fontWeight: '400' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  tab: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typeScale;
 
@@ -61,7 +62,7 @@ const dark: Theme = {
   colors: {
     ground: '#0C1417',
     surface: '#162226',
-    raised: '#1C2A2F',
+    raised: '#111B1F',
     line: '#27373D',
     outline: '#647C84',
     ink: '#E7F0F2',
@@ -90,7 +91,17 @@ const dark: Theme = {
   },
 };
 
-export const themes = { light, dark };
+/** What a badge, banner or meter means, as its ink and the wash behind it. */
+export const tones = {
+  neutral: { ink: 'muted', wash: 'surface' },
+  info: { ink: 'accent', wash: 'accentWash' },
+  good: { ink: 'good', wash: 'goodWash' },
+  warning: { ink: 'warning', wash: 'warningWash' },
+  danger: { ink: 'danger', wash: 'dangerWash' },
+} as const satisfies Record<string, { ink: ColorName; wash: ColorName }>;
+export type Tone = keyof typeof tones;
+
+export const SHADOW = '0 6px 20px rgba(4, 37, 43, 0.28)';
 
 /** The colours for the system's light or dark setting. */
 export function useTheme(): Theme {

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Drawing, type DrawingName } from './Drawing';
+import { Text } from './Text';
+import { useLargeText } from './textScale';
+import { space } from './theme';
+
+interface EmptyStateProps {
+  drawing: DrawingName;
+  title: string;
+  /** What to do next. */
+  message: string;
+  /** `Button`s. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ drawing, title, message, children }: EmptyStateProps): ReactElement {
+  const large = useLargeText();
+  return (
+    <View style={[styles.empty, !large && styles.narrow]}>
+      {!large && <Drawing name={drawing} />}
+      <Text role="heading" aria-level={2} variant="heading" center>
+        {title}
+      </Text>
+      <Text variant="detail" color="muted" center>
+        {message}
+      </Text>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    width: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxl,
+  },
+  narrow: { maxWidth: 304 },
+  actions: { gap: space.sm, maxWidth: '100%', marginTop: space.md },
+});

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { IconButton } from './IconButton';
+import { Page, type PageContent } from './Page';
+import { Text } from './Text';
+import { space } from './theme';
+
+interface ScreenProps extends PageContent {
+  title: string;
+  subtitle?: string;
+  /** One or two `IconButton`s. */
+  actions?: ReactNode;
+}
+
+/** A screen that was opened from another, with the way back. */
+export function Screen({ title, subtitle, actions, ...content }: ScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const header = (
+    <View style={styles.header}>
+      <IconButton
+        icon={Platform.OS === 'ios' ? ChevronLeft : ArrowLeft}
+        label="Back"
+        color="ink"
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+  return <Page {...content} header={header} />;
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  titles: { flex: 1, paddingHorizontal: space.xs },
+});
