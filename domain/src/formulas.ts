@@ -25,3 +25,6 @@ export interface Typesetter {
   /** One result for each formula: null where its TeX is invalid. */
   typeset(formulas: readonly Formula[]): Promise<(TypesetFormula | null)[]>;
 }
+
+/** Longer TeX is shown as its source. A page of working is about half of this. */
+export const MAX_FORMULA_LENGTH = 5000;
