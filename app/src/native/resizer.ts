@@ -1,0 +1,35 @@
+import ImageResizer, {
+  type ResizeFormat,
+  type ResizeMode,
+} from '@bam.tech/react-native-image-resizer';
+import type { Photo } from '../platform';
+
+export const WORKING_QUALITY = 95;
+
+interface Redrawing {
+  /** Of a square that the copy fits within, or with `cover` just covers. */
+  side: number;
+  mode?: ResizeMode;
+  format?: ResizeFormat;
+  quality?: number;
+  degrees?: number;
+}
+
+/** A copy in temporary storage: upright by its EXIF orientation, with no metadata, never enlarged. */
+export async function redraw(
+  source: string,
+  { side, mode = 'contain', format = 'JPEG', quality = WORKING_QUALITY, degrees = 0 }: Redrawing,
+): Promise<Photo> {
+  const { uri, width, height } = await ImageResizer.createResizedImage(
+    source,
+    side,
+    side,
+    format,
+    quality,
+    degrees,
+    null,
+    false,
+    { mode, onlyScaleDown: true },
+  );
+  return { uri, width, height };
+}

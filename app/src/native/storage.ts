@@ -1,0 +1,24 @@
+import { DocumentDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
+import type { Storage } from '../data/host';
+import { removeIfPresent } from './files';
+import { openPhotoFolder } from './photoFolder';
+import { openRecords } from './records';
+
+export const storage: Storage = {
+  async open(accountId) {
+    // iOS moves the app's container on an update, so no path is ever stored.
+    const folder = `${DocumentDirectoryPath}/accounts/${accountId}`;
+    await mkdir(folder, { NSURLIsExcludedFromBackupKey: true });
+    const photos = await openPhotoFolder(folder);
+    const records = await openRecords(folder);
+    return {
+      records,
+      photos,
+      close: () => records.close(),
+      async destroy() {
+        await records.close();
+        await removeIfPresent(folder);
+      },
+    };
+  },
+};
