@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -7,7 +8,9 @@ import type { Picked } from '../platform';
 import type { Intake } from './intake';
 
 export async function pickFromLibrary(intake: Intake): Promise<Picked> {
-  const options = { mediaType: 'photo', assetRepresentationMode: 'compatible' } as const;
+  // Android would convert a HEIC at full size, which a 200-megapixel one does not survive.
+  const assetRepresentationMode = Platform.OS === 'ios' ? 'compatible' : 'current';
+  const options = { mediaType: 'photo', assetRepresentationMode } as const;
   return pickedFrom(await launchImageLibrary(options), intake);
 }
 

@@ -1,8 +1,8 @@
 import { mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
+import { APP } from './toolchain';
 
-const APP = path.join(import.meta.dirname, '..');
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/StudyQuestionOrganizer/Images.xcassets';
 const DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
