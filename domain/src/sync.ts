@@ -68,9 +68,8 @@ export const SYNC_PAGE = { writes: 100, changes: 500, bytes: 8_000_000 } as cons
 const change = z.object({
   collection: z.string(),
   id: z.string(),
-  row: z.any().describe('The whole record, or null if it was deleted.') as z.ZodType<AnyRow | null>,
+  row: z.unknown().describe('The whole record, or null if it was deleted.'),
 });
-export type Change = z.infer<typeof change>;
 
 const writeResult = z.object({ id, refusal: refusalBody.optional() });
 export type WriteResult = z.infer<typeof writeResult>;

@@ -1,0 +1,8 @@
+import type { Feature } from '../../feature';
+import type { Services } from '../../services';
+import type { ExplanationProvider } from '../../tutor/provider';
+
+export const calculator: (
+  services: Services,
+  provider: ExplanationProvider,
+) => Feature = () => ({});

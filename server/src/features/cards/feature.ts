@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import type { Services } from '../../services';
+
+export const cards: (services: Services) => Feature = () => ({});
