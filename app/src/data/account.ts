@@ -1,0 +1,105 @@
+import type { Session } from '@sqo/domain/accounts';
+import { createApi, type Api } from './api';
+import { createChat, type Chat } from './chat';
+import { createEvents, type Events } from './events';
+import type { Host } from './host';
+import { openLedger } from './ledger';
+import type { Pace } from './pace';
+import { createPhotoCache, type PhotoCache } from './photoCache';
+import { createPhotoUpkeep } from './photoUpkeep';
+import { createReplica, shownState, type Writing } from './replica';
+import { createAccountStore, type AccountStore } from './state';
+import { createSync, type Sync } from './sync';
+
+/** The signed-in account on this phone. */
+export interface Account extends Writing {
+  userId: string;
+  email: string;
+  store: AccountStore;
+  /** For what cannot be queued, such as Explain or joining a room. */
+  api: Api;
+  photos: PhotoCache;
+  chat: Chat;
+  sync: Pick<Sync, 'now' | 'soon' | 'deliver'>;
+  onEvent: Events['listen'];
+  newId: () => string;
+  close(then: 'keep' | 'erase'): Promise<void>;
+}
+
+interface AccountParts {
+  host: Host;
+  serverUrl: string;
+  session: Session;
+  pace: Pace;
+  onEnded: () => void;
+}
+
+export async function openAccount({
+  host,
+  serverUrl,
+  session,
+  pace,
+  onEnded,
+}: AccountParts): Promise<Account> {
+  const { network, newId } = host;
+  const { userId, email, token } = session;
+  const storage = await host.storage.open(userId);
+  const store = createAccountStore();
+  const api = createApi(network, serverUrl, { token, onEnded });
+  const photos = createPhotoCache(storage.photos, api);
+
+  const ledger = await openLedger(storage.records, (edits, before) => {
+    store.setState(shownState(ledger.contents(), userId));
+    upkeep.follow(edits, before);
+    if (edits.some(({ collection }) => collection === 'outbox')) sync.sendWhatIsReady();
+  });
+  store.setState(shownState(ledger.contents(), userId));
+  const replica = createReplica(ledger, newId);
+  const upkeep = createPhotoUpkeep(photos, () => ledger.contents(), userId);
+
+  const events = createEvents({
+    network,
+    serverUrl,
+    token,
+    pace,
+    onLive(live) {
+      if (live === store.getState().live) return;
+      store.setState({ live });
+      // On opening, to catch up. On closing, to learn whether the server or the session is gone.
+      sync.soon();
+    },
+  });
+  const chat = createChat({ userId, api, store, ledger, events });
+  const sync = createSync(
+    { userId, api, store, replica, photos, beforeSettling: chat.confirm },
+    pace,
+    () => {
+      chat.afterSync();
+      void upkeep.fetchThumbnails(() => store.getState().online);
+    },
+  );
+  events.listen((event) => event.type === 'changed' && sync.soon());
+  const unwatch = network.watch(serverUrl, (connected) => {
+    sync.setConnected(connected);
+    events.setConnected(connected);
+  });
+
+  return {
+    ...replica,
+    userId,
+    email,
+    store,
+    api,
+    photos,
+    chat,
+    sync,
+    newId,
+    onEvent: events.listen,
+    close(then) {
+      unwatch();
+      sync.stop();
+      events.setConnected(false);
+      return ledger.close().then(() => (then === 'erase' ? storage.destroy() : storage.close()));
+    },
+  };
+}
