@@ -6,7 +6,7 @@ export interface Formula {
 
 /** A part of a formula after which a line may break. Lengths are in em. */
 export interface FormulaPiece {
-  /** Drawn in `currentColor`. */
+  /** Drawn in `currentColor`, in `UNITS_PER_EM`, from the left end of its baseline. */
   svg: string;
   width: number;
   height: number;
@@ -25,6 +25,8 @@ export interface Typesetter {
   /** One result for each formula: null where its TeX is invalid. */
   typeset(formulas: readonly Formula[]): Promise<(TypesetFormula | null)[]>;
 }
+
+export const UNITS_PER_EM = 1000;
 
 /** Longer TeX is shown as its source. A page of working is about half of this. */
 export const MAX_FORMULA_LENGTH = 5000;

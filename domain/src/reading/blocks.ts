@@ -66,3 +66,13 @@ export function linesOf(blocks: readonly Block[]): Span[][] {
 export function formulasOf(blocks: readonly Block[]): MathSpan[] {
   return linesOf(blocks).flatMap((line) => line.filter((span) => span.kind === 'math'));
 }
+
+/** Without the white space at either end. */
+export function trimSpans(spans: readonly Span[]): Span[] {
+  return spans.flatMap((span, index): Span[] => {
+    if (span.kind === 'math') return [span];
+    let text = index === 0 ? span.text.trimStart() : span.text;
+    if (index === spans.length - 1) text = text.trimEnd();
+    return text ? [{ ...span, text }] : [];
+  });
+}

@@ -1,6 +1,6 @@
 import { decode } from 'html-entities';
 import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
-import { type Block, BULLET, type Emphasis, type Span } from './blocks';
+import { type Block, BULLET, type Emphasis, type Span, trimSpans } from './blocks';
 import { type Lifted, liftMath } from './lift';
 import { ReadingTokenizer } from './tokenizer';
 
@@ -134,13 +134,6 @@ function aroundDisplayMath(kind: 'paragraph' | 'heading', spans: Span[]): Block[
     }
   }
   return blocks.map((block) =>
-    block.kind === kind ? { kind, spans: trimEnd(block.spans) } : block,
+    block.kind === kind ? { kind, spans: trimSpans(block.spans) } : block,
   );
-}
-
-function trimEnd(spans: Span[]): Span[] {
-  const last = spans.at(-1);
-  if (last?.kind !== 'text') return spans;
-  const text = last.text.trimEnd();
-  return [...spans.slice(0, -1), ...(text ? [{ ...last, text }] : [])];
 }
