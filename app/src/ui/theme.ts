@@ -91,6 +91,8 @@ const dark: Theme = {
   },
 };
 
+export const themes = { light, dark };
+
 /** What a badge, banner or meter means, as its ink and the wash behind it. */
 export const tones = {
   neutral: { ink: 'muted', wash: 'surface' },
