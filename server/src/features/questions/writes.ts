@@ -7,6 +7,7 @@ import type { Services } from '../../services';
 import { everOwned, requireEverOwned, requireRoom } from '../../sync/ownership';
 import type { Writer } from '../../sync/push';
 import { livingCourse } from '../courses/courses';
+import { cancelAttempt } from '../explanations/settle';
 import { removeLater } from '../uploads/removal';
 import { claimPhoto, photoMissing } from '../uploads/staging';
 import { RECOGNISE } from './recognition';
@@ -78,6 +79,7 @@ export async function deleteQuestion(
 ): Promise<void> {
   const { tx, userId } = writer;
   await requireEverOwned(tx, userId, 'questions', id);
+  await cancelAttempt(services, writer, id);
   const deleted = await tx
     .deleteFrom('questions')
     .where((where) => where.and({ id, userId }))
