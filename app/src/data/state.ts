@@ -32,8 +32,12 @@ export type AccountStore = StoreApi<AccountState>;
 
 export type AnyTables = Record<CollectionName, Map<string, AnyRow>>;
 
+function tablesOf(table: (name: CollectionName) => Map<string, AnyRow>): AnyTables {
+  return Object.fromEntries(COLLECTION_NAMES.map((name) => [name, table(name)])) as AnyTables;
+}
+
 export function emptyTables(): AnyTables {
-  return Object.fromEntries(COLLECTION_NAMES.map((name) => [name, new Map()])) as AnyTables;
+  return tablesOf(() => new Map());
 }
 
 export function createAccountStore(): AccountStore {
@@ -59,5 +63,5 @@ export function replay(
     get: (_, name: CollectionName) => (copies[name] ??= new Map(confirmed[name])),
   });
   for (const { type, args } of outbox) ruleOf(type).apply(args, draft as Tables, userId);
-  return { ...confirmed, ...copies } as Tables;
+  return tablesOf((name) => copies[name] ?? confirmed[name]) as Tables;
 }

@@ -5,7 +5,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { INCOMING_PHOTO } from '@sqo/domain/photos';
-import { parseOrRefuse, REFUSAL_STATUS } from '@sqo/domain/refusals';
+import { parseOrRefuse, Refusal, REFUSAL_STATUS } from '@sqo/domain/refusals';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
@@ -23,6 +23,10 @@ export async function registerPlugins(app: FastifyInstance, settings: Settings):
   app.setErrorHandler((error, request, reply) => {
     const { body } = refusalFor(error, request.log);
     return reply.status(REFUSAL_STATUS[body.error]).type('application/json').send(body);
+  });
+  // Fastify's own handler logs the query, which can hold a reset code.
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is nothing at this address.');
   });
   app.addHook('onRequest', (_request, reply, next) => {
     reply.header('cache-control', 'no-store');

@@ -29,7 +29,7 @@ export async function announce<News extends object>(
 export async function listenToBus(url: string, onError: (error: unknown) => void): Promise<Bus> {
   const emitter = new EventEmitter().setMaxListeners(0);
   let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
 
   async function listen(): Promise<void> {
     client = new pg.Client({
