@@ -1,16 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Api } from '@sqo/app/data/api';
-import type { Clock } from '@sqo/server/clock';
+import { dateOn, type Clock } from '@sqo/server/clock';
 import { createServer, type Server, type ServerParts } from '@sqo/server/createServer';
 import type { Db } from '@sqo/server/db/connection';
+import { firstAllowance } from '@sqo/server/features/allowance/allowance';
 import { createSmtpMailer } from '@sqo/server/mailer';
 import { readSettings } from '@sqo/server/settings';
 import { createFakeProvider, type FakeProvider } from '../../dev/fakeProvider';
 import { openMailbox, type Mailbox } from '../../dev/mailbox';
 import { createTestDatabase } from './database';
-import { publicApi, signUpAt, type TestUser } from './user';
+import { publicApi, signUpAt, userAt, type TestUser } from './user';
 
 /** Runs like a real clock, from wherever it was moved to. */
 export interface TestClock extends Clock {
@@ -37,6 +39,8 @@ export interface TestServer extends Server {
   /** With no session. */
   api: Api;
   signUp(email?: string): Promise<TestUser>;
+  /** An account with no password, made straight in the database: for when thousands are needed. */
+  addAccount(): Promise<TestUser>;
   close(): Promise<void>;
 }
 
@@ -110,6 +114,16 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     mailbox: site.mailbox,
     api: publicApi(url),
     signUp: (email) => signUpAt(url, email),
+    async addAccount() {
+      const { db, sessions } = server.services;
+      const userId = randomUUID();
+      const email = `${userId}@example.com`;
+      await db
+        .insertInto('users')
+        .values({ id: userId, email, createdAt: dateOn(clock), ...firstAllowance(server.services) })
+        .execute();
+      return userAt(url, { userId, email, token: await sessions.start(db, userId) });
+    },
     async close() {
       const closing = server.app.close();
       server.app.server.closeAllConnections();
