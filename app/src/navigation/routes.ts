@@ -26,3 +26,11 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 export type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> } & {
   [Name in TabName]?: ComponentType;
 };
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- where `useNavigation` looks for its types
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends Routes {}
+  }
+}

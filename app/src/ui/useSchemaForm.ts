@@ -21,12 +21,12 @@ export interface Submission {
 export function useSchemaForm<Values extends FieldValues, Parsed>(
   schema: z.ZodType<Parsed, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
-  save: (values: Parsed) => unknown,
+  save: (values: Parsed, form: UseFormReturn<Values, unknown, Parsed>) => unknown,
 ): UseFormReturn<Values, unknown, Parsed> & Submission {
   const form = useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
   const { run, busy, error } = useAction(async () => {
     try {
-      await form.handleSubmit((values) => save(values))();
+      await form.handleSubmit((values) => save(values, form))();
     } catch (failure) {
       if (!(failure instanceof Refusal)) throw failure;
       const { field, message } = failure.body;
