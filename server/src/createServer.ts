@@ -104,16 +104,17 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     requestTimeout: 300_000,
   });
   const services = await startServices(settings, parts.clock, app.log);
+  const explaining = explanations(services, parts.provider);
   const features = [
     accounts(services, parts.mailer),
     uploads(services),
     questions(services, parts.recogniser),
-    explanations(services, parts.provider),
+    explaining,
     courses(services),
     words(),
     rooms(services),
     devices(services),
-    calculator(services, parts.provider),
+    calculator(services, explaining.explain),
     cards(services),
     study(services),
     exporting(services),

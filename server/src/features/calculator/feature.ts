@@ -1,8 +1,5 @@
 import type { Feature } from '../../feature';
 import type { Services } from '../../services';
-import type { ExplanationProvider } from '../../tutor/provider';
+import type { Explain } from '../explanations/explain';
 
-export const calculator: (
-  services: Services,
-  provider: ExplanationProvider,
-) => Feature = () => ({});
+export const calculator: (services: Services, explain: Explain) => Feature = () => ({});

@@ -36,12 +36,15 @@ export async function notesInUse(db: Db, userId: string, courseId: string | null
   return notesForExplanation(rows.map((row) => ({ ...row, updatedAt: row.updatedAt.getTime() })));
 }
 
+async function requireCourse(writer: Writer, courseId: string): Promise<void> {
+  if (!(await livingCourse(writer, courseId))) {
+    throw new Refusal('conflict', "This note's course was deleted.");
+  }
+}
+
 export function noteHandlers(clock: Clock): WriteHandlers {
   async function add(writer: Writer, note: Note): Promise<void> {
     const { tx, userId } = writer;
-    if (!(await livingCourse(writer, note.courseId))) {
-      throw new Refusal('conflict', "This note's course was deleted.");
-    }
     await requireRoom(tx, userId, { table: 'courseNotes', of: 'notes', max: NOTES_PER_ACCOUNT });
     const updatedAt = reportedDate(clock, note.updatedAt);
     await tx
@@ -53,12 +56,15 @@ export function noteHandlers(clock: Clock): WriteHandlers {
   return {
     'note.create': {
       async run(writer, note) {
-        if (!(await everOwned(writer.tx, writer.userId, 'notes', note.id))) await add(writer, note);
+        if (await everOwned(writer.tx, writer.userId, 'notes', note.id)) return;
+        await requireCourse(writer, note.courseId);
+        await add(writer, note);
       },
     },
     'note.edit': {
       async run(writer, { id, baseText, ...edit }) {
         const { tx, userId } = writer;
+        await requireCourse(writer, edit.courseId);
         await requireEverOwned(tx, userId, 'notes', id);
         const stored = await tx
           .selectFrom('courseNotes')
