@@ -1,0 +1,30 @@
+import { App } from '@sqo/app/App';
+import { createRoot } from 'react-dom/client';
+import { applyColours } from '../colours';
+import { setOffline, switches } from '../switches';
+import { notices } from './notifications';
+import { browserPlatform } from './platform';
+
+const address = new URLSearchParams(location.search);
+const name = address.get('name') ?? 'a';
+const textScale = Number(address.get('textScale'));
+if (textScale > 0) switches.setState({ textScale });
+
+const phone = {
+  platform: browserPlatform(name),
+  notices,
+  setOffline: (offline: boolean) => setOffline(name, offline),
+};
+
+declare global {
+  interface Window {
+    /** For tests and the browser's console. */
+    phone: typeof phone;
+  }
+}
+window.phone = phone;
+
+applyColours();
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <App platform={phone.platform} />,
+);

@@ -1,0 +1,43 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: var(--ground);
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone's scroll bars take no room. */
+* {
+  scrollbar-width: none;
+}
+
+.text-probe {
+  position: fixed;
+  top: 0;
+  width: 1px;
+  overflow: hidden;
+  visibility: hidden;
+  font: 16px/100px sans-serif;
+}
+
+.text-probe > ::before {
+  content: 'x';
+}
+
+/* react-native-web gives each text and input dir="auto". A view within a text sizes itself. */
+.zoomed-text [dir='auto'] {
+  zoom: var(--text-zoom);
+}
+
+.zoomed-text [dir='auto'] div:not([dir='auto'] div *) {
+  zoom: calc(1 / var(--text-zoom));
+}

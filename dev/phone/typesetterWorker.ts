@@ -1,0 +1,4 @@
+import { createTypesetter } from '@sqo/typeset/typesetter';
+import { expose } from 'comlink';
+
+expose(createTypesetter());
