@@ -4,6 +4,7 @@ import CropPicker from 'react-native-image-crop-picker';
 import type { Photo } from '../platform';
 import { pathOf, removeIfPresent, uriOf } from './files';
 import { redraw, WORKING_QUALITY } from './resizer';
+import { asTemporary } from './temporary';
 
 const OPTIONS = {
   mediaType: 'photo',
@@ -27,7 +28,7 @@ export async function crop(photo: Photo): Promise<Photo | 'cancelled'> {
 /** Given a size, Android would stretch the crop to it. */
 async function cropOnAndroid({ uri }: Photo): Promise<Photo> {
   const { path, width, height } = await CropPicker.openCropper({ ...OPTIONS, path: uri });
-  return { uri: path, width, height };
+  return asTemporary({ uri: path, width, height });
 }
 
 /** iOS scales every crop to fit the size given, or 200 by 200, so it is scaled back to its own. */

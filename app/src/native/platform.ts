@@ -11,9 +11,11 @@ import { createPhotos } from './photos';
 import { createScanner } from './scanner';
 import { sharing } from './sharing';
 import { storage } from './storage';
+import { clearTemporary } from './temporary';
 
 /** `page` runs in the typeset page, which a `HiddenPage` must show. */
 export function createPlatform(page: PageRunner, defaultServerUrl: string): Platform {
+  void clearTemporary();
   const intake = createIntake(page);
   return {
     defaultServerUrl,

@@ -3,6 +3,7 @@ import ImageResizer, {
   type ResizeMode,
 } from '@bam.tech/react-native-image-resizer';
 import type { Photo } from '../platform';
+import { asTemporary } from './temporary';
 
 export const WORKING_QUALITY = 95;
 
@@ -20,7 +21,7 @@ export async function redraw(
   source: string,
   { side, mode = 'contain', format = 'JPEG', quality = WORKING_QUALITY, degrees = 0 }: Redrawing,
 ): Promise<Photo> {
-  const { uri, width, height } = await ImageResizer.createResizedImage(
+  const copy = await ImageResizer.createResizedImage(
     source,
     side,
     side,
@@ -31,5 +32,5 @@ export async function redraw(
     false,
     { mode, onlyScaleDown: true },
   );
-  return { uri, width, height };
+  return asTemporary(copy);
 }

@@ -1,10 +1,9 @@
-import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import type { Sharing } from '../platform';
 import { download, makeEmptyFolder, uriOf } from './files';
+import { TEMPORARY_FOLDER } from './temporary';
 
-/** On Android, the library's file provider serves only the cache folder. */
-const FOLDER = `${CachesDirectoryPath}/shared`;
+const FOLDER = `${TEMPORARY_FOLDER}/shared`;
 
 export const sharing: Sharing = {
   async shareText(message) {

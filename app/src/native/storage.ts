@@ -3,6 +3,7 @@ import type { Storage } from '../data/host';
 import { removeIfPresent } from './files';
 import { openPhotoFolder } from './photoFolder';
 import { openRecords } from './records';
+import { clearTemporary } from './temporary';
 
 export const storage: Storage = {
   async open(accountId) {
@@ -18,6 +19,7 @@ export const storage: Storage = {
       async destroy() {
         await records.close();
         await removeIfPresent(folder);
+        await clearTemporary();
       },
     };
   },
