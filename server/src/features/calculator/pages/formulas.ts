@@ -1,0 +1,84 @@
+import { Path2D } from '@napi-rs/canvas';
+import { type Formula, UNITS_PER_EM } from '@sqo/domain/formulas';
+import { createEngine, type OutlinedPiece } from '@sqo/typeset/engine';
+import { STROKE_WIDTH } from '@sqo/typeset/outline';
+import { blank, type Box, type Frame, row, slices } from './boxes';
+import { fontOf } from './fonts';
+
+/** At this much larger, the math face looks the size of the text's. */
+const MATH_SCALE = 1.15;
+/** A formula that nearly fits is set smaller, down to this share, rather than broken. */
+const LEAST_SHRINK = 0.8;
+/** A formula within this share of a line is never broken. */
+const SHORT = 0.6;
+/** Pixels to the em, below which math cannot be read. */
+const SMALLEST_EM = 11;
+/** In outline units: hairlines would fade on so coarse a screen. */
+const THICKENING = 12;
+const CLEARANCE = 2;
+
+const engine = createEngine();
+
+export interface FormulaPart {
+  box: Box;
+  gapAfter: number;
+}
+
+/**
+ * The parts between which a line may break, none wider than the frame. What is too wide is broken
+ * inside, then set smaller, and at last cut into strips. Null where the TeX is invalid.
+ */
+export function formulaParts(formula: Formula, frame: Frame): FormulaPart[] | null {
+  const fullEm = frame.fontSize * MATH_SCALE;
+  const whole = engine(formula);
+  if (!whole) return null;
+
+  const emToFit = (pieces: OutlinedPiece[]): number =>
+    Math.min(fullEm, ...pieces.map((piece) => frame.width / piece.width));
+  const shrunkEm = fullEm * LEAST_SHRINK;
+  const { pieces } =
+    (emToFit(whole.pieces) < shrunkEm && engine(formula, frame.width / shrunkEm)) || whole;
+  const em = Math.max(SMALLEST_EM, emToFit(pieces));
+
+  const parts = pieces.flatMap((piece, index) =>
+    slices(pieceBox(piece, em), 'width', frame.width).map((box) => ({
+      box,
+      gapAfter: (pieces[index + 1]?.gapBefore ?? 0) * em,
+    })),
+  );
+  const unbroken = row(parts.flatMap((part) => [part.box, blank(part.gapAfter)]));
+  return unbroken.width <= SHORT * frame.width ? [{ box: unbroken, gapAfter: 0 }] : parts;
+}
+
+function pieceBox({ outline, width, height, depth }: OutlinedPiece, em: number): Box {
+  const baseline = (height - depth) * em + CLEARANCE;
+  const scale = em / UNITS_PER_EM;
+  return {
+    width: width * em,
+    height: height * em + 2 * CLEARANCE,
+    baseline,
+    draw(canvas, x, y) {
+      canvas.save();
+      canvas.translate(x, y + baseline);
+      for (const label of outline.labels) {
+        canvas.font = fontOf(label, label.size * scale);
+        const spare = Math.max(0, label.width * scale - canvas.measureText(label.text).width);
+        canvas.fillText(
+          label.text,
+          label.x * scale + spare / 2,
+          label.y * scale,
+          label.width * scale,
+        );
+      }
+      canvas.scale(scale, scale);
+      canvas.lineWidth = THICKENING;
+      for (const path of [new Path2D(outline.glyphs), new Path2D(outline.bars)]) {
+        canvas.fill(path);
+        canvas.stroke(path);
+      }
+      canvas.lineWidth = STROKE_WIDTH + THICKENING;
+      canvas.stroke(new Path2D(outline.strokes));
+      canvas.restore();
+    },
+  };
+}
