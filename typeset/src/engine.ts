@@ -15,6 +15,7 @@ import { speak } from './speech';
 
 const MAX_NODES = 20_000;
 const MAX_SIDE_EM = 200;
+const MAX_AREA_EM = 4000;
 /** With the font's own ratio of ex to em, labels come out at the size of the math. */
 const METRICS = { em: 16, ex: 16 * MathFont.defaultParams.x_height };
 
@@ -77,7 +78,10 @@ export function createEngine(): Engine {
       return null;
     }
     const pieces = piecesOf(container);
-    const fits = pieces.every((piece) => Math.max(piece.width, piece.height) <= MAX_SIDE_EM);
+    const fits = pieces.every(
+      ({ width, height }) =>
+        Math.max(width, height) <= MAX_SIDE_EM && width * height <= MAX_AREA_EM,
+    );
     return fits ? { pieces, spoken: speak(input.parseOptions.root) } : null;
   };
 }

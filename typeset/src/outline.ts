@@ -58,7 +58,7 @@ export function outlineOf(svg: LiteElement, adaptor: LiteAdaptor): Outline {
       outline.strokes += place(`M${['x1', 'y1', 'x2', 'y2'].map(number).join(' ')}`, transform);
     } else if (element.kind === 'text') {
       const size = number('font-size');
-      const box = boxOf(0, -size, adaptor.nodeSize(element, size)[0], size, transform);
+      const box = boxOf(0, -size, adaptor.nodeSize(element)[0] * size, size, transform);
       outline.labels.push({
         text: adaptor.textContent(element),
         x: box.left,

@@ -38,7 +38,7 @@ const ACCENTS = new Map(
 export function speak(node: MmlNode): string {
   return wordsOf(node)
     .replace(/[\s\u2061-\u2064\ue000-\uf8ff]+/g, ' ')
-    .replaceAll(' ,', ',')
+    .replace(/ ([.,;?])(?= |$)/g, '$1')
     .trim();
 }
 

@@ -76,3 +76,21 @@ export function trimSpans(spans: readonly Span[]): Span[] {
     return text ? [{ ...span, text }] : [];
   });
 }
+
+/** Moves the punctuation after a formula into it, so that it cannot start the next line. */
+export function punctuated(
+  spans: readonly Span[],
+  takesIt: (math: MathSpan) => boolean = () => true,
+): Span[] {
+  const markAfter = (index: number): string => {
+    const [math, next] = [spans[index], spans[index + 1]];
+    if (math?.kind !== 'math' || next?.kind !== 'text' || !takesIt(math)) return '';
+    return /^[.,;:?](?=\s|$)/.exec(next.text)?.[0] ?? '';
+  };
+  return spans.map((span, index) => {
+    if (span.kind === 'text')
+      return { ...span, text: span.text.slice(markAfter(index - 1).length) };
+    const mark = markAfter(index);
+    return mark ? { ...span, tex: `${span.tex}\\text{${mark}}`, source: span.source + mark } : span;
+  });
+}

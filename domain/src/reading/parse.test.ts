@@ -79,7 +79,7 @@ describe('parseReading', () => {
   test('sets display math apart, with the full stop after it', () => {
     expect(parseReading('So\n\\[\nk^2=16\n\\]. Then')).toMatchObject([
       { kind: 'paragraph', spans: [{ text: 'So' }] },
-      { kind: 'math', tex: 'k^2=16.', display: true },
+      { kind: 'math', tex: tex`k^2=16\text{.}`, display: true },
       { kind: 'paragraph', spans: [{ text: 'Then' }] },
     ]);
   });

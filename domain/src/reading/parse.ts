@@ -1,6 +1,6 @@
 import { decode } from 'html-entities';
 import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
-import { type Block, BULLET, type Emphasis, type Span, trimSpans } from './blocks';
+import { type Block, BULLET, type Emphasis, punctuated, type Span, trimSpans } from './blocks';
 import { type Lifted, liftMath } from './lift';
 import { ReadingTokenizer } from './tokenizer';
 
@@ -112,28 +112,17 @@ function readTypography(prose: string): Span[] {
   });
 }
 
-/** Display math stands on its own, and takes along the punctuation that ends its sentence. */
 function aroundDisplayMath(kind: 'paragraph' | 'heading', spans: Span[]): Block[] {
   const blocks: Block[] = [];
-  for (const span of spans) {
+  for (const span of punctuated(spans, (math) => math.display)) {
     const last = blocks.at(-1);
-    if (span.kind === 'math' && span.display) {
-      blocks.push({ ...span });
-    } else if (last?.kind === kind) {
-      last.spans.push(span);
-    } else if (span.kind === 'math') {
-      blocks.push({ kind, spans: [span] });
-    } else {
-      let text = span.text.trimStart();
-      if (last?.kind === 'math' && /^[.,;](?:\s|$)/.test(text)) {
-        last.tex += text.charAt(0);
-        last.source += text.charAt(0);
-        text = text.slice(1).trimStart();
-      }
-      if (text) blocks.push({ kind, spans: [{ ...span, text }] });
-    }
+    if (span.kind === 'math' && span.display) blocks.push(span);
+    else if (last?.kind === kind) last.spans.push(span);
+    else blocks.push({ kind, spans: [span] });
   }
-  return blocks.map((block) =>
-    block.kind === kind ? { kind, spans: trimSpans(block.spans) } : block,
-  );
+  return blocks.flatMap((block) => {
+    if (block.kind !== kind) return block;
+    const words = trimSpans(block.spans);
+    return words.length ? { kind, spans: words } : [];
+  });
 }
