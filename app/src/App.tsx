@@ -3,6 +3,7 @@ import { StatusBar, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { startClient, type Client } from './data/client';
+import { TypesetterContext } from './features/reading/TypesetterContext';
 import { ErrorBoundary } from './navigation/ErrorBoundary';
 import { FailureScreen } from './navigation/FailureScreen';
 import { SignedIn } from './navigation/SignedIn';
@@ -20,13 +21,15 @@ export function App({ platform }: { platform: Platform }): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <PlatformContext value={platform}>
-        <TextScaleContext value={textScale}>
-          <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-          <View style={{ flex: 1, backgroundColor: colors.ground }}>
-            <StartUp />
-            <Toast />
-          </View>
-        </TextScaleContext>
+        <TypesetterContext value={platform.typesetter}>
+          <TextScaleContext value={textScale}>
+            <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+            <View style={{ flex: 1, backgroundColor: colors.ground }}>
+              <StartUp />
+              <Toast />
+            </View>
+          </TextScaleContext>
+        </TypesetterContext>
       </PlatformContext>
     </SafeAreaProvider>
   );
