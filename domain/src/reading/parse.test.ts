@@ -36,6 +36,7 @@ describe('parseReading', () => {
     '2**3 + 4**2 and 2 ** 3 and (a)*(b)*(c)',
     'x_1 + y_1 fills the blank ____',
     'about ~5 or ~6',
+    '\\begin{aligned}x&=1\\\\\ny&=',
     'if a<b and b>c',
     '[2+3](4) and [1]: note',
     '<script>alert(1)</script>',

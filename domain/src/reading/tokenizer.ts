@@ -86,7 +86,7 @@ export class ReadingTokenizer extends Tokenizer {
 
   /** Without marked's search for e-mail addresses, which is quadratic. */
   override inlineText(source: string): Tokens.Text {
-    const text = /^(?:`+|\*+|_+|[^])[^\\`*_~![]*/.exec(source)?.[0] ?? source;
+    const text = /^(?:`+|\*+|_+|\\\\|[^])[^\\`*_~![]*/.exec(source)?.[0] ?? source;
     return { type: 'text', raw: text, text };
   }
 

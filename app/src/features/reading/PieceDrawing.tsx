@@ -1,7 +1,7 @@
 import { type FormulaPiece, UNITS_PER_EM } from '@sqo/domain/formulas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { type JsxAST, parse, SvgAst } from 'react-native-svg';
 
 /** Points around the piece, since a glyph's edge can reach outside its box. */
 const BLEED = 1;
@@ -24,9 +24,17 @@ export function PieceDrawing({ piece, em, color, top, left = 0 }: PieceDrawingPr
     .join(' ');
   return (
     <View style={[styles.drawing, { top: top - BLEED, left: left - BLEED }]}>
-      <SvgXml xml={piece.svg} override={{ width, height, viewBox, color }} />
+      <SvgAst ast={treeOf(piece)} override={{ width, height, viewBox, color }} />
     </View>
   );
+}
+
+const trees = new WeakMap<FormulaPiece, JsxAST | null>();
+
+function treeOf(piece: FormulaPiece): JsxAST | null {
+  const tree = trees.get(piece) ?? parse(piece.svg);
+  trees.set(piece, tree);
+  return tree;
 }
 
 const styles = StyleSheet.create({ drawing: { position: 'absolute' } });
