@@ -1,0 +1,305 @@
+import type Fraction from 'fraction.js';
+import {
+  add,
+  bracketed,
+  equation,
+  frac,
+  has,
+  is,
+  isSum,
+  letter,
+  lettersIn,
+  mapArgs,
+  mentions,
+  minus,
+  mul,
+  neg,
+  num,
+  or,
+  plusMinus,
+  pow,
+  root,
+  verdict,
+  type Expr,
+  type Relation,
+} from '../math/expr';
+import { isSolved, unknownPartOf, unknownPartsOf } from '../math/relations';
+import {
+  coefficientOf,
+  collected,
+  commonFactorOf,
+  degreeOf,
+  fromTerms,
+  negated,
+  polynomialOf,
+  scaled,
+  term,
+  termOf,
+  termsOf,
+  toPower,
+  type Term,
+} from '../math/terms';
+import { alike } from '../math/tex';
+import { formula, say } from '../math/text';
+import type { Move, Rule, Scene } from '../rule';
+import { onEquations, takeAway } from './balance';
+import { isIrreducible, pairWith } from './factoring';
+
+/** The left side minus the right, if that is a polynomial in the unknown alone of degree 2 or more. */
+function polynomialIn(line: Relation, unknown: string): Term[] | null {
+  const [left, right] = line.args.map(polynomialOf);
+  if (
+    !left ||
+    !right ||
+    lettersIn(line).length > 1 ||
+    degreeOf([...left, ...right], letter(unknown)) < 2
+  )
+    return null;
+  return collected([...left, ...negated(right)]);
+}
+
+function coefficientsIn(line: Relation, unknown: string): [Fraction, Fraction, Fraction] | null {
+  const [terms, x] = [polynomialIn(line, unknown), letter(unknown)];
+  if (!terms || degreeOf(terms, x) !== 2) return null;
+  return [coefficientOf(terms, x, 2), coefficientOf(terms, x, 1), coefficientOf(terms, x, 0)];
+}
+
+const mayFactor = ({ task }: Scene): boolean => (task.wishes.method ?? 'factoring') === 'factoring';
+
+export const standardForm: Rule = {
+  gist: 'bring every term to one side',
+  hint: 'Start by bringing every term to the same side, with the highest power first.',
+  apply: onEquations((line, unknown) => {
+    const terms = polynomialIn(line, unknown);
+    if (!terms) return null;
+    const x = letter(unknown);
+    if (degreeOf(terms, x) < 2) {
+      const high = termsOf(line.args[1]).filter((each) => degreeOf([each], x) > 1);
+      return {
+        ...takeAway(line, high, say`since it appears on both`),
+        hint: 'The same power appears on both sides. Take it away from both.',
+      };
+    }
+    const sign = terms[0]?.coefficient.s ?? 1n;
+    if (!is(line.args[1], 0)) {
+      return {
+        say: say`Bring every term to one side, changing its sign as it crosses, so that the other side is ${0}.`,
+        to: equation(fromTerms(terms.map((each) => scaled(each, sign))), num(0)),
+      };
+    }
+    const common = commonFactorOf(terms).coefficient.mul(sign);
+    if (common.equals(1)) return null;
+    const [verb, by] = common.n === 1n ? ['Multiply', common.inverse()] : ['Divide', common];
+    return {
+      say: say`${verb} both sides by ${by}, to make the coefficients easier to work with.`,
+      gist: say`${verb.toLowerCase()} by ${by}`,
+      hint: 'Make the coefficients simpler first, by multiplying or dividing both sides by the same number.',
+      to: equation(fromTerms(terms.map((each) => scaled(each, common.inverse()))), num(0)),
+    };
+  }),
+};
+
+/** A factoring rule, for the left side of an equation that has 0 on the right. */
+export function factoringTheLeft(rule: Rule): Rule {
+  return {
+    ...rule,
+    apply(node, scene) {
+      const { parent, task } = scene;
+      if (!parent)
+        return node.op === 'relation' &&
+          node.sign === '=' &&
+          is(node.args[1], 0) &&
+          mayFactor(scene)
+          ? null
+          : 'leave';
+      const terms = isSum(node) && polynomialOf(node);
+      const isWorthIt =
+        terms && degreeOf(terms, letter(task.unknowns[0] ?? '')) > 1 && !isIrreducible(node);
+      return (isWorthIt && rule.apply(node, scene)) || 'leave';
+    },
+  };
+}
+
+export const zeroProduct: Rule = {
+  gist: 'set each factor to zero',
+  hint: 'A product can only vanish when one of its factors does.',
+  apply: onEquations(({ args: [left, right] }, unknown, scene) => {
+    const { powers, coefficient } = termOf(is(left, 0) ? right : left);
+    const isProduct =
+      powers.length > 1 || powers.some(({ base, exponent }) => isSum(base) && exponent.gt(1));
+    const isPlain = powers.every(
+      ({ base, exponent }) => mentions(base, unknown) && exponent.gt(0) && !!polynomialOf(base),
+    );
+    if (
+      !(is(left, 0) || is(right, 0)) ||
+      !isProduct ||
+      !isPlain ||
+      coefficient.equals(0) ||
+      !mayFactor(scene)
+    )
+      return null;
+    return {
+      say:
+        powers.length > 1
+          ? say`A product is ${0} only when one of its factors is ${0}.`
+          : say`A power is ${0} only when its base is ${0}.`,
+      to: or(...powers.map(({ base }) => equation(base, num(0)))),
+      method: 'factoring',
+    };
+  }),
+};
+
+export const quadraticFormula: Rule = {
+  gist: 'use the quadratic formula',
+  hint: 'Use the quadratic formula. Start by reading off the three coefficients, with their signs.',
+  apply: onEquations((line, unknown, { task, settle }) => {
+    const coefficients = is(line.args[1], 0) && coefficientsIn(line, unknown);
+    if (!coefficients) return null;
+    const [a, b, c] = coefficients;
+    const discriminant = b.mul(b).sub(a.mul(c).mul(4));
+    const [A, B, C] = [bracketed(num(a)), bracketed(num(b)), bracketed(num(c))];
+    const solution = (spread: Expr): Expr =>
+      equation(
+        letter(unknown),
+        frac(add(...(b.equals(0) ? [] : [num(b.neg())]), plusMinus(spread)), num(a.mul(2))),
+      );
+    const count = discriminant.gt(0)
+      ? 'It is positive, so there are two real solutions.'
+      : discriminant.equals(0)
+        ? 'It is zero, so there is exactly one solution.'
+        : `It is negative, so there is no real solution.${task.complex ? ' There are two complex ones.' : ''}`;
+    const moves: Move[] = [
+      {
+        say: say`Compare with ${formula`a${letter(unknown)}^2+b${letter(unknown)}+c=0`}: here ${formula`a=${a}`}, ${formula`b=${b}`} and ${formula`c=${c}`}. Work out the discriminant, ${formula`b^2-4ac`}. ${count}`,
+        aside: [equation(minus(pow(B, num(2)), mul(num(4), A, C)), num(discriminant))],
+        to: line,
+        quiet: true,
+        method: 'the quadratic formula',
+      },
+    ];
+    if (discriminant.lt(0) && !task.complex)
+      return moves.map((move) => ({ ...move, to: verdict('no solution') }));
+    const [spread, simpler] = [root(num(discriminant)), settle(root(num(discriminant)))];
+    moves.push({
+      say: say`Put the values into the quadratic formula, ${formula`\frac{-b\pm\sqrt{b^2-4ac}}{2a}`}.`,
+      to: solution(spread),
+    });
+    if (discriminant.equals(0)) {
+      return [
+        ...moves,
+        {
+          say: say`The root is ${0}, so both signs give the same value.`,
+          to: equation(letter(unknown), num(b.neg().div(a.mul(2)))),
+        },
+      ];
+    }
+    if (alike(spread, simpler)) return moves;
+    return [
+      ...moves,
+      {
+        say: discriminant.lt(0)
+          ? say`Simplify the root, with ${formula`i=\sqrt{-1}`}.`
+          : say`Simplify the root.`,
+        to: solution(simpler),
+      },
+    ];
+  }),
+};
+
+export const completeTheSquare: Rule = {
+  gist: 'complete the square',
+  hint: 'Halve the coefficient of the middle term and square it. Adding that to both sides makes a perfect square.',
+  apply: onEquations((line, unknown, { task }) => {
+    const coefficients =
+      task.wishes.method === 'completing the square' && coefficientsIn(line, unknown);
+    if (!coefficients || coefficients[1].equals(0)) return null;
+    const [a, b, c] = coefficients;
+    const x = termOf(letter(unknown));
+    const arranged = (by: Fraction | number): Relation =>
+      equation(
+        fromTerms([scaled(toPower(x, 2), a.div(by)), scaled(x, b.div(by))]),
+        num(c.neg().div(by)),
+      );
+    const half = b.div(a).div(2);
+    const square = half.mul(half);
+    const arrange: Move = {
+      say: say`Bring the terms with ${letter(unknown)} to the left, and the plain number to the right.`,
+      hint: 'Get the terms with the unknown on the left and the plain number on the right. Then ask what would make the left a perfect square.',
+      to: arranged(1),
+    };
+    const divide: Move = {
+      say: say`Divide both sides by ${a}, so that the square has the coefficient ${1}.`,
+      hint: 'Before you complete the square, divide by the leading coefficient.',
+      to: arranged(a),
+    };
+    return [
+      ...(alike(line, arrange.to) ? [] : [arrange]),
+      ...(a.equals(1) ? [] : [divide]),
+      {
+        say: say`Half of ${b.div(a)} is ${half}, and its square is ${square}. Add that to both sides, to complete the square.`,
+        to: mapArgs(arranged(a), (side) => add(side, num(square))),
+      },
+      {
+        say: say`The left side is now a perfect square.`,
+        to: equation(pow(fromTerms([x, term(half)]), num(2)), num(square.sub(c.div(a)))),
+        method: 'completing the square',
+      },
+    ];
+  }),
+};
+
+/** Whether `square` is `part` squared, as `x^4` is of `x^2` and `e^{2x}` of `e^x`. */
+function isSquareOf(square: Expr, part: Expr, { settle }: Scene): boolean {
+  const doubled =
+    part.op === 'pow' ? pow(part.args[0], settle(mul(num(2), part.args[1]))) : pow(part, num(2));
+  return (
+    alike(square, doubled) ||
+    (doubled.op === 'pow' && is(doubled.args[1], 1) && alike(square, doubled.args[0]))
+  );
+}
+
+export const quadraticInForm: Rule = {
+  gist: 'treat it as a quadratic',
+  hint: 'The same expression appears twice, once squared. Give it a name, and you have a quadratic.',
+  apply: onEquations((line, unknown, scene) => {
+    const [first, second, ...rest] = unknownPartsOf(line, unknown);
+    if (!first || !second || rest.length || !mayFactor(scene) || isSolved(line, unknown))
+      return null;
+    const [square, part] = isSquareOf(first, second, scene) ? [first, second] : [second, first];
+    if (part.op === 'letter' || has(part, 'root') || !isSquareOf(square, part, scene)) return null;
+    const terms = collected([...termsOf(line.args[0]), ...negated(termsOf(line.args[1]))]);
+    if (terms.some(({ powers }) => powers.some(({ base }) => !mentions(base, unknown))))
+      return null;
+    const of = (kind: Expr): Fraction | undefined =>
+      terms.find((each) => alike(unknownPartOf(each, unknown) ?? num(1), kind))?.coefficient;
+    const [a, b, c] = [of(square), of(part), of(num(1))];
+    const values = a && b && c && pairWith(b.neg().div(a), c.div(a));
+    if (!values) return null;
+    const u = letter(unknown === 'u' ? 'w' : 'u');
+    const quadratic = equation(
+      fromTerms([scaled(toPower(termOf(u), 2), a), scaled(termOf(u), b), term(c)]),
+      num(0),
+    );
+    const factors = values.map(({ n, d, s }) =>
+      add(fromTerms([scaled(termOf(u), d)]), s < 0n ? num(n) : neg(num(n))),
+    );
+    const cases = (name: Expr): Expr =>
+      or(
+        ...(values[0].equals(values[1]) ? [values[0]] : values).map((value) =>
+          equation(name, num(value)),
+        ),
+      );
+    return [
+      {
+        say: say`Let ${equation(u, part)}. The equation becomes the quadratic ${quadratic}.`,
+        to: line,
+        quiet: true,
+      },
+      {
+        say: say`Factor it as ${equation(mul(...factors), num(0))}, which gives ${cases(u)}. Then put ${part} back for ${u}.`,
+        to: cases(part),
+        method: 'factoring',
+      },
+    ];
+  }),
+};

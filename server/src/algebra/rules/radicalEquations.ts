@@ -1,0 +1,67 @@
+import {
+  bare,
+  equation,
+  isSum,
+  mapArgs,
+  mentions,
+  num,
+  pow,
+  splitSign,
+  type Expr,
+} from '../math/expr';
+import { productOf } from '../math/ratios';
+import { unknownPartsOf } from '../math/relations';
+import { divided, fromTerm, termOf, termsOf, toPower } from '../math/terms';
+import { say } from '../math/text';
+import type { Rule } from '../rule';
+import { isolate, onEquations } from './balance';
+import { rootOf } from './radicals';
+
+const MOST_SQUARINGS = 2;
+const RAISE = 'undo the root';
+
+export const undoRoot: Rule = {
+  gist: RAISE,
+  hint: 'The root stands alone, so undo it by raising both sides to a power. Remember to test what you find.',
+  apply: onEquations((line, unknown, scene) => {
+    const target = unknownPartsOf(line, unknown).find(({ op }) => op === 'root');
+    const index = target && rootOf(target)?.index;
+    if (
+      !target ||
+      !index ||
+      scene.steps.filter(({ gist }) => gist === RAISE).length >= MOST_SQUARINGS
+    )
+      return null;
+    const rootIn = (side: Expr): Expr | undefined =>
+      termOf(side).powers.find(
+        ({ base, exponent }) => rootOf(base)?.index === index && exponent.equals(1),
+      )?.base;
+    // A number in front is squared along with the root, where dividing by it would bring fractions.
+    const alone = line.args.find((side) => mentions(rootIn(side) ?? num(1), unknown));
+    const staysWhole = line.args
+      .flatMap(termsOf)
+      .every(({ coefficient }) => !alone || coefficient.divisible(termOf(alone).coefficient));
+    const next = staysWhole && isolate(line, (alone && rootIn(alone)) ?? target, unknown, scene);
+    if (next)
+      return { ...next, hint: 'Get a root alone on its side first, so that a power can undo it.' };
+
+    const power = (side: Expr): Expr => {
+      const own = rootIn(side);
+      if (own)
+        return productOf(
+          fromTerm(toPower(divided(termOf(side), termOf(own)), index)),
+          bare(own.args[0] ?? own),
+        );
+      return isSum(splitSign(side).size)
+        ? pow(side, num(index))
+        : scene.settle(pow(side, num(index)));
+    };
+    const warning = index % 2 ? '' : ' This can bring in false solutions.';
+    return {
+      say: say`${['Square both sides', 'Cube both sides'][index - 2] ?? say`Raise both sides to the power ${index}`}, to undo the root.${warning}`,
+      via: [mapArgs(line, (side) => pow(side, num(index)))],
+      to: equation(power(line.args[0]), power(line.args[1])),
+      effect: 'may add solutions',
+    };
+  }),
+};

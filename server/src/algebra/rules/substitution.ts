@@ -1,0 +1,14 @@
+import { letter, mentions, substitute } from '../math/expr';
+import { listed, say } from '../math/text';
+import type { Rule } from '../rule';
+
+export const substituteValues: Rule = {
+  gist: 'substitute',
+  hint: 'Replace each letter by its value, in brackets, and then follow the order of operations.',
+  apply(line, { task, parent }) {
+    const values = parent ? [] : [...task.given].filter(([name]) => mentions(line, name));
+    if (!values.length) return null;
+    const swaps = values.map(([name, value]) => say`${letter(name)} by ${value}`);
+    return { say: say`Replace ${listed(swaps)}.`, to: substitute(line, task.given) };
+  },
+};

@@ -1,0 +1,58 @@
+import type Fraction from 'fraction.js';
+import type { Expr } from './math/expr';
+import type { Notation } from './math/tex';
+import type { Text } from './math/text';
+
+export type Method =
+  | 'factoring'
+  | 'the quadratic formula'
+  | 'completing the square'
+  | 'square roots'
+  | 'elimination'
+  | 'substitution'
+  | 'long division';
+
+/** What a question asks beyond its math. */
+export interface Wishes {
+  method?: Method;
+  form?: 'fraction' | 'decimal' | 'mixed number' | 'percent' | 'scientific' | 'interval';
+  lineForm?: 'slope-intercept' | 'point-slope' | 'standard';
+  /** Round to this many decimal places. */
+  places?: number;
+  numbers?: 'real' | 'complex';
+  positiveLetters?: boolean;
+  commonFactorOnly?: boolean;
+  graph?: boolean;
+}
+
+export interface Point {
+  x: Fraction;
+  y: Fraction;
+}
+
+/** What is known of a straight line, and what is wanted of it. */
+export interface LineQuestion {
+  wanted: 'slope' | 'equation' | 'slope and intercept' | 'intercepts';
+  points: Point[];
+  slope?: Fraction;
+  /** How the line stands to the equation that the task starts from, if it starts from one. */
+  kinship?: 'same' | 'parallel' | 'perpendicular';
+}
+
+/** A question, understood. */
+export interface Task {
+  goal: 'simplify' | 'factor' | 'divide' | 'solve' | 'system' | 'line';
+  /** The question in our words, so that the student can see how it was taken. */
+  reading: Text;
+  start: Expr;
+  unknowns: string[];
+  /** Values to put in for letters. */
+  given: ReadonlyMap<string, Expr>;
+  line?: LineQuestion;
+  wishes: Wishes;
+  notation: Notation;
+  /** Letters that are taken to be positive, since they stand under an even root. */
+  positive: string[];
+  /** Whether solutions that are not real count. */
+  complex: boolean;
+}

@@ -1,0 +1,90 @@
+import { decline } from '../declined';
+import { valueOf, type Expr } from '../math/expr';
+import { parseTex } from '../math/parse';
+import { tidy } from '../math/tidy';
+import type { Point } from '../task';
+import { piecesOf } from './pieces';
+
+/**
+ * A question as plain lower-case words, with a mark for each formula: `solve Q0 for L1`.
+ * E is an expression, L a lone letter, Q an equation or inequality and P a point. F is the rule of
+ * a function, and V the value at which that function is wanted.
+ */
+export interface Outline {
+  text: string;
+  formulas: Map<string, Expr>;
+  points: Map<string, Point>;
+  /** The name and the letter of the one function that the question defines. */
+  fn?: { name: string; letter: string };
+}
+
+/** Formulas that only name a form. */
+const FORM_NAMES: [RegExp, string][] = [
+  [/^a\+(bi|ib)$/, 'a plus bi'],
+  [/^y=mx\+[bc]$/, 'slope intercept'],
+  [/^ax\+by=c$/i, 'standard'],
+];
+/** `f(x)` and `P(3)` are functions; `x(x+1)` and `P(1+rt)` are products. */
+const LOOKS_LIKE_FUNCTION =
+  /(?<![a-z\\])[fg](?:\^\{-1\})?\(|(?<!\\[a-z]*)[a-z]\(-?(?:[a-z]|[\d.]+)\)/i;
+const DERIVATIVE = /\\frac\{d(?:\^\{\d\})?[a-z]?\}\{d(?:[a-z]|\}[a-z])/;
+
+export function outlineOf(question: string): Outline {
+  const outline: Outline = { text: '', formulas: new Map(), points: new Map() };
+  let text = '';
+  for (const [at, piece] of piecesOf(question).entries()) {
+    if ('words' in piece) text += plainWords(piece.words);
+    else {
+      const tight = piece.tex.replace(/\s/g, '');
+      const form =
+        /\b(form|in|as)\s*$/.test(text) && FORM_NAMES.find(([pattern]) => pattern.test(tight));
+      text += ` ${form ? form[1] : markFor(piece.tex, at, outline)} `;
+    }
+  }
+  return {
+    ...outline,
+    text: text
+      .replace(/\s+/g, ' ')
+      .trim()
+      .replace(/(?<=E\d+) =( _+)?$/, ''),
+  };
+}
+
+function plainWords(prose: string): string {
+  return prose
+    .toLowerCase()
+    .replace(/what['’]?s\b/g, 'what is')
+    .replace(/(?<=[a-z])[-!]|[.,:;?()]/g, ' ');
+}
+
+function markFor(source: string, at: number, outline: Outline): string {
+  const tex = source.replace(/\\left|\\right/g, '');
+  const tight = tex.replace(/\s/g, '');
+  const keep = (kind: string, expr: Expr): string => {
+    outline.formulas.set(kind + at, expr);
+    return kind + at;
+  };
+
+  const [, x, y] = /^\(([^,]+),([^,]+)\)$/.exec(tight.replace('{,}', ',')) ?? [];
+  if (x && y) {
+    const coordinate = (part: string): Point['x'] =>
+      valueOf(tidy(parseTex(part))) ?? decline('a point that is not two numbers');
+    outline.points.set(`P${at}`, { x: coordinate(x), y: coordinate(y) });
+    return `P${at}`;
+  }
+  const [, name, letter, rule] = /^([a-z]) ?\(([a-z])\) ?=(.+)$/i.exec(tex) ?? [];
+  if (name && letter && rule && !outline.fn && !LOOKS_LIKE_FUNCTION.test(rule)) {
+    outline.fn = { name, letter };
+    return keep('F', parseTex(rule));
+  }
+  const [, called, argument] = /^([a-z]) ?\(([^()]+)\)$/i.exec(tex) ?? [];
+  if (argument && called === outline.fn?.name) return keep('V', parseTex(argument));
+  if (LOOKS_LIKE_FUNCTION.test(tex.replace(/ (?=\()/g, '')) || DERIVATIVE.test(tight))
+    decline('a function');
+
+  const expr = parseTex(tex);
+  return keep(
+    expr.op === 'letter' ? 'L' : expr.op === 'relation' || expr.op === 'between' ? 'Q' : 'E',
+    expr,
+  );
+}
