@@ -29,6 +29,7 @@ export function parseMath(tex: string): Expr | null {
   const plain = withoutStyling(tex)
     .replace(/(?<![\d.])[1-9]\d{0,2}(?:\{,\}\d{3})+(?!\d)/g, (number) => number.replace(/\D/g, ''))
     .replace(/\{,\}/g, '.')
+    .replace(/\\(sin|cos|tan)\^\{-1\}/g, '\\arc$1 ')
     .replace(/([\d.]+)\s*\\%/g, '($1/100)')
     .replace(/\\%/g, '(1/100)')
     // The parser takes `0.5(12)` for a repeating decimal and `2e-1` for 0.2.

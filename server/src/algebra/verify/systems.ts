@@ -1,9 +1,10 @@
 import { evaluate, type Point } from '@sqo/domain/answers/evaluate';
 import type { Expr } from '@sqo/domain/answers/parse';
-import { value } from '@sqo/domain/answers/values';
+import { isZero, value } from '@sqo/domain/answers/values';
 
-const MAX_ROUNDS = 50;
-const PRECISION = 1e-10;
+const MAX_ROUNDS = 40;
+const SETTLING_ROUNDS = 2;
+const PRECISION = 1e-9;
 
 function dot(a: number[], b: number[]): number {
   return a.reduce((total, x, at) => total + x * (b[at] ?? 0), 0);
@@ -18,22 +19,28 @@ function moved(from: number[], along: number[], by: number): number[] {
  * is only a candidate: a system with no solution ends somewhere too.
  */
 export function nearestSolution(gaps: Expr[], letters: string[], start: Point): Point | null {
-  const pointAt = (place: number[], error = 0): Point => ({
-    ...start,
-    ...Object.fromEntries(letters.map((letter, at) => [letter, value(place[at] ?? 0, 0, error)])),
-  });
+  const pointAt = (place: number[], precision = 0): Point => {
+    const point = { ...start };
+    place.forEach((x, at) => (point[letters[at] ?? ''] = value(x, 0, precision * Math.abs(x))));
+    return point;
+  };
+  const heights = gaps.map(
+    (gap) => (at: number[]) => evaluate(gap, pointAt(at), 'real')?.re ?? NaN,
+  );
   let place = letters.map((letter) => evaluate(letter, start)?.re ?? 0);
-  for (let round = 0; round < MAX_ROUNDS; round++) {
-    const heights = gaps.map(
-      (gap) => (at: number[]) => evaluate(gap, pointAt(at), 'real')?.re ?? NaN,
-    );
+  for (let round = 0, settled = 0; settled < SETTLING_ROUNDS; round++) {
     const step = shortestStep(heights, place);
     place = moved(place, step, 1);
-    const error = PRECISION * (1 + Math.hypot(...place));
-    if (!Number.isFinite(error)) return null;
-    if (Math.hypot(...step) < error) return pointAt(place, 10 * error);
+    if (round === MAX_ROUNDS || !place.every(Number.isFinite)) return null;
+    if (Math.hypot(...step) < PRECISION * (1 + Math.hypot(...place))) settled++;
   }
-  return null;
+  // Rounding leaves a trace where the solution is zero, but a wavelength can really be that small.
+  const cleaned = pointAt(
+    place.map((x) => (Math.abs(x) < PRECISION ? 0 : x)),
+    PRECISION,
+  );
+  const isSolved = gaps.map((gap) => evaluate(gap, cleaned)).every((rest) => rest && isZero(rest));
+  return isSolved ? cleaned : pointAt(place, PRECISION);
 }
 
 /** Meets one linearised equation after another, each time moving so as to keep those before. */

@@ -1,0 +1,149 @@
+import { evaluate, type Point } from '@sqo/domain/answers/evaluate';
+import { sameExpression } from '@sqo/domain/answers/sampling';
+import { solutionsOf } from '../verify/solutions';
+import { judgeArithmetic, type Outcome } from './arithmetic';
+import {
+  isAssignment,
+  isNearMiss,
+  pointsWhere,
+  sharesLetter,
+  variety,
+  type Claim,
+  type Fact,
+} from './facts';
+import type { Finding } from './findings';
+import { shown, shownNumber, type Side } from './sides';
+
+/** What came before an equation. */
+interface Background {
+  /** Equations in the very same letters, the latest first. */
+  earlier: Fact[];
+  /** Equations that still hold and bear on its letters, and some points that satisfy them. */
+  known: Fact[];
+  points: Point[];
+}
+
+interface Conflict {
+  detail: string;
+  /** Where the equation should have held. */
+  points: Point[];
+  against: Fact[];
+}
+
+/** An equation that follows from nothing is a slip only where it cannot be a new premise. */
+export function objectionTo(claim: Claim, fact: Fact, background: Background): Finding {
+  const conflict =
+    brokenIdentity(claim, fact) ??
+    brokenStep(claim, fact, background.earlier) ??
+    contradiction(claim, fact, background);
+  const { earlier, known } = background;
+  if (!conflict) {
+    const isChosen = claim.role === 'supposed' || known.every(isAssignment);
+    return {
+      kind: (isAssignment(fact) ? isChosen : earlier.length === 0) ? 'premise' : 'doubtful',
+    };
+  }
+  const outcomes = [...conflict.points, ...earlier.flatMap(rootsOf)].map((point) =>
+    outcomeAt(claim, point),
+  );
+  if (outcomes.includes('right') && isAssignment(fact)) return { kind: 'consequence' };
+  const isExcused =
+    outcomes.some((outcome) => outcome === 'right' || outcome === 'doubtful') ||
+    [claim.left, claim.right].some(isUncertain) ||
+    conflict.against.some(({ isLoose }) => isLoose);
+  return isExcused ? { kind: 'doubtful' } : { kind: 'wrong', detail: conflict.detail };
+}
+
+function rootsOf(line: Fact): Point[] {
+  return line.letters.length === 1 ? solutionsOf([[line]], {}, 'complex') : pointsWhere([line], []);
+}
+
+function brokenIdentity({ left, right, role }: Claim, fact: Fact): Conflict | null {
+  const points = pointsWhere([], fact.letters);
+  const areExpressions = [left, right].every(
+    ({ letters, readings }) => letters.length > 0 && typeof readings[0] !== 'string',
+  );
+  // `3x + 2 = 3x + 5` is an equation with no solution: neither side was worked out from the other.
+  const [a, b] = [left, right].map(({ math }) => math.replace(/[-+\d.\s]+/g, '#'));
+  if (role !== 'rewritten' && !(areExpressions && a !== b && isNearMiss(fact, points))) return null;
+  return {
+    detail: `${shown(left.math)} is not equal to ${shown(right.math)}`,
+    points: points.slice(0, 1),
+    against: [],
+  };
+}
+
+function brokenStep({ role }: Claim, fact: Fact, earlier: Fact[]): Conflict | null {
+  const [previous] = earlier;
+  if (!previous || role === 'supposed') return null;
+  // "x - 2 = 0 or x + 3 = 0" lists two cases, where "2x = 10, or x = 5" says one thing twice.
+  const isSibling =
+    role === 'listed' ||
+    (role === 'alternative' &&
+      previous.math.split(' = ').some((side) => fact.math.split(' = ').includes(side)));
+  let source: Fact | undefined;
+  if (fact.letters.length > 1) {
+    source =
+      isSibling || role === 'stated'
+        ? undefined
+        : earlier.slice(0, 3).find((line) => isNearMiss(fact, rootsOf(line)));
+  } else if (isSibling) {
+    const [, parent] = earlier;
+    source =
+      isAssignment(fact) && parent && variety(rootsOf(parent), fact.letters) > 1
+        ? parent
+        : undefined;
+  } else if (!isAssignment(previous) && rootsOf(previous).length > 0) {
+    source = previous;
+  }
+  if (!source) return null;
+  return {
+    detail: `${shown(fact.math)} does not follow from ${shown(source.math)}`,
+    points: rootsOf(source),
+    against: [source],
+  };
+}
+
+function contradiction(
+  { role }: Claim,
+  fact: Fact,
+  { known, points }: Background,
+): Conflict | null {
+  // Once a lone letter has been found, it is free to serve in the next problem.
+  const isOneLetter = [fact, ...known].every(({ letters }) => letters.length === 1);
+  if (role !== 'derived' || isOneLetter || points.length < 4) return null;
+  const isReassigned =
+    isAssignment(fact) && known.some((one) => isAssignment(one) && sharesLetter(one, fact.letters));
+  const isPinned = variety(points, fact.letters) <= 2;
+  if (isPinned ? isReassigned : !isNearMiss(fact, points)) return null;
+  const others = known.slice(-3).map(({ math }) => shown(math));
+  return {
+    detail: `${shown(fact.math)} does not agree with ${others.join(' and ')}`,
+    points,
+    against: known,
+  };
+}
+
+function isUncertain({ isFragment, math, readings: [first, ...others] }: Side): boolean {
+  const mayHoldUnit = /(?:\.\d+|10\^\{-?\d+\}) [msgLNJWVKM]\b/.test(math);
+  return (
+    isFragment ||
+    mayHoldUnit ||
+    others.some((other) => first !== undefined && !sameExpression(first, other))
+  );
+}
+
+/** Whether rounding, a percent sign or a unit may be all that parts the two sides at this point. */
+function outcomeAt(claim: Claim, point: Point): Outcome | null {
+  const substituted = (side: Side): Side => {
+    const amount = evaluate(side.readings[0] ?? 0, point, 'real')?.re;
+    if (side.letters.length === 0 || amount === undefined) return side;
+    const math = `${shownNumber(amount)}+0`;
+    return { ...side, text: math, math, readings: [Number(amount.toPrecision(8))] };
+  };
+  const mayBeRounded =
+    claim.isApproximate || /\d[.,]\d|[«%]/.test(claim.left.text + claim.right.text);
+  return mayBeRounded
+    ? judgeArithmetic(substituted(claim.left), substituted(claim.right), claim)
+    : null;
+}
