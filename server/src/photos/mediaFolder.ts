@@ -18,8 +18,8 @@ export interface MediaFolder {
   locate(path: string): string;
   /** Removes a file or a folder, if it is there. */
   remove(path: string): Promise<void>;
-  /** Every file, with the drafts that a crash left behind, so that a sweep removes those too. */
-  list(): AsyncIterable<MediaFile>;
+  /** The files under a folder, or all of them. Drafts that a crash left are listed for sweeping. */
+  list(folder?: string): AsyncIterable<MediaFile>;
 }
 
 /** No part starts with a dot, so no path leaves the root or names the root itself. */
@@ -69,12 +69,12 @@ export function createMediaFolder(folder: string): MediaFolder {
     }
   }
 
-  async function* filesUnder(parent: string): AsyncGenerator<MediaFile> {
-    const listing = readdir(join(root, parent), { withFileTypes: true });
+  async function* list(parent = ''): AsyncGenerator<MediaFile> {
+    const listing = readdir(parent ? locate(parent) : root, { withFileTypes: true });
     for (const entry of await listing.catch(on('ENOENT', []))) {
       const path = `${parent}/${entry.name}`;
       if (!MEDIA_PATH.test(path)) continue;
-      if (entry.isDirectory()) yield* filesUnder(path);
+      if (entry.isDirectory()) yield* list(path);
       const stats = entry.isFile() && (await stat(locate(path)).catch(on('ENOENT', null)));
       if (stats) yield { path, modifiedAt: stats.mtime };
     }
@@ -83,9 +83,9 @@ export function createMediaFolder(folder: string): MediaFolder {
   return {
     put,
     locate,
+    list,
     copy: async (from, to) => put(to, await readFile(locate(from))),
     read: async (path) => readFile(locate(path)).catch(on('ENOENT', null)),
     remove: async (path) => rm(locate(path), { recursive: true, force: true, maxRetries: 3 }),
-    list: () => filesUnder(''),
   };
 }
