@@ -8,7 +8,8 @@ const PROBLEMS = {
   empty: 'This file is empty. Choose the photo again.',
   pdf: 'This is a PDF. Take a screenshot of the question and choose that instead.',
   svg: 'This is an SVG drawing. Take a screenshot of it and choose that instead.',
-  format: 'This file is not a photo. Choose a JPEG, PNG, HEIC, WebP or AVIF image.',
+  format:
+    'This file is not a photo that the app can open. Choose a JPEG, PNG, HEIC, WebP or AVIF image.',
   damaged: 'This photo is damaged or incomplete. Take it again or choose another.',
   bytes: `This file is over ${INCOMING_PHOTO.bytes / 1e6} MB. Choose a smaller photo.`,
   pixels: `This photo has over ${INCOMING_PHOTO.pixels / 1e6} megapixels. Choose a smaller one.`,

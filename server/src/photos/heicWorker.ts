@@ -1,12 +1,21 @@
 import decode from 'heic-decode';
+import sharp from 'sharp';
 import workerpool from 'workerpool';
-import { imageOf, type Pixels, pixelsOf } from './pixels';
 import { storedForm } from './storedForm';
 
-/** Shrinks here, so that only a stored photo's worth of pixels goes back to the server. */
-async function decodeHeic(buffer: Uint8Array): Promise<Pixels> {
-  return pixelsOf(storedForm(imageOf({ ...(await decode({ buffer })), channels: 4 })));
+/** One image of a HEIC file as a nearly lossless JPEG of the stored size, or null if it is damaged. */
+async function convert(buffer: Uint8Array, index: number): Promise<Uint8Array | null> {
+  // The decoder turns the pixels upright itself, so the EXIF orientation must not follow them.
+  const image = await decode
+    .all({ buffer })
+    .then((images) => images[index]?.decode())
+    .catch(() => null);
+  if (!image) return null;
+  const raw = { width: image.width, height: image.height, channels: 4 } as const;
+  return storedForm(sharp(image.data, { raw, limitInputPixels: false }))
+    .jpeg({ quality: 100, chromaSubsampling: '4:4:4', optimiseCoding: false })
+    .toBuffer();
 }
-export type DecodeHeic = typeof decodeHeic;
+export type Convert = typeof convert;
 
-workerpool.worker({ decodeHeic });
+workerpool.worker({ convert });

@@ -1,10 +1,8 @@
-import { createRequire } from 'node:module';
-import { fileURLToPath, pathToFileURL } from 'node:url';
 import { badPhoto, INCOMING_PHOTO, STORED_PHOTO } from '@sqo/domain/photos';
-import sharp from 'sharp';
-import workerpool from 'workerpool';
-import type { DecodeHeic } from './heicWorker';
-import { imageOf, type Pixels, pixelsOf } from './pixels';
+import sharp, { type Sharp } from 'sharp';
+import { whyNoPhoto } from './fileKind';
+import { heicAsJpeg } from './heic';
+import { oneAtATime } from './oneAtATime';
 import { storedForm } from './storedForm';
 
 export interface TakenPhoto {
@@ -15,48 +13,51 @@ export interface TakenPhoto {
 }
 
 export interface Intake {
-  /** Rejects with `badPhoto` if the bytes are no photo that we can store. */
+  /** Rejects with `badPhoto` if the file is at fault. Any other failure is worth a retry. */
   take(bytes: Buffer): Promise<TakenPhoto>;
   close(): Promise<void>;
 }
 
-async function compress(pixels: Pixels, quality = 85): Promise<Buffer> {
-  const jpeg = await imageOf(pixels).jpeg({ quality }).toBuffer();
-  return jpeg.length <= STORED_PHOTO.bytes ? jpeg : compress(pixels, quality - 15);
+const THUMBNAIL_SIDE = 320;
+const QUALITY = 85;
+/** Decoding more pixels than this can take so much memory that such photos wait their turn. */
+const HEAVY_PIXELS = 50_000_000;
+
+function open(bytes: Buffer): Sharp {
+  // Many phones write JPEGs that draw a warning and decode perfectly well.
+  return sharp(bytes, { failOn: 'error', limitInputPixels: false });
+}
+
+function damaged(): never {
+  throw badPhoto('damaged');
+}
+
+async function compress(bytes: Buffer, quality = QUALITY): Promise<TakenPhoto> {
+  const { data: jpeg, info } = await storedForm(open(bytes))
+    .jpeg({ quality })
+    .toBuffer({ resolveWithObject: true })
+    .catch(damaged);
+  if (jpeg.length > STORED_PHOTO.bytes) return compress(bytes, quality - 15);
+  const thumbnail = await sharp(jpeg)
+    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .jpeg()
+    .toBuffer();
+  return { jpeg, thumbnail, width: info.width, height: info.height };
 }
 
 export function createIntake(): Intake {
-  const tsx = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
-  const pool = workerpool.pool(fileURLToPath(new URL('heicWorker.ts', import.meta.url)), {
-    maxWorkers: 1,
-    workerType: 'process',
-    forkOpts: { execArgv: ['--import', tsx], serialization: 'advanced' },
-  });
+  const heavy = oneAtATime();
   return {
     async take(bytes) {
-      if (!bytes.length) throw badPhoto('empty');
-      if (bytes.length > INCOMING_PHOTO.bytes) throw badPhoto('bytes');
-      if (bytes.subarray(0, 5).includes('%PDF-')) throw badPhoto('pdf');
-      const image = sharp(bytes, { limitInputPixels: false });
-      const header = await image.metadata().catch(() => Promise.reject(badPhoto('format')));
-      if (header.format === 'svg') throw badPhoto('svg');
-      if (header.width * header.height > INCOMING_PHOTO.pixels) throw badPhoto('pixels');
-      const pixels = await Promise.resolve(
-        header.compression === 'hevc'
-          ? pool.exec<DecodeHeic>('decodeHeic', [bytes])
-          : pixelsOf(storedForm(image)),
-      ).catch(() => Promise.reject(badPhoto('damaged')));
-      const [jpeg, thumbnail] = await Promise.all([
-        compress(pixels),
-        imageOf(pixels)
-          .resize(320, 320, { fit: 'inside', withoutEnlargement: true })
-          .jpeg()
-          .toBuffer(),
-      ]);
-      return { jpeg, thumbnail, width: pixels.width, height: pixels.height };
+      const problem = bytes.length > INCOMING_PHOTO.bytes ? 'bytes' : whyNoPhoto(bytes);
+      if (problem) throw badPhoto(problem);
+      const header = await open(bytes).metadata().catch(damaged);
+      const pixels = header.width * header.height;
+      if (pixels > INCOMING_PHOTO.pixels) throw badPhoto('pixels');
+      if (header.compression === 'hevc')
+        return compress(await heavy.run(() => heicAsJpeg(bytes, header)));
+      return pixels > HEAVY_PIXELS ? heavy.run(() => compress(bytes)) : compress(bytes);
     },
-    async close() {
-      await pool.terminate(true);
-    },
+    close: () => heavy.close(),
   };
 }

@@ -1,0 +1,41 @@
+import { createRequire } from 'node:module';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { badPhoto } from '@sqo/domain/photos';
+import type { Metadata } from 'sharp';
+import workerpool from 'workerpool';
+import type { Convert } from './heicWorker';
+
+const WORKER = fileURLToPath(new URL('heicWorker.ts', import.meta.url));
+const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+const TIME_LIMIT_MS = 120_000;
+
+/**
+ * Phones shoot in Display P3, and the decoder drops the profile that says so. sharp can convert
+ * from a profile only if it finds it in a file, so it goes into the JPEG as an APP2 segment.
+ */
+function withProfile(jpeg: Uint8Array, profile: Buffer | undefined): Buffer {
+  const header = Buffer.from('\xff\xe2..ICC_PROFILE\0\x01\x01', 'latin1');
+  if (!profile || header.length + profile.length > 0xffff) return Buffer.from(jpeg);
+  header.writeUInt16BE(header.length - 2 + profile.length, 2);
+  return Buffer.concat([jpeg.subarray(0, 2), header, profile, jpeg.subarray(2)]);
+}
+
+/** Decoding takes seconds and up to 2 GB, which only the end of its process gives back. */
+export async function heicAsJpeg(
+  bytes: Buffer,
+  { icc, pagePrimary = 0 }: Metadata,
+): Promise<Buffer> {
+  const pool = workerpool.pool(WORKER, {
+    workerType: 'process',
+    forkOpts: { execArgv: ['--import', TSX], serialization: 'advanced' },
+    // Keeps the decoder's complaints out of the server's own output.
+    emitStdStreams: true,
+  });
+  try {
+    const jpeg = await pool.exec<Convert>('convert', [bytes, pagePrimary]).timeout(TIME_LIMIT_MS);
+    if (!jpeg) throw badPhoto('damaged');
+    return withProfile(jpeg, icc);
+  } finally {
+    await pool.terminate(true);
+  }
+}

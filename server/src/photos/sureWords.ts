@@ -1,0 +1,51 @@
+/** Tesseract finds words in anything. This keeps those that are fit to show in a list. */
+
+interface Word {
+  text: string;
+  /** Out of 100. */
+  confidence: number;
+}
+
+export interface Reading {
+  text: string;
+  /** Whether most of the page was read, as print is and handwriting seldom is. */
+  isFluent: boolean;
+}
+
+const SURE = 80;
+const LIKELY = 60;
+/** A word or a number with its punctuation. Among sure words it is mostly right, whatever its score. */
+const ORDINARY = /^[("“$]?(\p{L}[\p{Ll}'’-]+|\d[\d.,:/]*%?)[)"”.,:;?!]*$/u;
+const GAP = '…';
+
+function lettersIn(words: Word[]): number {
+  return words.reduce((sum, { text }) => sum + (text.match(/[\p{L}\d]/gu)?.length ?? 0), 0);
+}
+
+function sureOf(words: Word[]): Word[] {
+  return words.filter(({ confidence }) => confidence >= SURE);
+}
+
+function isReadable(line: Word[]): boolean {
+  return lettersIn(sureOf(line)) > Math.max(2, lettersIn(line) / 4);
+}
+
+/** Marks what it leaves out, or the rest of a formula would pass for all of it. */
+function textOf(line: Word[]): string {
+  return line
+    .map(({ text, confidence }) => (confidence >= LIKELY || ORDINARY.test(text) ? text : GAP))
+    .filter((text, i, texts) => text !== GAP || texts[i - 1] !== GAP)
+    .join(' ');
+}
+
+export function readingOf(lines: Word[][]): Reading {
+  const readable = lines.filter(isReadable);
+  const sure = sureOf(readable.flat());
+  if (lettersIn(sure) > 0.4 * lettersIn(lines.flat())) {
+    return { text: readable.map(textOf).join('\n'), isFluent: true };
+  }
+  const words = sure
+    .map(({ text }) => text)
+    .filter((text) => ORDINARY.test(text) && /\p{L}{4}/u.test(text));
+  return { text: words.join(' '), isFluent: false };
+}
