@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from './Overlay';
+import { Scroller } from './Scroller';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { useLargeText } from './textScale';
@@ -29,11 +30,7 @@ export function Dialog({
     <Overlay label={title} onClose={onClose} onPressOutside={() => Keyboard.dismiss()}>
       <View style={[styles.center, { padding, marginBottom: bottom }]}>
         <View style={[styles.dialog, { backgroundColor: colors.raised, borderColor: colors.line }]}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
+          <Scroller contentStyle={styles.content}>
             <Stack gap="sm">
               <Text role="heading" aria-level={2} variant="heading">
                 {title}
@@ -48,7 +45,7 @@ export function Dialog({
             <Stack gap="sm" style={styles.actions}>
               {actions}
             </Stack>
-          </ScrollView>
+          </Scroller>
         </View>
       </View>
     </Overlay>

@@ -13,10 +13,10 @@ interface GridProps {
 
 /** Graph paper behind the top left corner of its parent. */
 export function Grid({ width, height, fade }: GridProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   const id = useId();
   const stops = [
-    <Stop key="full" offset={0.3} stopColor={colors.line} stopOpacity={0.8} />,
+    <Stop key="full" offset={0.3} stopColor={colors.line} stopOpacity={dark ? 0.6 : 0.8} />,
     <Stop key="gone" offset={1} stopColor={colors.line} stopOpacity={0} />,
   ];
   const lines = [

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
-import { radius, useTheme, type ColorName } from './theme';
+import { radius, space, useTheme, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -42,5 +42,5 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', borderRadius: radius.control },
+  button: { alignItems: 'center', padding: space.sm, borderRadius: radius.control },
 });

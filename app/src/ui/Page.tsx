@@ -1,16 +1,19 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
   type ScrollViewInstance,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Divider } from './Divider';
 import { Grid } from './Grid';
+import { Scroller } from './Scroller';
 import { BAR_TEXT_SCALE, MaxTextScale, useLargeText } from './textScale';
 import { space, useTheme } from './theme';
+
+const GRID_HEIGHT = 84;
 
 export interface PageContent {
   children: ReactNode;
@@ -25,10 +28,8 @@ export interface PageContent {
 
 interface PageProps extends PageContent {
   header?: ReactNode;
-  /** How far down the graph paper reaches. */
-  gridHeight?: number;
-  /** The tab bar then keeps clear of the home bar. */
-  aboveTabBar?: boolean;
+  /** A tab has graph paper behind its header, and the tab bar below it. */
+  tab?: boolean;
 }
 
 /** Owns the safe area, the keyboard and scrolling. Most screens use `Screen` or `TabScreen`. */
@@ -39,13 +40,13 @@ export function Page({
   header,
   toolbar,
   footer,
-  gridHeight,
-  aboveTabBar,
+  tab,
 }: PageProps): ReactElement {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const bottom = aboveTabBar ? 0 : insets.bottom;
+  const [scrolled, setScrolled] = useState(false);
+  const bottom = tab ? 0 : insets.bottom;
   // A fixed footer in large text would leave no room for the content.
   const footerScrolls = useLargeText() && scroll;
   return (
@@ -54,9 +55,7 @@ export function Page({
       keyboardVerticalOffset={-bottom}
       style={[styles.fill, { backgroundColor: colors.ground }]}
     >
-      {gridHeight !== undefined && (
-        <Grid width={width} height={insets.top + gridHeight} fade="downwards" />
-      )}
+      {tab && <Grid width={width} height={insets.top + GRID_HEIGHT} fade="downwards" />}
       <View
         style={[
           styles.fill,
@@ -72,15 +71,18 @@ export function Page({
           {header}
           {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         </MaxTextScale>
+        <View style={{ opacity: scroll && scrolled ? 1 : 0 }}>
+          <Divider />
+        </View>
         {scroll ? (
-          <ScrollView
+          <Scroller
+            contentStyle={styles.content}
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            onScrolled={(offset) => setScrolled(offset > 0)}
           >
             {children}
             {footerScrolls && footer}
-          </ScrollView>
+          </Scroller>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

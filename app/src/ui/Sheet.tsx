@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { BAR_TEXT_SCALE, MaxTextScale } from './textScale';
 import { radius, space, useTheme } from './theme';
@@ -51,13 +52,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
               <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
             </View>
           </MaxTextScale>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
+          <Scroller contentStyle={styles.content}>
             {typeof children === 'function' ? children(closeThen) : children}
-          </ScrollView>
+          </Scroller>
         </View>
       </View>
     </Overlay>

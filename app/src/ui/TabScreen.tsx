@@ -20,7 +20,7 @@ export function TabScreen({ title, actions, ...content }: TabScreenProps): React
       {actions}
     </View>
   );
-  return <Page {...content} header={header} gridHeight={88} aboveTabBar />;
+  return <Page {...content} header={header} tab />;
 }
 
 const styles = StyleSheet.create({

@@ -21,7 +21,6 @@ import { rethrowSignInFailure } from './signInFailure';
 import { Welcome } from './Welcome';
 
 const { signIn } = accountEndpoints;
-const GRID_HEIGHT = 200;
 
 export function SignInScreen({ navigation }: AccountScreenProps<'SignIn'>): ReactElement {
   const client = useClient();
@@ -41,7 +40,7 @@ export function SignInScreen({ navigation }: AccountScreenProps<'SignIn'>): Reac
 
   if (!serverUrl) {
     return (
-      <Page gridHeight={GRID_HEIGHT}>
+      <Page>
         <Welcome />
         <ServerForm />
         <Stack grow />
@@ -49,7 +48,7 @@ export function SignInScreen({ navigation }: AccountScreenProps<'SignIn'>): Reac
     );
   }
   return (
-    <Page gridHeight={GRID_HEIGHT}>
+    <Page>
       <Welcome />
       {expiredEmail ? (
         <Banner

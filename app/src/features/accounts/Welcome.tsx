@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
+import { Grid } from '../../ui/Grid';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { BAR_TEXT_SCALE, MaxTextScale } from '../../ui/textScale';
@@ -9,9 +10,13 @@ import { space, themes } from '../../ui/theme';
 /** The app's icon and name, above the sign-in form. */
 export function Welcome(): ReactElement {
   const { accent, onAccent } = themes.light.colors;
+  const { width } = useWindowDimensions();
   return (
     <MaxTextScale value={BAR_TEXT_SCALE}>
       <Stack gap="sm" style={styles.welcome}>
+        <View style={styles.paper}>
+          <Grid width={width} height={200} fade="downwards" />
+        </View>
         <View aria-hidden style={styles.icon}>
           <Svg width={56} height={56} viewBox="18 18 72 72">
             <Rect x={18} y={18} width={72} height={72} rx={16} fill={accent} />
@@ -36,5 +41,6 @@ export function Welcome(): ReactElement {
 
 const styles = StyleSheet.create({
   welcome: { flexGrow: 1, justifyContent: 'flex-end', marginVertical: space.sm },
+  paper: { position: 'absolute', top: -space.edge, left: -space.edge, right: -space.edge },
   icon: { marginBottom: space.sm },
 });
