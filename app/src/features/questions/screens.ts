@@ -1,3 +1,15 @@
 import type { Screens } from '../../navigation/routes';
+import { EditQuestionScreen } from './editor/EditQuestionScreen';
+import { QuestionScreen } from './QuestionScreen';
 
-export const questionScreens: Screens = {};
+declare module '../../navigation/routes' {
+  interface Routes {
+    /** `reading` corrects what was read in the photo. With no photo, both edit the typed text. */
+    EditQuestion: { id: string; part: 'typed' | 'reading' };
+  }
+}
+
+export const questionScreens: Screens = {
+  Question: QuestionScreen,
+  EditQuestion: EditQuestionScreen,
+};

@@ -1,0 +1,57 @@
+import Crop from 'lucide-react-native/icons/crop';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { ErrorText } from '../../ui/ErrorText';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/Row';
+import { radius, space, useTheme } from '../../ui/theme';
+import type { PhotoEdits } from './usePhotoEdits';
+
+interface PhotoEditorProps {
+  edits: PhotoEdits;
+  locked: boolean;
+}
+
+/** The photo, as large as the screen allows, over its tools. */
+export function PhotoEditor({ edits, locked }: PhotoEditorProps): ReactElement {
+  const { colors } = useTheme();
+  const tool = { variant: 'quiet', disabled: locked || edits.busy } as const;
+  return (
+    <>
+      <View style={[styles.table, { backgroundColor: colors.surface }]}>
+        <View style={styles.photo}>
+          <Image
+            source={{ uri: edits.photo.uri }}
+            aria-label="The captured question"
+            accessible
+            accessibilityIgnoresInvertColors
+            resizeMode="contain"
+            resizeMethod="resize"
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+        <Row wrap justify="space-between">
+          <Row wrap gap="xs">
+            <Button {...tool} label="Crop" icon={Crop} onPress={() => edits.run('crop')} />
+            <Button {...tool} label="Rotate" icon={RotateCw} onPress={() => edits.run('rotate')} />
+          </Row>
+          <IconButton
+            label="Undo"
+            icon={Undo}
+            disabled={tool.disabled || !edits.edited}
+            onPress={edits.undo}
+          />
+        </Row>
+      </View>
+      <ErrorText message={edits.error} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flexGrow: 1, padding: space.xs, borderRadius: radius.panel },
+  photo: { flexGrow: 1, minHeight: 180, margin: space.sm, marginBottom: space.xs },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { ErrorText } from '../../ui/ErrorText';
+import { FormField } from '../../ui/FormField';
+import { LeaveGuard } from '../../ui/LeaveGuard';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { textBesidePhoto } from '../questions/editor/inputs';
+import { PhotoEditor } from './PhotoEditor';
+import { useLeaveCapture } from './useLeaveCapture';
+import { useNewQuestion } from './useNewQuestion';
+import { usePhotoEdits } from './usePhotoEdits';
+
+export function ReviewScreen({ route: { params } }: ScreenProps<'Review'>): ReactElement {
+  const edits = usePhotoEdits(params.photo);
+  const { form } = useNewQuestion(edits.photo, params.courseId);
+  const leave = useLeaveCapture();
+  return (
+    <Screen
+      title="Review"
+      footer={
+        <>
+          <ErrorText message={form.error} />
+          <Row stacks>
+            <Button label="Discard" variant="secondary" disabled={form.busy} onPress={leave} />
+            <Button label="Save" grow busy={form.busy} disabled={edits.busy} onPress={form.submit} />
+          </Row>
+        </>
+      }
+    >
+      <PhotoEditor edits={edits} locked={form.busy} />
+      <FormField control={form.control} name="typedText" {...textBesidePhoto} />
+      <LeaveGuard when={form.formState.isDirty && !form.busy} />
+    </Screen>
+  );
+}

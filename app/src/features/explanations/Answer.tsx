@@ -1,0 +1,60 @@
+import type { AnswerStyle, Explanation } from '@sqo/domain/explanations';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+import { Divider } from '../../ui/Divider';
+import { Panel } from '../../ui/Panel';
+import { Segmented } from '../../ui/Segmented';
+import { Stack } from '../../ui/Stack';
+import { EditButton } from '../questions/EditButton';
+import { Wording } from '../questions/Wording';
+import { Reading } from '../reading/Reading';
+import { AnswerHeading } from './AnswerHeading';
+import { Caveats } from './Caveats';
+import { Concise } from './Concise';
+import { Origin } from './Origin';
+import { Steps } from './Steps';
+import { Working } from './Working';
+
+const TABS: readonly { value: AnswerStyle; label: string }[] = [
+  { value: 'hint', label: 'Hint' },
+  { value: 'steps', label: 'Full steps' },
+  { value: 'concise', label: 'Concise' },
+];
+
+interface AnswerProps {
+  explanation: Explanation;
+  /** The question has changed since. */
+  outdated: boolean;
+}
+
+export function Answer({ explanation, outdated }: AnswerProps): ReactElement {
+  const { id, readAs, working } = explanation;
+  const [tab, setTab] = useState(explanation.style);
+  const [stepsShown, setStepsShown] = useState(1);
+  return (
+    <Stack gap="lg">
+      {readAs && !outdated ? (
+        <Wording title="Read as" text={readAs} action={<EditButton label="Correct" id={id} part="reading" />} />
+      ) : null}
+      <AnswerHeading outdated={outdated} />
+      {readAs && outdated ? <Wording title="Written before your change, for" text={readAs} /> : null}
+      <Caveats explanation={explanation} />
+      <Segmented kind="tabs" label="Explanation" options={TABS} value={tab} onChange={setTab} />
+      <Stack role="tabpanel" gap="sm">
+        {tab === 'hint' && (
+          <>
+            <Panel>
+              <Reading text={explanation.hint} />
+            </Panel>
+            <Button label="Still stuck? Go step by step" variant="quiet" onPress={() => setTab('steps')} />
+          </>
+        )}
+        {tab === 'steps' && <Steps explanation={explanation} shown={stepsShown} onShow={setStepsShown} />}
+        {tab === 'concise' && <Concise explanation={explanation} />}
+      </Stack>
+      {working.length > 0 && <Working working={working} discreet={tab === 'hint'} />}
+      <Divider />
+      <Origin explanation={explanation} />
+    </Stack>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Explanation } from '@sqo/domain/explanations';
+import type { ReactElement } from 'react';
+import { Banner } from '../../ui/Banner';
+import { EditButton } from '../questions/EditButton';
+
+const CAVEATS: Record<Explanation['caveats'][number], string> = {
+  photo_not_read: 'The photo was not read. This answers only the text that you typed.',
+  notes_not_applied: "Your course notes were not applied. This is the solver's own method.",
+};
+
+/** What to know before trusting an answer. */
+export function Caveats({ explanation }: { explanation: Explanation }): ReactElement {
+  const { id, writtenBy, caveats } = explanation;
+  return (
+    <>
+      {writtenBy === 'sample' && (
+        <Banner
+          tone="warning"
+          message="No AI model is set up, but typed algebra gets a real solution."
+          actions={<EditButton label="Type the question" id={id} part="reading" />}
+        />
+      )}
+      {caveats.map((caveat) => (
+        <Banner key={caveat} tone="warning" message={CAVEATS[caveat]} />
+      ))}
+    </>
+  );
+}
