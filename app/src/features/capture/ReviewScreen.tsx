@@ -24,7 +24,13 @@ export function ReviewScreen({ route: { params } }: ScreenProps<'Review'>): Reac
           <ErrorText message={form.error} />
           <Row stacks>
             <Button label="Discard" variant="secondary" disabled={form.busy} onPress={leave} />
-            <Button label="Save" grow busy={form.busy} disabled={edits.busy} onPress={form.submit} />
+            <Button
+              label="Save"
+              grow
+              busy={form.busy}
+              disabled={edits.busy}
+              onPress={form.submit}
+            />
           </Row>
         </>
       }

@@ -20,7 +20,15 @@ export function Viewfinder(): ReactElement {
               stroke={colors.outline}
               strokeWidth={1.5}
             />
-            <Rect x={40} y={72} width={192} height={64} rx={4} fill={colors.accentWash} stroke="none" />
+            <Rect
+              x={40}
+              y={72}
+              width={192}
+              height={64}
+              rx={4}
+              fill={colors.accentWash}
+              stroke="none"
+            />
             <Path
               d="M32 84V72a8 8 0 0 1 8-8H52M220 64h12a8 8 0 0 1 8 8V84M240 124v12a8 8 0 0 1-8 8H220M52 144H40a8 8 0 0 1-8-8V124"
               strokeWidth={3}

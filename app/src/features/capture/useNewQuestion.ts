@@ -1,8 +1,4 @@
-import {
-  questionImagePath,
-  questionText,
-  type Question,
-} from '@sqo/domain/questions';
+import { questionImagePath, questionText, type Question } from '@sqo/domain/questions';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -51,7 +47,8 @@ export function useNewQuestion(photo: Photo | null, firstCourseId?: string | nul
 function lastCourseId(questions: Iterable<Question>): string | null {
   let last: Question | undefined;
   for (const question of questions) {
-    if (question.source === 'phone' && question.createdAt >= (last?.createdAt ?? 0)) last = question;
+    if (question.source === 'phone' && question.createdAt >= (last?.createdAt ?? 0))
+      last = question;
   }
   return last?.courseId ?? null;
 }

@@ -14,7 +14,10 @@ export function useReviewAgain({ imagePath, courseId }: Question): Action<['whol
   return useAction(async (how) => {
     const uri = imagePath && (await account.photos.show(imagePath));
     if (!uri) {
-      throw new Refusal('unreachable', "The full photo isn't on this phone yet. Connect and retry.");
+      throw new Refusal(
+        'unreachable',
+        "The full photo isn't on this phone yet. Connect and retry.",
+      );
     }
     const whole = await new Promise<Photo>((resolve, reject) => {
       Image.getSize(uri, (width, height) => resolve({ uri, width, height }), reject);

@@ -34,10 +34,16 @@ export function Answer({ explanation, outdated }: AnswerProps): ReactElement {
   return (
     <Stack gap="lg">
       {readAs && !outdated ? (
-        <Wording title="Read as" text={readAs} action={<EditButton label="Correct" id={id} part="reading" />} />
+        <Wording
+          title="Read as"
+          text={readAs}
+          action={<EditButton label="Correct" id={id} part="reading" />}
+        />
       ) : null}
       <AnswerHeading outdated={outdated} />
-      {readAs && outdated ? <Wording title="Written before your change, for" text={readAs} /> : null}
+      {readAs && outdated ? (
+        <Wording title="Written before your change, for" text={readAs} />
+      ) : null}
       <Caveats explanation={explanation} />
       <Segmented kind="tabs" label="Explanation" options={TABS} value={tab} onChange={setTab} />
       <Stack role="tabpanel" gap="sm">
@@ -46,10 +52,16 @@ export function Answer({ explanation, outdated }: AnswerProps): ReactElement {
             <Panel>
               <Reading text={explanation.hint} />
             </Panel>
-            <Button label="Still stuck? Go step by step" variant="quiet" onPress={() => setTab('steps')} />
+            <Button
+              label="Still stuck? Go step by step"
+              variant="quiet"
+              onPress={() => setTab('steps')}
+            />
           </>
         )}
-        {tab === 'steps' && <Steps explanation={explanation} shown={stepsShown} onShow={setStepsShown} />}
+        {tab === 'steps' && (
+          <Steps explanation={explanation} shown={stepsShown} onShow={setStepsShown} />
+        )}
         {tab === 'concise' && <Concise explanation={explanation} />}
       </Stack>
       {working.length > 0 && <Working working={working} discreet={tab === 'hint'} />}

@@ -20,7 +20,12 @@ interface ExplainBarProps {
   onStyleChange: (style: AnswerStyle) => void;
 }
 
-export function ExplainBar({ questionId, label, style, onStyleChange }: ExplainBarProps): ReactElement {
+export function ExplainBar({
+  questionId,
+  label,
+  style,
+  onStyleChange,
+}: ExplainBarProps): ReactElement {
   const account = useAccount();
   const online = useAccountState((state) => state.online);
   const allowance = useAllowance();
@@ -29,11 +34,19 @@ export function ExplainBar({ questionId, label, style, onStyleChange }: ExplainB
   return (
     <>
       {spent ? (
-        <Banner tone="warning" message={`Your AI allowance is used up: ${allowanceLeft(allowance)}.`} />
+        <Banner
+          tone="warning"
+          message={`Your AI allowance is used up: ${allowanceLeft(allowance)}.`}
+        />
       ) : (
         <ErrorText message={explain.error} />
       )}
-      <Segmented label="Answer style" options={STYLE_OPTIONS} value={style} onChange={onStyleChange} />
+      <Segmented
+        label="Answer style"
+        options={STYLE_OPTIONS}
+        value={style}
+        onChange={onStyleChange}
+      />
       <Button
         label={label}
         detail={allowance && allowanceLeft(allowance)}

@@ -28,12 +28,21 @@ export function Failure({ question, reason, message }: FailureProps): ReactEleme
         actions={
           <>
             {imagePath && HELPED_BY_CROPPING.includes(reason) ? (
-              <Button label="Crop the photo" variant="quiet" busy={crop.busy} onPress={() => crop.run('cropped')} />
+              <Button
+                label="Crop the photo"
+                variant="quiet"
+                busy={crop.busy}
+                onPress={() => crop.run('cropped')}
+              />
             ) : null}
             {reason === 'several_exercises' ? (
               <EditButton label="Name one" id={id} part="typed" />
             ) : (
-              <EditButton label={inWords ? 'Correct the question' : 'Type the question'} id={id} part="reading" />
+              <EditButton
+                label={inWords ? 'Correct the question' : 'Type the question'}
+                id={id}
+                part="reading"
+              />
             )}
           </>
         }

@@ -28,8 +28,14 @@ export function Progress({ question, attempt }: ProgressProps): ReactElement {
   const online = useAccountState((state) => state.online);
   const stages = STAGES.slice(question.imagePath && !question.correctedText ? 0 : 1);
   const queued = !attempt || attempt.stage === 'queued';
-  const labels = [...(queued ? [placeInLine(attempt?.position)] : []), ...stages.map(({ label }) => label)];
-  const current = Math.max(0, stages.findIndex(({ stage }) => stage === attempt?.stage));
+  const labels = [
+    ...(queued ? [placeInLine(attempt?.position)] : []),
+    ...stages.map(({ label }) => label),
+  ];
+  const current = Math.max(
+    0,
+    stages.findIndex(({ stage }) => stage === attempt?.stage),
+  );
   const now = labels[current] ?? '';
   useEffect(() => AccessibilityInfo.announceForAccessibility(now), [now]);
 

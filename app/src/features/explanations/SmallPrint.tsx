@@ -15,7 +15,12 @@ interface SmallPrintProps {
 }
 
 /** One fact about an answer, quieter than the answer itself. */
-export function SmallPrint({ icon, text, color = 'muted', children }: SmallPrintProps): ReactElement {
+export function SmallPrint({
+  icon,
+  text,
+  color = 'muted',
+  children,
+}: SmallPrintProps): ReactElement {
   const large = useLargeText();
   return (
     <Row align="flex-start">

@@ -29,7 +29,13 @@ export function Steps({ explanation, shown, onShow }: StepsProps): ReactElement 
       </View>
       {shown < steps.length ? (
         <Row stacks>
-          <Button label="Next step" detail={`${shown + 1} of ${steps.length}`} variant="secondary" grow onPress={() => onShow(shown + 1)} />
+          <Button
+            label="Next step"
+            detail={`${shown + 1} of ${steps.length}`}
+            variant="secondary"
+            grow
+            onPress={() => onShow(shown + 1)}
+          />
           <Button label="Show all" variant="quiet" onPress={() => onShow(steps.length)} />
         </Row>
       ) : (

@@ -10,6 +10,10 @@ export function EditButton({
 }: Routes['EditQuestion'] & { label: string }): ReactElement {
   const navigation = useNavigation();
   return (
-    <Button label={label} variant="quiet" onPress={() => navigation.navigate('EditQuestion', target)} />
+    <Button
+      label={label}
+      variant="quiet"
+      onPress={() => navigation.navigate('EditQuestion', target)}
+    />
   );
 }

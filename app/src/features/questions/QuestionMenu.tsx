@@ -56,7 +56,12 @@ export function QuestionMenu({ question, onReviewAgain }: QuestionMenuProps): Re
               icon: Send,
               onPress: () => navigation.navigate('ShareToRoom', { questionId: id }),
             },
-            { label: 'Delete question', icon: Trash, danger: true, onPress: () => setOpen('delete') },
+            {
+              label: 'Delete question',
+              icon: Trash,
+              danger: true,
+              onPress: () => setOpen('delete'),
+            },
           ]}
         />
       )}

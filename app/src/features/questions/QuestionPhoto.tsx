@@ -44,7 +44,10 @@ export function QuestionPhoto({ imagePath, small }: QuestionPhotoProps): ReactEl
         accessibilityHint="Shows it full screen"
         feedback="fade"
         onPress={() => setOpen(true)}
-        style={[styles.frame, { height, backgroundColor: colors.surface, borderColor: colors.line }]}
+        style={[
+          styles.frame,
+          { height, backgroundColor: colors.surface, borderColor: colors.line },
+        ]}
       >
         {uri ? (
           <Image

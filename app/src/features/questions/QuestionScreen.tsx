@@ -75,7 +75,9 @@ function QuestionDetail({ question }: { question: Question }): ReactElement {
       <ErrorText message={reviewAgain.error} />
       {!answered && <QuestionWords question={question} />}
       {explaining && <Progress question={question} attempt={attempt} />}
-      {status === 'failed' && attempt?.failure && <Failure question={question} {...attempt.failure} />}
+      {status === 'failed' && attempt?.failure && (
+        <Failure question={question} {...attempt.failure} />
+      )}
       {explanation && (
         <View key={explanation.createdAt} onLayout={scrollToNewAnswer}>
           <Answer explanation={explanation} outdated={!answered} />

@@ -46,7 +46,8 @@ function Editor({ question, correcting }: EditorProps): ReactElement {
       correctedText: correcting ? (reading ?? opened.recognisedText ?? '') : '',
     },
     async ({ typedText, correctedText }) => {
-      if (!imagePath && !typedText) throw new Refusal('invalid', NEEDS_CONTENT, { field: 'typedText' });
+      if (!imagePath && !typedText)
+        throw new Refusal('invalid', NEEDS_CONTENT, { field: 'typedText' });
       const corrected = correcting && ![reading, opened.correctedText].includes(correctedText);
       const retyped = typedText !== opened.typedText;
       if (corrected || retyped) {

@@ -61,7 +61,12 @@ export function MathField<Values extends FieldValues, Parsed>({
         strip={
           <ChipRow label="Math keys">
             {MATH_KEYS.map((key) => (
-              <Chip key={key.label} label={key.label} spoken={key.spoken} onPress={() => press(key)} />
+              <Chip
+                key={key.label}
+                label={key.label}
+                spoken={key.spoken}
+                onPress={() => press(key)}
+              />
             ))}
           </ChipRow>
         }
