@@ -26,6 +26,8 @@ export const DIALECT = {
     R: '\\mathbb{R}',
     C: '\\mathbb{C}',
     bm: '\\boldsymbol',
+    // TeX's own draws its argument twice, which doubles the work at each level.
+    pmb: '\\boldsymbol',
     nicefrac: '\\tfrac',
     num: ['{#1}', 1],
     si: ['\\mathrm{#1}', 1],

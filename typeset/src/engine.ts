@@ -37,7 +37,7 @@ export type Engine = (formula: Formula, width?: number) => OutlinedFormula | nul
 const adaptor = liteAdaptor();
 RegisterHTMLHandler(adaptor);
 
-/** Nested macros can double a formula at each level, so its length alone bounds nothing. */
+/** Macros expand, so a formula's length alone does not bound the work. */
 class BoundedFactory extends MmlFactory {
   remaining = MAX_NODES;
 

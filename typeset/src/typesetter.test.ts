@@ -73,10 +73,14 @@ describe('the typesetter', () => {
     ['size', tex`\rule{9999em}{9999em}`],
     ['length', 'x+'.repeat(3000)],
     ['depth', `${'{'.repeat(2400)}x${'}'.repeat(2400)}`],
-    ['doubling', `${'\\pmb{'.repeat(30)}x${'}'.repeat(30)}`],
+    ['expansion', tex`\ce{${'H2'.repeat(2400)}}`],
     ['columns', tex`\begin{array}{*{99999999}{c}}x\end{array}`],
   ])('refuses a formula of unbounded %s', async (_, source) => {
     expect(await typeset(source)).toBeNull();
+  });
+
+  test('draws nested bold once', async () => {
+    expect(await svgOf(tex`\pmb{\pmb{\pmb{x}}}`)).toBe(await svgOf(tex`\boldsymbol{x}`));
   });
 
   test.each([tex`\DeclareMathOperator{\sin}{cos}`, tex`\renewcommand{\sin}{2}`, tex`\let\sin\cos`])(
