@@ -1,6 +1,9 @@
 import { createRequire } from 'node:module';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import workerpool from 'workerpool';
+import { UNCHECKED } from './check/findings';
+import type { Hinted } from './check/hint';
+import type { Solution, SolutionChecks } from './check/solution';
 import type { Jobs } from './worker';
 import type { WorkedSolution } from './writeUp';
 
@@ -9,6 +12,10 @@ export type { WorkedSolution };
 export interface Algebra {
   /** A verified solution, or null if the question is declined. */
   solve(question: string): Promise<WorkedSolution | null>;
+  /** Past the time limit, everything is unchecked. */
+  checkSolution(solution: Solution): Promise<SolutionChecks>;
+  /** Past the time limit, the hint counts as spoiling. */
+  hintSpoils(hinted: Hinted): Promise<boolean>;
   /** Starts the child process ahead of the first question. */
   warm(): Promise<void>;
   close(): Promise<void>;
@@ -46,6 +53,12 @@ export function createAlgebra(timeLimitMs = TIME_LIMIT_MS): Algebra {
 
   return {
     solve: (question) => run('solve', [question], null),
+    checkSolution: (solution) =>
+      run('checkSolution', [solution], {
+        steps: solution.steps.map(() => UNCHECKED),
+        answer: UNCHECKED,
+      }),
+    hintSpoils: (hinted) => run('hintSpoils', [hinted], true),
     warm: () => run('ready', [], undefined),
     close: async () => void (await pool.terminate(true)),
   };

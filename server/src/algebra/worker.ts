@@ -1,4 +1,6 @@
 import workerpool from 'workerpool';
+import { hintSpoils } from './check/hint';
+import { checkSolution } from './check/solution';
 import { solve } from './solve';
 import type { WorkedSolution } from './writeUp';
 
@@ -13,6 +15,8 @@ const jobs = {
       return null;
     }
   },
+  checkSolution,
+  hintSpoils,
 };
 export type Jobs = typeof jobs;
 
