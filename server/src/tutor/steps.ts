@@ -1,0 +1,48 @@
+const NUMBERED =
+  /^ ?(?:#+ *)?(?<bold>\*\*)?(?:(?:step|[ée]tape|pass?o|schritt) (?<named>\d+) ?[.:)–-]?|(?<bare>\d{1,2})(?:[.)](?=\s|\*\*|$)|、))(?<closed>\*\*)?:?(?<rest>.*)/i;
+const PART_TITLE = /^[#* ]*(?:part )?\(?[a-h]\)[*: ]*$/i;
+const OPENS_WITH_MATH = /^(?:\$|\\\[|\\\(|\\begin)/;
+
+export interface Steps {
+  steps: string[];
+  /** The number that the model gave the first, if it numbered them. */
+  first: number | null;
+}
+
+function numberOf(line: string): { number: number; rest: string } | null {
+  const { bold, named, bare, closed, rest = '' } = NUMBERED.exec(line)?.groups ?? {};
+  if (!named && !bare) return null;
+  const stillBold = Boolean(bold) !== Boolean(closed) ? '**' : '';
+  return { number: Number(named ?? bare), rest: stillBold + rest.trim() };
+}
+
+/** Each paragraph or bullet, together with the math that follows it. */
+function paragraphsOf(text: string): string[] {
+  const steps: string[] = [];
+  for (const paragraph of text.split(/\n\s*\n|\n(?=[-*•] \p{L}{2})/u)) {
+    const before = OPENS_WITH_MATH.test(paragraph) ? steps.splice(-1) : [];
+    steps.push([...before, paragraph.replace(/^[-*•] (?=\p{L}{2})/u, '')].join('\n\n').trim());
+  }
+  return steps.filter(Boolean);
+}
+
+/** Splits a model's working into steps, without their numbers. No other text is dropped. */
+export function stepsOf(text: string): Steps {
+  const steps: string[][] = [];
+  let lead: string[] = [];
+  let first: number | null = null;
+  let last = 0;
+  for (const line of text.split('\n')) {
+    const start = numberOf(line);
+    if (start && (first === null || start.number === last + 1 || start.number === 1)) {
+      first ??= start.number;
+      last = start.number;
+      steps.push([lead.join('\n').trim(), '', start.rest]);
+      lead = [];
+    } else if (first === null || lead.length > 0 || PART_TITLE.test(line)) lead.push(line);
+    // Without its number, a step's indented lines would read as code.
+    else steps.at(-1)?.push(line.replace(/^ {1,4}/, ''));
+  }
+  if (first === null) return { steps: paragraphsOf(text), first };
+  return { steps: [...steps, lead].map((lines) => lines.join('\n').trim()).filter(Boolean), first };
+}
