@@ -14,7 +14,7 @@ import {
 } from './math/expr';
 import { hasBar } from './math/ratios';
 import { isSolved } from './math/relations';
-import { polynomialOf, termOf } from './math/terms';
+import { flatTermsOf, polynomialOf, termOf } from './math/terms';
 import type { Working } from './rule';
 import { isIrreducible } from './rules/factoring';
 import { isScientific } from './rules/scientific';
@@ -43,7 +43,7 @@ export function isFinished(task: Task, { steps, end }: Working): boolean {
       return end.op !== 'and' && unknowns.every((unknown) => isSolved(end, unknown));
     case 'simplify':
     case 'divide':
-      return isSimplest(end);
+      return isSimplest(end) && !(wishes.expanded && (has(task.start, 'log') || !flatTermsOf(end)));
     default:
       return true;
   }

@@ -1,12 +1,12 @@
 import { decline } from './declined';
-import { bare, equation, replace, type Expr } from './math/expr';
+import { bare, equation, replace, type Expr, type Relation } from './math/expr';
 import { alike, distinct, tex } from './math/tex';
 import { listed, type Text } from './math/text';
-import { tidy } from './math/tidy';
+import { flattened, tidy } from './math/tidy';
 import type { Move, Rule, Scene, Step, Working } from './rule';
 
 /** Working that runs longer or wider than this teaches nothing. */
-const MOST_STEPS = 24;
+const MOST_STEPS = 28;
 const LONGEST_LINE = 900;
 const MOST_ITEMS = 3;
 
@@ -74,8 +74,12 @@ function stepsBy(rule: Rule, line: Expr, scene: Scene): Step[] {
       gist: rule.gist,
       hint: rule.hint,
       ...move,
-      say: rule.itemised && !places.has(line) ? itemised(move.say, items) : move.say,
-      via: move.via?.map((_, at) => written((own) => own.via?.[at] ?? own.to)),
+      rule,
+      say:
+        rule.itemised && !places.has(line) && !move.via?.length
+          ? itemised(move.say, items)
+          : move.say,
+      via: move.via?.map((_, at) => flattened(written((own) => own.via?.[at] ?? own.to))),
       to: tidy(written((own) => own.to)),
       conditions: [...places.values()].flatMap((moves) => moves[index]?.conditions ?? []),
     };
@@ -87,8 +91,9 @@ function inPlaceOf(node: Expr, result: Expr): Expr {
   return { ...result, bracketed: node.bracketed && result.op === 'add' };
 }
 
-function itemised(sentence: Text, calculations: ReturnType<typeof equation>[]): Text {
+function itemised(sentence: Text, calculations: Relation[]): Text {
   const items = distinct(calculations.filter(({ args }) => !alike(...args)));
   if (!items.length || items.length > MOST_ITEMS) return sentence;
-  return (notation) => `${sentence(notation).slice(0, -1)}: ${listed(items)(notation)}.`;
+  return (notation) =>
+    sentence(notation).replace(/\.(?= |$)/, () => `: ${listed(items)(notation)}.`);
 }

@@ -19,6 +19,7 @@ import * as polynomials from './rules/polynomials';
 import * as powerEquations from './rules/powerEquations';
 import * as powers from './rules/powers';
 import * as quadratics from './rules/quadratics';
+import * as quadraticsInForm from './rules/quadraticsInForm';
 import * as radicalEquations from './rules/radicalEquations';
 import * as radicals from './rules/radicals';
 import * as rationalEquations from './rules/rationalEquations';
@@ -29,6 +30,8 @@ import * as systems from './rules/systems';
 import type { Task } from './task';
 
 // The loop takes the first rule that fits, so each list is in the order that a teacher works in.
+
+const routine = (rules: Rule[]): Rule[] => rules.map((rule) => ({ ...rule, routine: true }));
 
 const NOTATION = [
   substitution.substituteValues,
@@ -61,7 +64,7 @@ const TERMS = [
   complex.powerOfI,
   radicals.multiplyRoots,
   powers.multiplyMonomials,
-  polynomials.combineLikeTerms,
+  polynomials.combineWithinBrackets,
 ];
 
 const POWERS_AND_ROOTS = [
@@ -75,6 +78,7 @@ const POWERS_AND_ROOTS = [
   fractions.multiplyByReciprocal,
   rationals.clearSmallFractions,
   rationals.multiplyRationals,
+  rationals.cancelBesideRoots,
 ];
 
 const BRACKETS = [
@@ -82,6 +86,7 @@ const BRACKETS = [
   polynomials.multiplyBrackets,
   polynomials.distribute,
   polynomials.removeBrackets,
+  polynomials.combineLikeTerms,
 ];
 
 const QUOTIENTS = [
@@ -100,8 +105,7 @@ const QUOTIENTS = [
 
 export const SIMPLIFYING: Rule[] = [
   ...NOTATION,
-  ...NUMBERS,
-  ...TERMS,
+  ...routine([...NUMBERS, ...TERMS]),
   ...POWERS_AND_ROOTS,
   ...BRACKETS,
   ...QUOTIENTS,
@@ -115,6 +119,7 @@ const FACTORING = [
   factoring.perfectSquare,
   factoring.trinomial,
   factoring.grouping,
+  factoring.squareWithin,
   factoring.factorTheorem,
 ];
 
@@ -123,11 +128,10 @@ export const SOLVING: Rule[] = [
   cases.splitPlusMinus,
   ...NOTATION,
   exponentialEquations.commonBase,
-  ...NUMBERS,
-  ...TERMS,
+  ...routine([...NUMBERS, ...TERMS]),
   // The shape of an equation is used before brackets are opened, which would hide it.
   quadratics.zeroProduct,
-  quadratics.quadraticInForm,
+  quadraticsInForm.quadraticInForm,
   powerEquations.takeRoots,
   exponentialEquations.takeLogarithms,
   logEquations.equalLogs,
@@ -136,11 +140,11 @@ export const SOLVING: Rule[] = [
   absoluteValues.splitAbsoluteValue,
   rationalEquations.crossMultiply,
   linear.clearDenominators,
-  ...POWERS_AND_ROOTS,
-  ...BRACKETS,
+  linear.divideByBracket,
+  ...routine([...POWERS_AND_ROOTS, ...BRACKETS]),
   radicalEquations.undoRoot,
   inequalities.solveDoubleInequality,
-  ...QUOTIENTS,
+  ...routine(QUOTIENTS),
   linear.unknownHasGone,
   linear.isolateUnknown,
   linear.swapSides,
@@ -154,11 +158,13 @@ export const SOLVING: Rule[] = [
 const FORMS = [decimals.round, decimals.asDecimal, fractions.asMixedNumber, percentages.asPercent];
 
 const SIMPLIFY = [
+  percentages.wordsAsMath,
   scientific.multiplyScientific,
   scientific.addScientific,
   scientific.asScientific,
   scientific.fromScientific,
   ...SIMPLIFYING,
+  radicals.factorUnderRoot,
   logarithms.combineLogs,
   polynomials.orderTerms,
   ...FORMS,
@@ -173,7 +179,7 @@ export function planFor({ goal, wishes }: Task): Rule[] {
     case 'factor':
       return wishes.commonFactorOnly
         ? [factoring.commonFactor]
-        : [polynomials.removeBrackets, polynomials.combineLikeTerms, ...FACTORING, factoring.prime];
+        : [factoring.joinBrackets, polynomials.combineLikeTerms, ...FACTORING, factoring.prime];
     case 'solve':
       return [
         rationalEquations.excludedValues,

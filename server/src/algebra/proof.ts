@@ -1,4 +1,4 @@
-import { evaluate } from '@sqo/domain/answers/evaluate';
+import { attempt } from '@sqo/domain/answers/evaluate';
 import { parseMath } from '@sqo/domain/answers/parse';
 import { decline } from './declined';
 import { has, num, substitute, type Expr } from './math/expr';
@@ -8,22 +8,26 @@ import type { Move, Working } from './rule';
 import { coefficientsOfLine } from './rules/lines';
 import type { LineQuestion, Point, Task } from './task';
 import { compareLines, satisfies } from './verify/lines';
+import type { Change } from './verify/solutions';
 import { settingOf } from './work';
-
-type Change = ReturnType<typeof compareLines>;
 
 const ALLOWED: Partial<Record<NonNullable<Move['effect']>, Change>> = {
   'may add solutions': 'wider',
   'drops solutions': 'narrower',
 };
 
+/** The verifier could take `P(1 + r)` for a function, which no line of ours holds. */
+const LETTER_BEFORE_BRACKET = /(?<!\\[a-z]*)[a-z](?=(\\left)?\()/gi;
+
 /**
  * Declines unless each line follows from the one before, and the last answers the question.
- * The lines are compared as the TeX that the student will see, by code that shares nothing with the rules.
+ * The lines are compared as the TeX that the student will see, by code that shares nothing with
+ * the rules.
  */
 export function prove(task: Task, { steps, end }: Working): void {
   const assume = { positive: task.positive.length > 0, complex: task.complex };
-  const written = (line: Expr): string => tex(substitute(line, task.given), task.notation);
+  const written = (line: Expr): string =>
+    tex(substitute(line, task.given), task.notation).replace(LETTER_BEFORE_BRACKET, '$& \\cdot ');
 
   function expectToFollow(before: Expr, after: Expr, allowed?: Change): void {
     const [was, is] = [written(before), written(after)];
@@ -31,28 +35,34 @@ export function prove(task: Task, { steps, end }: Working): void {
     if (change !== 'same' && change !== allowed) decline(`${is} after ${was} is ${change}`);
   }
 
+  if (end.op === 'verdict' && end.name === 'undefined') {
+    const lines = [task.start, ...steps.slice(0, -1).map(({ to }) => to)];
+    if (!lines.map(written).every(isUndefined)) decline('not undefined for certain');
+    return;
+  }
+
   let line = task.start;
   for (const { to, via = [], aside = [], quiet, inCase, effect } of steps) {
     const allowed = effect && ALLOWED[effect];
     const from = effect === 'starts afresh' ? to : (inCase ?? line);
-    for (const each of via)
+    for (const each of via) {
       expectToFollow(from, each, quiet && task.goal === 'system' ? 'wider' : allowed);
+    }
     for (const { sign, args } of aside) if (sign === '=') expectToFollow(...args);
     if (effect !== 'starts afresh') expectToFollow(line, to, allowed);
     line = to;
   }
 
-  if (task.line) {
-    if (!isTheLine(task, task.line, end)) decline('a line that misses its points');
-  } else if (end.op === 'verdict' && end.name === 'undefined') {
-    const question = parseMath(written(task.start));
-    const isNumeric = task.goal !== 'solve' && !has(substitute(task.start, task.given), 'letter');
-    if (question === null || !isNumeric || evaluate(question)) decline('not undefined for certain');
-  } else {
+  if (!task.line) {
     // A formula holds under the conditions that it states, such as a divisor not being zero.
     const isFormula = task.goal === 'solve' && end.op === 'relation' && has(end.args[1], 'letter');
     expectToFollow(task.start, end, isFormula ? 'wider' : undefined);
-  }
+  } else if (!isTheLine(task, task.line, end)) decline('a line that misses its points');
+}
+
+function isUndefined(expression: string): boolean {
+  const parsed = parseMath(expression);
+  return parsed !== null && attempt(parsed, {}, 'complex') === null;
 }
 
 /** Whether the equation passes through the given point and one step along the wanted direction. */

@@ -31,6 +31,7 @@ export interface Move {
 }
 
 export interface Step extends Move {
+  rule: Rule;
   gist: string | Text;
 }
 
@@ -58,6 +59,8 @@ export interface Rule {
   hint?: string;
   /** The sentence goes on to list each small calculation, where the line holds more than that. */
   itemised?: boolean;
+  /** A concise answer leaves the rule out when it has much else to tell. */
+  routine?: boolean;
   /** Tidying that belongs to the same step. */
   then?: Rule[];
   /** Is offered the line, then its parts from the outside in. `leave` skips a node's parts too. */

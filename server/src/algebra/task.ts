@@ -22,6 +22,7 @@ export interface Wishes {
   numbers?: 'real' | 'complex';
   positiveLetters?: boolean;
   commonFactorOnly?: boolean;
+  expanded?: boolean;
   graph?: boolean;
 }
 
@@ -45,6 +46,8 @@ export interface Task {
   /** The question in our words, so that the student can see how it was taken. */
   reading: Text;
   start: Expr;
+  /** Why the words come to `start`, where the question did not write it out. */
+  setUp?: string;
   unknowns: string[];
   /** Values to put in for letters. */
   given: ReadonlyMap<string, Expr>;

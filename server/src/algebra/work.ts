@@ -1,5 +1,5 @@
 import { follow } from './loop';
-import { has, type Expr } from './math/expr';
+import { has, lettersIn, type Expr } from './math/expr';
 import { isSolved } from './math/relations';
 import { planFor, SIMPLIFYING, SOLVING } from './plans';
 import type { Scene, Working } from './rule';
@@ -20,9 +20,12 @@ export function settingOf(task: Task): Pick<Scene, 'task' | 'settle' | 'solve'> 
 }
 
 /** Whether the line is the answer, though rules could still rewrite it. */
-function isDone({ goal, wishes, unknowns: [unknown] }: Task, line: Expr): boolean {
+function isDone({ goal, wishes, given, unknowns: [unknown] }: Task, line: Expr): boolean {
   if (wishes.form === 'scientific') return isScientific(line);
-  const isFormula = line.op === 'relation' && has(line.args[1], 'letter');
+  const isFormula =
+    line.op === 'relation' &&
+    has(line.args[1], 'letter') &&
+    !lettersIn(line).some((name) => given.has(name));
   return goal === 'solve' && isFormula && !!unknown && isSolved(line, unknown);
 }
 

@@ -86,7 +86,10 @@ export function splitSign(expr: Expr): { negative: boolean; size: Expr } {
 }
 
 export const addendsOf = (expr: Expr): Expr[] => (expr.op === 'add' ? expr.args : [expr]);
+export const openAddendsOf = (expr: Expr): Expr[] => (expr.bracketed ? [expr] : addendsOf(expr));
 export const factorsOf = (expr: Expr): Expr[] => (expr.op === 'mul' ? expr.args : [expr]);
+export const baseOf = (expr: Expr): Expr => (expr.op === 'pow' ? expr.args[0] : expr);
+export const exponentOf = (expr: Expr): Expr => (expr.op === 'pow' ? expr.args[1] : num(1));
 export const casesOf = (expr: Expr): Expr[] => (expr.op === 'or' ? expr.args : [expr]);
 export const nodesOf = (expr: Expr): Expr[] => [expr, ...expr.args.flatMap(nodesOf)];
 
@@ -118,6 +121,12 @@ export function substitute(expr: Expr, values: ReadonlyMap<string, Expr>): Expr 
     const value = node.op === 'letter' ? values.get(node.name) : undefined;
     return value && bracketed(value);
   });
+}
+
+export function withConstant(expr: Expr, name: string): Expr {
+  return replace(expr, (node) =>
+    node.op === 'letter' && node.name === name ? { ...node, op: 'constant' } : null,
+  );
 }
 
 /** All of the items, or null if one is missing. */

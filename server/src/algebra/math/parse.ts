@@ -4,22 +4,25 @@ import { decline } from '../declined';
 import {
   abs,
   add,
-  addendsOf,
   bracketed,
   constant,
+  contains,
   div,
   frac,
+  has,
   integerOf,
   letter,
   log,
   mul,
   neg,
   num,
+  openAddendsOf,
   pow,
   relation,
   root,
-  splitSign,
   signed,
+  splitSign,
+  withConstant,
   type Expr,
   type Sign,
 } from './expr';
@@ -65,7 +68,14 @@ export function parseTex(source: string): Expr {
     return product(factors);
   }
 
-  return read(syntax.parse(text));
+  const expr = read(syntax.parse(text));
+  return contains(expr, isNatural) ? withConstant(expr, 'e') : expr;
+}
+
+/** `e` is a letter like any other, except beside `\ln` or under an exponent that holds a letter. */
+function isNatural(node: Expr): boolean {
+  if (node.op === 'log') return tex(node.args[1]) === 'e';
+  return node.op === 'pow' && tex(node.args[0]) === 'e' && has(node.args[1], 'letter');
 }
 
 function numeral(digits: string): Expr {
@@ -78,7 +88,7 @@ function numeral(digits: string): Expr {
 
 function build(head: string, args: Expr[]): Expr {
   const [first = decline(`an empty ${head}`), second, third] = args;
-  if (head === 'Add') return add(...args.flatMap(openAddends));
+  if (head === 'Add') return add(...args.flatMap(openAddendsOf));
   if (head === 'InvisibleOperator') return sideBySide(args);
   const sign = SIGNS[head];
   if (sign && second && third && args.length === 3) {
@@ -102,7 +112,7 @@ function unary(head: string, of: Expr): Expr {
 }
 
 function binary(head: string, left: Expr, right: Expr): Expr {
-  if (head === 'Subtract') return add(...openAddends(left), neg(right));
+  if (head === 'Subtract') return add(...openAddendsOf(left), neg(right));
   if (head === 'Divide') return frac(left, right);
   if (head === 'Power') return pow(left, right);
   if (head === 'Log') return logarithm(left, right);
@@ -119,8 +129,6 @@ function logarithm(of: Expr, base: Expr): Expr {
   return runsOn ? decline('a logarithm whose end is unclear') : log(of, base);
 }
 
-const openAddends = (expr: Expr): Expr[] => (expr.bracketed ? [expr] : addendsOf(expr));
-
 /** The parser hangs a leading minus on the first factor; on the board it belongs to the product. */
 function product([first = num(1), ...rest]: Expr[]): Expr {
   if (first.op === 'neg' && !first.bracketed && rest.length) {
@@ -135,16 +143,10 @@ function product([first = num(1), ...rest]: Expr[]): Expr {
 
 /** Factors with no sign between them, where a whole number and a fraction are a mixed number. */
 function sideBySide(factors: Expr[]): Expr {
+  const isLoose = (each?: Expr): boolean =>
+    !!each && !each.bracketed && !splitSign(each).size.args.length;
   if (
-    factors
-      .slice(1)
-      .some(
-        (each, at) =>
-          each.op === 'number' &&
-          !each.bracketed &&
-          !factors[at]?.bracketed &&
-          !splitSign(factors[at] ?? each).size.args.length,
-      )
+    factors.some((each, at) => each.op === 'number' && isLoose(each) && isLoose(factors[at - 1]))
   ) {
     decline('a number straight after a number or a letter');
   }

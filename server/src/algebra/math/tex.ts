@@ -1,5 +1,5 @@
 import type Fraction from 'fraction.js';
-import { is, isEquation, type Expr } from './expr';
+import { baseOf, factorsOf, is, isEquation, type Expr } from './expr';
 
 /** How a number that is not whole is written. */
 export type Notation = 'fractions' | 'decimals';
@@ -104,19 +104,23 @@ function productTex(factors: Expr[], notation: Notation): string {
   let written = '';
   // A letter that comes round again starts a new factor: `xy \cdot x^2`, never `xyx^2`.
   let seen = new Set<string>();
-  factors.forEach((factor, index) => {
-    const inner = tex(factor, notation);
-    const wrapped = factor.bracketed || ['add', 'neg', 'plusMinus', 'div'].includes(factor.op);
-    const base = tex(factor.op === 'pow' ? factor.args[0] : factor);
-    const before = factors[index - 1];
-    const runsOn = before?.op === 'log' || (before?.op === 'root' && !wrapped);
-    if (before && (runsOn || (!wrapped && (/^(\d|\\frac)/.test(inner) || seen.has(base))))) {
+  for (const [index, factor] of factors.entries()) {
+    const [inner, base, before] = [tex(factor, notation), tex(baseOf(factor)), factors[index - 1]];
+    const needsBrackets =
+      ['add', 'neg', 'plusMinus', 'div'].includes(factor.op) ||
+      (factorsOf(factor).at(-1)?.op === 'log' && index < factors.length - 1);
+    // `x(y)` would look like a function, so a dot takes the place of such brackets.
+    const afterLetter = /[a-z]$/i.test(written);
+    const wrapped = needsBrackets || (factor.bracketed && !afterLetter);
+    const runsOn =
+      factor.bracketed || before?.op === 'root' || /^(\d|\\frac)/.test(inner) || seen.has(base);
+    if (before && !wrapped && runsOn) {
       const scientific = before.op === 'number' && factor.op === 'pow' && base === '10';
       written += scientific ? ' \\times ' : ' \\cdot ';
       seen = new Set();
     } else if (/\\[a-z]+$/i.test(written)) written += ' ';
     seen.add(base);
     written += wrapped ? inBrackets(inner) : inner;
-  });
+  }
   return written;
 }

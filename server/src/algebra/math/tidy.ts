@@ -1,4 +1,17 @@
-import { add, bare, casesOf, frac, mapArgs, mul, neg, num, or, splitSign, type Expr } from './expr';
+import {
+  add,
+  bare,
+  casesOf,
+  frac,
+  mapArgs,
+  mul,
+  neg,
+  num,
+  openAddendsOf,
+  or,
+  splitSign,
+  type Expr,
+} from './expr';
 
 /** The changes of layout that nobody writes a step for, such as moving a lone minus to the front. */
 export function tidy(expr: Expr): Expr {
@@ -20,6 +33,12 @@ export function tidy(expr: Expr): Expr {
     default:
       return node;
   }
+}
+
+/** Joins sums within sums, and otherwise leaves working as a rule wrote it. */
+export function flattened(expr: Expr): Expr {
+  const node = mapArgs(expr, flattened);
+  return node.op === 'add' ? { ...node, args: node.args.flatMap(openAddendsOf) } : node;
 }
 
 function tidyFraction(top: Expr, bottom: Expr): Expr {

@@ -4,6 +4,7 @@ import {
   addendsOf,
   bare,
   frac,
+  has,
   is,
   mapArgs,
   mul,
@@ -24,6 +25,7 @@ import {
   isOne,
   likeGroups,
   negated,
+  ordered,
   scaled,
   termOf,
   termsOf,
@@ -49,9 +51,19 @@ export const onEquations: typeof onRelations = (apply) =>
 const sidesOf = (line: Expr): string => (line.op === 'between' ? 'all three parts' : 'both sides');
 
 /** A sum reads better with a positive term in front: `7 - 3x`. */
-export function positiveFirst(terms: Term[]): Term[] {
+function positiveFirst(terms: Term[]): Term[] {
   const lead = terms.find(({ coefficient }) => coefficient.gt(0));
   return lead ? [lead, ...terms.filter((each) => each !== lead)] : terms;
+}
+
+/** A side with terms added to it. Those that nothing changes stay as they were written. */
+function withTerms(side: Expr, added: Term[]): Expr {
+  const own = termsOf(side);
+  const terms = likeGroups([...own, ...added]).flatMap(collected);
+  const written = (each: Term): Expr => addendsOf(side)[own.indexOf(each)] ?? fromTerm(each);
+  return add(
+    ...(has(fromTerms(terms), 'letter') ? positiveFirst(terms) : ordered(terms)).map(written),
+  );
 }
 
 /** Takes the same terms away from every side. */
@@ -65,9 +77,7 @@ export function takeAway(line: Expr, terms: Term[], why: Text): Move {
       : say`Subtract ${what} from ${sidesOf(line)}, ${why}.`,
     gist: say`${adds ? 'add' : 'subtract'} ${what}`,
     via: [mapArgs(line, (side) => add(...addendsOf(side), ...opposites.map(fromTerm)))],
-    to: mapArgs(line, (side) =>
-      fromTerms(positiveFirst(collected([...termsOf(side), ...opposites]))),
-    ),
+    to: mapArgs(line, (side) => withTerms(side, opposites)),
   };
 }
 
@@ -101,6 +111,13 @@ function divideOut(
     conditions: nonZero(factorize(by)),
   };
   const turning = turns ? ' That number is negative, so the inequality turns round.' : '';
+  if (is(by, -1)) {
+    return {
+      say: say`Multiply ${sidesOf(line)} by ${by}, which changes every sign.${turning}`,
+      gist: say`multiply by ${by}`,
+      ...move,
+    };
+  }
   if (!factor.powers.length && hasBar(by, task.notation)) {
     const reciprocal = num(factor.coefficient.inverse());
     const why = factor.coefficient.n === 1n ? 'to undo the division' : say`the reciprocal of ${by}`;

@@ -7,6 +7,8 @@ import { inTurn, say } from '../math/text';
 import type { Move, Rule, Scene, Working } from '../rule';
 import { onEquations } from './balance';
 
+const MOST_IN_ONE_STEP = 6;
+
 /** The cases that have solutions, each once; numbers from the smallest up. */
 export function gathered(cases: Expr[]): Expr {
   const rank = (each: Expr): number =>
@@ -82,8 +84,8 @@ export const solveEachCase: Rule = {
       const { start, steps } = working;
       const within = { gist: 'solve each case', to: line, quiet: true, inCase: start };
       if (!steps.length) return [];
-      if (steps.every((step) => !has(step.to, 'pow', 'or') && !step.effect) && !has(start, 'pow')) {
-        return [{ ...inOneStep(say`Solve ${start}`, working), ...within }];
+      if (steps.length <= MOST_IN_ONE_STEP && !steps.some(({ quiet }) => quiet)) {
+        return [{ ...inOneStep(say`Solve ${start}`, working), ...within, effect }];
       }
       return steps.map((step, at) => ({
         ...step,

@@ -63,7 +63,7 @@ export const divideByMonomial: Rule = {
 export const longDivision: Rule = {
   gist: 'use long division',
   hint: 'Use long division. What must the leading term of the divisor be multiplied by, to give the leading term of the dividend?',
-  apply(line, { parent }) {
+  apply(line, { parent, task }) {
     const [dividend, divisor] = (!parent && polynomialsIn(line)) || [[], []];
     const [lead] = divisor;
     const [name] = lettersIn(fromTerms(divisor));
@@ -92,7 +92,11 @@ export const longDivision: Rule = {
         quiet: true,
       });
     }
-    if (left.length && excess(left) >= 0) return null;
+    // A fraction that has a factor to cancel is better reduced than divided.
+    const cancels =
+      !task.wishes.method &&
+      commonFactorOf([factorize(by), factorize(fromTerms(left))]).powers.length > 0;
+    if (left.length && (excess(left) >= 0 || cancels)) return null;
     const isNegative = left[0]?.coefficient.lt(0) ?? false;
     const remainder = left.length
       ? [signed(isNegative, frac(fromTerms(isNegative ? negated(left) : left), by))]

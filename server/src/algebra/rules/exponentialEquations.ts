@@ -72,9 +72,12 @@ export const commonBase: Rule = {
     const base = value ? num(asPower(value)?.base ?? value) : own;
     const [left, right] = base ? line.args.map((side) => inBase(side, base)) : [];
     if (!base || !left || !right) return null;
+    const changesBase = nodesOf(line).some(
+      (node) => node.op === 'pow' && !alike(node.args[0], base),
+    );
     const moves: Move[] = [
       {
-        say: say`Write every number as a power of ${base}.${has(equation(left.exponent, right.exponent), 'mul') ? ' For a power of a power, multiply the exponents.' : ''}`,
+        say: say`Write every number as a power of ${base}.${changesBase ? ' For a power of a power, multiply the exponents.' : ''}`,
         gist: 'write both sides with one base',
         hint: 'Can both sides be written as powers of the same base?',
         to: equation(left.written, right.written),

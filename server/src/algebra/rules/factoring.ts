@@ -38,6 +38,7 @@ import {
 import { alike } from '../math/tex';
 import { formula, say } from '../math/text';
 import type { Move, Rule, Scene } from '../rule';
+import { removeBrackets } from './polynomials';
 import { multiplyMonomials } from './powers';
 
 const bracket = (...terms: Term[]): Expr => bracketed(fromTerms(terms));
@@ -63,6 +64,11 @@ function onPolynomials(
     return isIrreducible(node) ? null : apply(ordered(terms), scene);
   };
 }
+
+export const joinBrackets: Rule = {
+  ...removeBrackets,
+  apply: (node, scene) => (isSum(node) ? removeBrackets.apply(node, scene) : null),
+};
 
 export const commonFactor: Rule = {
   gist: 'take out the common factor',
@@ -208,6 +214,23 @@ export const grouping: Rule = {
   apply: onPolynomials(([a, b, c, d, ...rest]) => {
     if (!a || !b || !c || !d || rest.length) return null;
     return inPairs([a, b, c, d]) ?? inPairs([a, c, b, d]);
+  }),
+};
+
+export const squareWithin: Rule = {
+  gist: 'find the perfect square',
+  hint: 'Three of the terms make a perfect square. Which are they?',
+  apply: onPolynomials((terms) => {
+    for (const spare of terms.length === 4 ? terms : []) {
+      const square = factorize(fromTerms(terms.filter((each) => each !== spare)));
+      if (!exactRootOf(scaled(times(square, spare), -1), 2) || !exactRootOf(sizeOf(spare), 2))
+        continue;
+      return {
+        say: say`Three of the terms make a perfect square.`,
+        to: fromTerms(spare.coefficient.gt(0) ? [spare, square] : [square, spare]),
+      };
+    }
+    return null;
   }),
 };
 

@@ -167,27 +167,23 @@ export const divisionAsFraction: Rule = {
   },
 };
 
+/** An improper fraction as a mixed number; null for any other number. */
+export function mixedNumber({ n, d, s }: Fraction): Expr | null {
+  if (d === 1n || n < d) return null;
+  return signed(s < 0n, { op: 'mixed', args: [num(n / d), num(new Fraction(n % d, d))] });
+}
+
 export const asMixedNumber: Rule = {
   gist: 'write it as a mixed number',
   hint: 'How many whole times does the denominator go into the numerator, and what is left over?',
   apply(node, { task, parent }) {
-    const value = valueOf(node);
     const isResult = !parent || parent.op === 'relation';
-    if (
-      task.wishes.form !== 'mixed number' ||
-      !isResult ||
-      !value ||
-      value.d === 1n ||
-      value.n < value.d
-    )
-      return null;
-    const [whole, left] = [value.n / value.d, value.n % value.d];
+    const value = task.wishes.form === 'mixed number' && isResult && valueOf(node);
+    const to = value && mixedNumber(value);
+    if (!to) return null;
     return {
-      say: say`The denominator ${value.d} goes into ${value.n} with a quotient of ${whole}, which is the whole part, and a remainder of ${left}, which is the new numerator.`,
-      to: signed(value.lt(0), {
-        op: 'mixed',
-        args: [num(whole), num(new Fraction(left, value.d))],
-      }),
+      say: say`Divide ${value.n} by ${value.d}. The quotient, ${value.n / value.d}, is the whole part, and the remainder, ${value.n % value.d}, is the new numerator.`,
+      to,
       last: true,
     };
   },

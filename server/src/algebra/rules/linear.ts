@@ -1,12 +1,19 @@
 import {
   add,
+  addendsOf,
+  bracketed,
   has,
+  is,
+  isEquation,
+  isSum,
   letter,
+  lettersIn,
   mapArgs,
   mentions,
   mul,
   verdict,
   type Expr,
+  type Relation,
   type Sign,
 } from '../math/expr';
 import { nonZero } from '../math/factors';
@@ -14,9 +21,10 @@ import { sizeOf } from '../math/numeric';
 import { hasBar } from '../math/ratios';
 import { isLinearIn, isSolved, swapped } from '../math/relations';
 import { collected, fromTerm, fromTerms, isOne, negated, termsOf } from '../math/terms';
+import type { Notation } from '../math/tex';
 import { say } from '../math/text';
 import type { Rule } from '../rule';
-import { isolate, onRelations } from './balance';
+import { isolate, onEquations, onRelations } from './balance';
 import { cleared, leastCommonDenominator, simpleRatiosOf } from './rationalExpressions';
 
 export const swapSides: Rule = {
@@ -35,58 +43,67 @@ export const swapSides: Rule = {
   }),
 };
 
+const swapEquation: Rule = {
+  ...swapSides,
+  apply: (node, scene) => (isEquation(node) ? swapSides.apply(node, scene) : 'leave'),
+};
+
 export const isolateUnknown: Rule = {
   gist: 'isolate the unknown',
-  then: [
-    {
-      ...swapSides,
-      apply: (node, scene) =>
-        node.op === 'relation' && node.sign === '=' ? swapSides.apply(node, scene) : 'leave',
-    },
-  ],
+  then: [swapEquation],
   apply: onRelations((line, unknown, scene) =>
     isLinearIn(line, unknown) ? isolate(line, letter(unknown), unknown, scene) : null,
   ),
 };
+
+/** In `(a + b)x = c` the bracket is divided by, and not opened. */
+export const divideByBracket: Rule = {
+  ...isolateUnknown,
+  apply: onEquations((line, unknown, scene) => {
+    const [side, other] = line.args.filter((each) => mentions(each, unknown));
+    const isProduct = side && !other && !isSum(side) && has(side, 'add');
+    return isProduct && isLinearIn(line, unknown)
+      ? isolate(line, letter(unknown), unknown, scene)
+      : null;
+  }),
+};
+
+/** `x + 1/2 = 3/4`, `x/4 - 1 = 2` and `2/3 x = 1/5` are quicker to undo one operation at a time. */
+function needsNoClearing(line: Relation, unknown: string, notation: Notation): boolean {
+  const terms = line.args.flatMap(addendsOf);
+  const [own, another] = terms.filter((each) => mentions(each, unknown));
+  if (!own || another || !isLinearIn(line, unknown)) return false;
+  const fractions = terms.filter((each) => hasBar(each, notation));
+  if (!fractions.includes(own)) return true;
+  return lettersIn(line).length === 1 && (fractions.length === 1 || terms.length === 2);
+}
 
 export const clearDenominators: Rule = {
   gist: 'clear the fractions',
   hint: 'Get rid of the fractions first. What could you multiply every term by, so that all the denominators cancel?',
   apply: onRelations((line, unknown, { task }) => {
     const [left, right] = line.args.map((side) => simpleRatiosOf(side, task.notation));
-    if (!left || !right || isSolved(line, unknown) || isSolved(swapped(line), unknown)) return null;
+    if (!left || !right || needsNoClearing(line, unknown, task.notation)) return null;
     const multiple = leastCommonDenominator([...left, ...right]);
-    const by = fromTerm(multiple);
     if (isOne(multiple) || (line.sign !== '=' && multiple.powers.length)) return null;
-    // With a single fraction of the unknown, undoing one operation at a time is quicker.
-    const own = line.args
-      .flatMap(termsOf)
-      .map(fromTerm)
-      .filter((each) => mentions(each, unknown));
-    const isQuick = own.length === 1 && isLinearIn(line, unknown) && !has(by, 'letter');
-    const bars = [...left, ...right].filter(
-      ({ bottom }) => !isOne(termsOf(bottom)[0] ?? multiple),
-    ).length;
-    const isFormula = line.args.some((side) =>
-      termsOf(side).some(({ powers }) =>
-        powers.some(({ base }) => !mentions(base, unknown) && has(base, 'letter')),
-      ),
-    );
-    if (
-      isQuick &&
-      (!own.some((each) => hasBar(each, task.notation)) ||
-        (!isFormula && (bars === 1 || left.length + right.length === 2)))
-    )
-      return null;
-    const conditions = nonZero(multiple).filter((each) => !mentions(each, unknown));
+    const by = fromTerm(multiple);
+    const isSingle = [...left, ...right].filter(({ bottom }) => !is(bottom, 1)).length === 1;
     return {
-      say: say`Multiply every term on both sides by ${bars > 1 ? say`the least common denominator, ${by},` : say`${by},`} to clear the fraction${bars > 1 ? 's' : ''}.`,
-      via: has(by, 'add') ? [] : [mapArgs(line, (side) => mul(by, side))],
+      say: isSingle
+        ? say`Multiply both sides by ${by}, to clear the fraction.`
+        : say`Multiply every term on both sides by the least common denominator, ${by}, to clear the fractions.`,
+      via: has(by, 'add')
+        ? []
+        : [
+            mapArgs(line, (side) =>
+              mul(by, side.op === 'letter' || side.op === 'mul' ? bracketed(side) : side),
+            ),
+          ],
       to: mapArgs(line, (_, at) =>
         add(...(at ? right : left).map((ratio) => cleared(ratio, multiple))),
       ),
       effect: multiple.powers.length ? 'may add solutions' : undefined,
-      conditions,
+      conditions: nonZero(multiple).filter((each) => !mentions(each, unknown)),
     };
   }),
 };

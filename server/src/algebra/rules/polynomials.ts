@@ -84,6 +84,15 @@ export const combineLikeTerms: Rule = {
   },
 };
 
+/** The same rule before brackets are opened, where it only tidies what they hold. */
+export const combineWithinBrackets: Rule = {
+  ...combineLikeTerms,
+  apply: (node, scene) =>
+    ['relation', 'add', 'neg'].includes(scene.parent?.op ?? '')
+      ? null
+      : combineLikeTerms.apply(node, scene),
+};
+
 function wordsForLike(terms: Expr): Omit<Move, 'to'> {
   if (contains(terms, isImaginary)) {
     return {
@@ -134,7 +143,7 @@ export const distribute: Rule = {
     if (!bracket || more.length || !others.every(isMonomial) || !flatTermsOf(bracket)) return null;
     const outside = signed(negative, mul(...others.map(bare)));
     const shown = addendsOf(bracket).map((each) =>
-      signed(negative, mul(...others, bracketed(each))),
+      signed(negative, mul(...others.map(bare), bracketed(each))),
     );
     return {
       say: say`Distribute: multiply each term inside the bracket by the factor outside it.`,
@@ -195,7 +204,7 @@ function binomialCoefficients(n: number): number[] {
 
 export const powerOfSum: Rule = {
   gist: 'expand the power',
-  hint: 'A power of a bracket is the bracket multiplied by itself, which is more than the power of each term.',
+  hint: 'The whole bracket is multiplied by itself. Raising each term separately would miss the mixed terms.',
   apply: expanding((node) => {
     if (node.op !== 'pow' || !isSum(node.args[0])) return null;
     const [[a, b, ...rest], n] = [flatTermsOf(node.args[0]) ?? [], integerOf(node.args[1]) ?? 0];

@@ -1,7 +1,9 @@
 import {
   add,
   bare,
+  baseOf,
   bracketed,
+  exponentOf,
   factorsOf,
   frac,
   has,
@@ -36,13 +38,10 @@ import {
   type Term,
 } from '../math/terms';
 import { alike, distinct } from '../math/tex';
-import { say } from '../math/text';
+import { formula, say } from '../math/text';
 import { tidy } from '../math/tidy';
 import type { Rule } from '../rule';
 import { powerOfNumber } from './arithmetic';
-
-const baseOf = (expr: Expr): Expr => (expr.op === 'pow' ? expr.args[0] : expr);
-const exponentOf = (expr: Expr): Expr => (expr.op === 'pow' ? expr.args[1] : num(1));
 
 /** The factors of a product, through its brackets and without its signs. */
 function leavesOf(expr: Expr): Expr[] {
@@ -181,9 +180,7 @@ export const powerOfProduct: Rule = {
     const [first = size, ...rest] = factorsOf(size);
     const leading = negative && !isNumber(first) ? [num(-1), first] : [signed(negative, first)];
     return {
-      say: has(size, 'pow')
-        ? say`Raise each factor in the bracket to the power. Where a factor is itself a power, multiply the exponents.`
-        : say`Raise each factor in the bracket to the power.`,
+      say: say`Raise each factor in the bracket to the power. For a power of a power, multiply the exponents.`,
       to: mul(...[...leading, ...rest].map((factor) => pow(factor, exponent))),
     };
   },
@@ -308,7 +305,8 @@ export const negativeExponents: Rule = {
           .map(({ base, exponent }) => raised(base, exponent.neg())),
       );
     return {
-      say: say`A negative exponent means a reciprocal: move the power across the fraction bar and make its exponent positive.`,
+      say: say`A negative exponent means a reciprocal, ${formula`A^{-n}=\frac{1}{A^n}`}. The power crosses the fraction bar, and its exponent becomes positive.`,
+      conditions: nonZero(term(1, [...above, ...below].filter(moves).map(powerOf))),
       to: signed(negative, over(side(above, below), side(below, above))),
     };
   },

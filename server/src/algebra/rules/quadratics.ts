@@ -4,7 +4,6 @@ import {
   bracketed,
   equation,
   frac,
-  has,
   is,
   isSum,
   letter,
@@ -13,7 +12,6 @@ import {
   mentions,
   minus,
   mul,
-  neg,
   num,
   or,
   plusMinus,
@@ -23,7 +21,6 @@ import {
   type Expr,
   type Relation,
 } from '../math/expr';
-import { isSolved, unknownPartOf, unknownPartsOf } from '../math/relations';
 import {
   coefficientOf,
   collected,
@@ -43,7 +40,7 @@ import { alike } from '../math/tex';
 import { formula, say } from '../math/text';
 import type { Move, Rule, Scene } from '../rule';
 import { onEquations, takeAway } from './balance';
-import { isIrreducible, pairWith } from './factoring';
+import { isIrreducible } from './factoring';
 
 /** The left side minus the right, if that is a polynomial in the unknown alone of degree 2 or more. */
 function polynomialIn(line: Relation, unknown: string): Term[] | null {
@@ -64,7 +61,8 @@ function coefficientsIn(line: Relation, unknown: string): [Fraction, Fraction, F
   return [coefficientOf(terms, x, 2), coefficientOf(terms, x, 1), coefficientOf(terms, x, 0)];
 }
 
-const mayFactor = ({ task }: Scene): boolean => (task.wishes.method ?? 'factoring') === 'factoring';
+export const mayFactor = ({ task }: Scene): boolean =>
+  (task.wishes.method ?? 'factoring') === 'factoring';
 
 export const standardForm: Rule = {
   gist: 'bring every term to one side',
@@ -243,62 +241,6 @@ export const completeTheSquare: Rule = {
         say: say`The left side is now a perfect square.`,
         to: equation(pow(fromTerms([x, term(half)]), num(2)), num(square.sub(c.div(a)))),
         method: 'completing the square',
-      },
-    ];
-  }),
-};
-
-/** Whether `square` is `part` squared, as `x^4` is of `x^2` and `e^{2x}` of `e^x`. */
-function isSquareOf(square: Expr, part: Expr, { settle }: Scene): boolean {
-  const doubled =
-    part.op === 'pow' ? pow(part.args[0], settle(mul(num(2), part.args[1]))) : pow(part, num(2));
-  return (
-    alike(square, doubled) ||
-    (doubled.op === 'pow' && is(doubled.args[1], 1) && alike(square, doubled.args[0]))
-  );
-}
-
-export const quadraticInForm: Rule = {
-  gist: 'treat it as a quadratic',
-  hint: 'The same expression appears twice, once squared. Give it a name, and you have a quadratic.',
-  apply: onEquations((line, unknown, scene) => {
-    const [first, second, ...rest] = unknownPartsOf(line, unknown);
-    if (!first || !second || rest.length || !mayFactor(scene) || isSolved(line, unknown))
-      return null;
-    const [square, part] = isSquareOf(first, second, scene) ? [first, second] : [second, first];
-    if (part.op === 'letter' || has(part, 'root') || !isSquareOf(square, part, scene)) return null;
-    const terms = collected([...termsOf(line.args[0]), ...negated(termsOf(line.args[1]))]);
-    if (terms.some(({ powers }) => powers.some(({ base }) => !mentions(base, unknown))))
-      return null;
-    const of = (kind: Expr): Fraction | undefined =>
-      terms.find((each) => alike(unknownPartOf(each, unknown) ?? num(1), kind))?.coefficient;
-    const [a, b, c] = [of(square), of(part), of(num(1))];
-    const values = a && b && c && pairWith(b.neg().div(a), c.div(a));
-    if (!values) return null;
-    const u = letter(unknown === 'u' ? 'w' : 'u');
-    const quadratic = equation(
-      fromTerms([scaled(toPower(termOf(u), 2), a), scaled(termOf(u), b), term(c)]),
-      num(0),
-    );
-    const factors = values.map(({ n, d, s }) =>
-      add(fromTerms([scaled(termOf(u), d)]), s < 0n ? num(n) : neg(num(n))),
-    );
-    const cases = (name: Expr): Expr =>
-      or(
-        ...(values[0].equals(values[1]) ? [values[0]] : values).map((value) =>
-          equation(name, num(value)),
-        ),
-      );
-    return [
-      {
-        say: say`Let ${equation(u, part)}. The equation becomes the quadratic ${quadratic}.`,
-        to: line,
-        quiet: true,
-      },
-      {
-        say: say`Factor it as ${equation(mul(...factors), num(0))}, which gives ${cases(u)}. Then put ${part} back for ${u}.`,
-        to: cases(part),
-        method: 'factoring',
       },
     ];
   }),

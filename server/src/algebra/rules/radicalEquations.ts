@@ -7,15 +7,17 @@ import {
   num,
   pow,
   splitSign,
+  verdict,
   type Expr,
 } from '../math/expr';
+import { sizeOf } from '../math/numeric';
 import { productOf } from '../math/ratios';
 import { unknownPartsOf } from '../math/relations';
 import { divided, fromTerm, termOf, termsOf, toPower } from '../math/terms';
 import { say } from '../math/text';
 import type { Rule } from '../rule';
 import { isolate, onEquations } from './balance';
-import { rootOf } from './radicals';
+import { rootName, rootOf } from './radicals';
 
 const MOST_SQUARINGS = 2;
 const RAISE = 'undo the root';
@@ -43,8 +45,21 @@ export const undoRoot: Rule = {
       .every(({ coefficient }) => !alone || coefficient.divisible(termOf(alone).coefficient));
     const next = staysWhole && isolate(line, (alone && rootIn(alone)) ?? target, unknown, scene);
     if (next)
-      return { ...next, hint: 'Get a root alone on its side first, so that a power can undo it.' };
+      return {
+        ...next,
+        gist: 'isolate the root',
+        hint: 'Get a root alone on its side first, so that a power can undo it.',
+      };
 
+    const other = line.args.find((side) => side !== alone) ?? line;
+    if (index % 2 === 0 && alone?.op === 'root' && (sizeOf(other) ?? 0) < 0) {
+      return {
+        say: say`A ${rootName(index)} is never negative, so it cannot equal ${other}.`,
+        gist: 'compare the signs',
+        hint: 'Before you work anything out, ask which signs this root can have.',
+        to: verdict('no solution'),
+      };
+    }
     const power = (side: Expr): Expr => {
       const own = rootIn(side);
       if (own)

@@ -28,17 +28,20 @@ import { sizeOf } from '../math/numeric';
 import { productOf, ratioOf } from '../math/ratios';
 import {
   commonFactorOf,
+  divided,
+  exponentIn,
   flatTermsOf,
   fromTerm,
   fromTerms,
   isMonomial,
   isOne,
+  polynomialOf,
   powerOf,
   scaled,
   term,
   termOf,
   toPower,
-  divided,
+  type Power,
   type Term,
 } from '../math/terms';
 import { formula, say } from '../math/text';
@@ -112,14 +115,15 @@ export const takeOutOfRoot: Rule = {
     const perfect = toPower(outside, index);
     const rest = divided(product, perfect);
     const left = isOne(rest) ? [] : [root(fromTerm(rest), index)];
-    const needsBars = ({ base, exponent }: Term['powers'][number]): boolean =>
+    const needsBars = ({ base, exponent }: Power): boolean =>
       index % 2 === 0 &&
       !exponent.divisible(2) &&
+      exponentIn(rest, base).divisible(2) &&
       (isSum(base) || lettersIn(base).some((name) => !task.positive.includes(name)));
     const taken = outside.powers.map((power) =>
       needsBars(power) ? { ...power, base: abs(power.base) } : power,
     );
-    const kind = ['square', 'cube'][index - 2] ?? 'power';
+    const kind = ['square', 'cube', 'fourth power', 'fifth power'][index - 2] ?? 'power';
     const why = outside.powers.some(needsBars)
       ? ' An even root is never negative, so absolute value bars are needed.'
       : '';
@@ -135,6 +139,23 @@ export const takeOutOfRoot: Rule = {
       ],
       to: mul(fromTerm(term(outside.coefficient, taken)), ...left),
     };
+  },
+};
+
+export const factorUnderRoot: Rule = {
+  gist: 'factor under the root',
+  hint: 'A root cannot be taken term by term. Factor what is under it first.',
+  apply(node) {
+    const found = rootOf(node);
+    const factors =
+      found && isSum(found.under) && polynomialOf(found.under) && factorize(found.under);
+    if (!factors) return null;
+    const holdsPower =
+      wholeRootIn(factors.coefficient.n, found.index) > 1n ||
+      factors.powers.some(({ exponent }) => exponent.gte(found.index));
+    return holdsPower
+      ? { say: say`Factor what is under the root.`, to: root(fromTerm(factors), found.index) }
+      : null;
   },
 };
 

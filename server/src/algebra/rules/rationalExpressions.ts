@@ -223,3 +223,9 @@ export const cancelFactors: Rule = {
     return [factor, cancel];
   },
 };
+
+/** The same rule before a numerator with roots is multiplied out, which would hide its factors. */
+export const cancelBesideRoots: Rule = {
+  ...cancelFactors,
+  apply: (node, scene) => (has(node, 'root') ? cancelFactors.apply(node, scene) : 'leave'),
+};

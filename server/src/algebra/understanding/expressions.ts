@@ -1,7 +1,9 @@
 import {
   add,
+  addendsOf,
   bare,
   bracketed,
+  contains,
   div,
   equation,
   every,
@@ -16,11 +18,24 @@ import {
   num,
   pow,
   root,
+  splitSign,
   type Expr,
 } from '../math/expr';
-import { formula, listed, say } from '../math/text';
+import { formula, listed, say, type Text } from '../math/text';
 import { tidy } from '../math/tidy';
-import { FIND, GIVEN, RELATIONS, THE, wording, type Match, type Request } from './wording';
+import { scientificOf } from '../rules/scientific';
+import type { Wishes } from '../task';
+import {
+  FIND,
+  GIVEN,
+  RELATIONS,
+  THE,
+  withOperands,
+  wording,
+  type Match,
+  type Request,
+  type Wording,
+} from './wording';
 
 const KIND =
   '(?:algebraic|numerical|rational|radical|complex|exponential|polynomial|quadratic|mixed|indicated|improper) ';
@@ -37,15 +52,41 @@ const VERB = [
   `(?:${FIND}|evaluate )(?:the |each )?(?:exact )?(?:value|sum|difference|product|quotient|result)(?: of)?`,
 ].join('|');
 const ORDERS = `(?:(?:and |or |then )*${FULLY}(?:${VERB}) ${FULLY}${THING})*`;
-const FACTOR = `${FULLY}factor(?:i[sz]e)? ${FULLY}(?<common>(?:out )?the (?:gcf|hcf|(?:greatest |highest )?common factor) (?:from |of |in )?)?${THING}${FULLY}(?:by grouping )?`;
+const FACTOR = `${FULLY}factor(?:i[sz]e)? ${FULLY}(?<common>(?:out )?the (?:gcf|hcf|(?:greatest |highest )?common factor) (?:from |(?:out )?of |in )?)?${THING}${FULLY}(?:by grouping )?`;
 const VALUES = '(?:(?:using|for|with) the (?:given )?values? (?:given )?)?';
 
-function simplifying(written: Expr, orders = ''): Request | null {
+export const isPercent = (expr: Expr): boolean => expr.op === 'percent';
+
+/** A calculator takes `80 + 15%` for 92, and a textbook for 80.15. */
+function addsBarePercent(node: Expr): boolean {
+  const terms = addendsOf(node).map((each) => splitSign(each).size);
+  return terms.some(isPercent) && !terms.every(isPercent);
+}
+
+function verbFor(start: Expr, { form, places }: Wishes): string {
+  const { size } = splitSign(start);
+  const isOneNumber =
+    size.op === 'mixed' ||
+    (['number', 'percent', 'frac'].includes(size.op) && size.args.every(isNumber)) ||
+    !!scientificOf(start);
+  if (isOneNumber && (form || places !== undefined || size.op !== 'frac')) return 'Write';
+  return isOneNumber || has(start, 'letter', 'root') ? 'Simplify' : 'Work out';
+}
+
+function simplifying(written: Expr, wishes: Wishes, orders = ''): Request | null {
   const start = bare(written);
-  if (orders.includes('expand') && has(start, 'log')) return null;
+  if (contains(start, addsBarePercent)) return null;
+  if (/expand|distribut|multiply out/.test(orders)) {
+    return {
+      goal: 'simplify',
+      start,
+      reading: say`Expand ${start}`,
+      wishes: { ...wishes, expanded: true },
+    };
+  }
   const divides =
     /divide|quotient/.test(orders) || (start.op === 'div' && !orders.includes('simplify'));
-  const verb = !has(start, 'letter', 'root') ? 'Work out' : divides ? 'Divide' : 'Simplify';
+  const verb = divides && has(start, 'letter') ? 'Divide' : verbFor(start, wishes);
   return { goal: divides ? 'divide' : 'simplify', start, reading: say`${verb} ${start}` };
 }
 
@@ -73,7 +114,7 @@ export function valuesIn(relations: Expr[]): Map<string, Expr> | null {
   return values.size === relations.length ? values : null;
 }
 
-export const whenText = (given: ReadonlyMap<string, Expr>): ReturnType<typeof say> =>
+export const whenText = (given: ReadonlyMap<string, Expr>): Text =>
   say` when ${listed([...given].map(([name, value]) => equation(letter(name), value)))}`;
 
 function substituting({ one, all }: Match): Request | null {
@@ -97,57 +138,29 @@ function applying({ one, outline: { fn } }: Match): Request | null {
 }
 
 /** An operation that is put in words, such as "subtract a from b". */
-function inWords(
-  source: string,
-  build: (a: Expr, b: Expr) => Expr | null,
-): ReturnType<typeof wording> {
+function inWords(source: string, build: (a: Expr, b: Expr) => Expr | null): Wording {
   return wording(
-    `(?:${FIND}|evaluate )?${source.replace(/\b([ab]) /g, '(?<$1><E>) ')}(?:and simplify )?`,
-    ({ all }) => {
+    `(?:${FIND}|evaluate )?${withOperands(source)}(?:and simplify )?`,
+    ({ all, wishes }) => {
       const [a, b = a] = [...all('a'), ...all('b')].map((each) =>
         each.op === 'add' || each.op === 'neg' ? bracketed(each) : each,
       );
       const start = a && b && build(a, b);
-      return start ? simplifying(start) : null;
+      return start ? simplifying(start, wishes) : null;
     },
   );
 }
 
-const isPercent = (expr: Expr): boolean => expr.op === 'percent';
-const isShare = (expr: Expr): boolean =>
-  isPercent(expr) || (expr.op === 'frac' && expr.args.every(isNumber));
-
-function percentOf(
-  source: string,
-  build: (a: Expr, b: Expr) => Partial<Request> | null,
-): ReturnType<typeof wording> {
-  return wording(source.replace(/\b([ab]) /g, '(?<$1><E>) '), ({ one, wishes }) => {
-    const [a, b] = [one('a'), one('b')];
-    const { start, reading, wishes: own } = (!has(add(a, b), 'letter') && build(a, b)) || {};
-    return start && reading
-      ? { goal: 'simplify', start, reading, wishes: { ...wishes, ...own } }
-      : null;
-  });
-}
-
-const whatPercent = (a: Expr, b: Expr): Partial<Request> | null =>
-  isNumber(a) && isNumber(b)
-    ? { start: div(a, b), reading: say`Write ${a} out of ${b}`, wishes: { form: 'percent' } }
-    : null;
-const ofWhat = (a: Expr, b: Expr): Partial<Request> | null =>
-  isNumber(a) && isPercent(b)
-    ? { start: div(a, b), reading: say`${a} is ${b} of which number? That is ${div(a, b)}` }
-    : null;
-
 export const EXPRESSION_WORDINGS = [
-  wording(`(?<before>${ORDERS})(?<math><E> )(?<after>${ORDERS})${FULLY}`, ({ one, words }) =>
-    simplifying(one('math'), `${words.before}${words.after}`),
+  wording(
+    `(?<before>${ORDERS})(?<math><E> )(?<after>${ORDERS})${FULLY}`,
+    ({ one, words, wishes }) => simplifying(one('math'), wishes, `${words.before}${words.after}`),
   ),
   wording(`${FACTOR}(?<math><E> )${FULLY}(?:by grouping )?`, factoring),
   wording(`(?<math><E> )${FACTOR}`, factoring),
-  wording(`${FIND}(?:the |each )square (?<math><E> )`, ({ one }) => {
+  wording(`${FIND}(?:the |each )square (?<math><E> )`, ({ one, wishes }) => {
     const start = one('math');
-    return start.op === 'pow' && is(start.args[1], 2) ? simplifying(start) : null;
+    return start.op === 'pow' && is(start.args[1], 2) ? simplifying(start, wishes) : null;
   }),
   wording(
     `${ORDERS}${VALUES}(?<math><E> )${VALUES}(?:${GIVEN})?(?<values>${RELATIONS})`,
@@ -164,29 +177,4 @@ export const EXPRESSION_WORDINGS = [
   inWords('(?:the )?square root of a ', (a) => (isNumber(a) ? root(bare(a)) : null)),
   inWords('(?:the )?cube root of a ', (a) => (isNumber(a) ? root(bare(a), 3) : null)),
   inWords('the square of a ', (a) => pow(a, num(2))),
-  percentOf(`(?:${FIND}|evaluate )?a of b `, (a, b) =>
-    isShare(a) && !has(b, 'add')
-      ? { start: mul(a, b), reading: say`Find ${a} of ${b}, which is ${mul(a, b)}` }
-      : null,
-  ),
-  percentOf('a is what (?:percent|percentage|%) of b ', whatPercent),
-  percentOf('what (?:percent|percentage|%) of b is a ', whatPercent),
-  percentOf('a is b of (?:what|what number|which number) ', ofWhat),
-  percentOf('b of (?:what|what number|which number) is a ', ofWhat),
-  percentOf('increase a by b ', (a, b) =>
-    isNumber(a) && isPercent(b)
-      ? {
-          start: add(a, mul(b, a)),
-          reading: say`Increase ${a} by ${b}, which is ${add(a, mul(b, a))}`,
-        }
-      : null,
-  ),
-  percentOf('(?:decrease|reduce) a by b ', (a, b) =>
-    isNumber(a) && isPercent(b)
-      ? {
-          start: minus(a, mul(b, a)),
-          reading: say`Decrease ${a} by ${b}, which is ${minus(a, mul(b, a))}`,
-        }
-      : null,
-  ),
 ];

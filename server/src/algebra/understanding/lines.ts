@@ -9,15 +9,17 @@ import type { LineQuestion, Point } from '../task';
 import { FIND, phrase, THE, wording, type Match, type Request } from './wording';
 
 const SLOPE = '(?:slope|gradient) ';
-const LINE = '(?:(?:the|a|each) (?:straight )?line )';
+const LINE = '(?:(?:the|a|each) (?:straight |given )?line )';
 const LINK = '(?:(?:and|that|which|is|has|having|with|whose|given|an?|the) )*';
 const FACTS = {
-  points: `(?:(?:passes|passing|goes|going) )?(?:through|contains|containing|between|joining) (?:the )?(?:(?:two |given )?points? )?<P> (?:(?:and )?<P> )?|points? <P> (?:(?:and )?<P> )?`,
+  points: `(?:(?:passes|passing|goes|going) )?(?:through|contains|containing|between|joining) (?:the |each )?(?:(?:two |given |pair of )*points? )?<P> (?:(?:and )?<P> )?|points? <P> (?:(?:and )?<P> )?`,
   slope: `${SLOPE}(?:of |is |= )?<EQ> `,
   intercept: 'y intercept (?:of |is |at |= )?<EQP> ',
   kin: `(?:parallel|perpendicular) to ${LINE}?<Q> `,
 };
-const DESCRIPTION = `(?<facts>(?:${LINK}(?:${Object.values(FACTS).join('|')}))+)`;
+const PREAMBLE =
+  '(?:through the given points? (?:with the given slope )?|given the slope and (?:the )?y intercept |described )?';
+const DESCRIPTION = `${PREAMBLE}(?<facts>(?:${LINK}(?:${Object.values(FACTS).join('|')}))+)`;
 const OF_EQUATION = `(?:of|for) ${THE}(?:(?:line|equation|graph of|line with equation) )?(?<math><Q> )`;
 
 /** A number, or `m = 3` where the number has a customary letter. */
@@ -94,13 +96,6 @@ function ofEquation(wanted: LineQuestion['wanted']): (match: Match) => Request {
 }
 
 export const LINE_WORDINGS = [
-  wording(`(?:${FIND})?(?:the )?${SLOPE}(?:of )?(?:${LINE}|line )?${DESCRIPTION}`, (match) =>
-    described('slope', match),
-  ),
-  wording(
-    `(?:${FIND}|write )?(?:the |an? )?(?:(?<form>slope intercept|point slope|standard) form (?:of |for )?(?:the |an )?)?equation (?:of |for )?(?:${LINE}|line )?${DESCRIPTION}`,
-    (match) => described('equation', match),
-  ),
   wording(`(?:${FIND})?(?:the )?${SLOPE}${OF_EQUATION}`, ofEquation('slope')),
   wording(
     `(?:${FIND})?(?:the )?${SLOPE}and (?:the )?y intercept ${OF_EQUATION}`,
@@ -116,5 +111,12 @@ export const LINE_WORDINGS = [
       match.wishes.lineForm && match.wishes.lineForm !== 'point-slope'
         ? ofEquation('equation')(match)
         : null,
+  ),
+  wording(`(?:${FIND})?(?:the )?${SLOPE}(?:of )?(?:${LINE}|line )?${DESCRIPTION}`, (match) =>
+    described('slope', match),
+  ),
+  wording(
+    `(?:${FIND}|write )?(?:the |an? )?(?:(?<form>slope intercept|point slope|standard) form (?:of |for )?(?:the |an )?)?equation (?:of |for )?(?:${LINE}|line )?${DESCRIPTION}`,
+    (match) => described('equation', match),
   ),
 ];

@@ -15,17 +15,27 @@ const LABEL =
 const ENVIRONMENT =
   /(?:\\left\s*\\\{\s*)?\\begin\{(?:array\}\{[lcr ]*|(?:cases|aligned|align|gathered|gather|equation|eqnarray)\*?)\}|\\end\{[a-z]+\*?\}(?:\s*\\right\s*\.)?/g;
 const SPACING = /\\(?:displaystyle|textstyle|[bB]igg?[lr]?)(?![a-z])|\\[,;:! ]|[~&]/g;
+const THOUSANDS = /(?<![\d.,(^])[1-9]\d{0,2}(?:,\d{3})+(?![\d)])/g;
 const WORDS_IN_MATH = /\\(?:text|textrm|textbf|textit|mbox)\s*\{([^{}]*)\}/;
 const UNIT =
   /\\mathrm\s*\{\s*~|(?:\\[,; ]|~)\s*\\mathrm|\d\s*\\mathrm\s*\{(?:[kcm]?[mgl]|s|ft|in|lb|oz|min|hr?)\}/i;
+
+const LONE_NUMBER = String.raw`(?:(?<![\w)])-)?(?<![\w.])(?:\d+(?:,\d{3})*(?:\.\d+)?|\.\d+)(?: ?%|[a-z]\b)?(?!\w)`;
+const NOT_A_WORD = String.raw`(?! +(?!(?:and|if|when|in|given|the|such|that|by|using)\b)[a-zA-Z])`;
+const LONE_LETTER = String.raw`(?<![\w'’\\-])(?:[b-zB-HJ-Z]|[aAI]${NOT_A_WORD})(?![\w'’-])`;
+/** A number or a lone letter among words is math too: "20% of 80", "for y". */
+const ATOM = new RegExp(`(${LONE_NUMBER}|${LONE_LETTER})`);
 
 /** A question as its words and its separate formulas, in order. */
 export function piecesOf(question: string): Piece[] {
   if (question.length > LONGEST_QUESTION || depthOf(question) > DEEPEST_BRACKETS)
     decline('too large');
   if (/^\s*[-*] .*\n\s*[-*] /m.test(question)) decline('bullets that could be minus signs');
+  if (/\d\/\d+\/\d/.test(question)) decline('a date');
+  if (UNIT.test(question) && !/\bfor \W*(\\mathrm\{)?[a-z]\b/i.test(question)) decline('a unit');
   const text = question
     .replace(/(?<![\w)])\*\*(?=\S)([^*\n]+)\*\*(?![\w(])|^#+ /gm, '$1')
+    .replace(/[([]\d+ (?:marks?|points?|pts?)[)\]]/i, '')
     .trim()
     .replace(LABEL, '');
   return joined(
@@ -35,18 +45,15 @@ export function piecesOf(question: string): Piece[] {
   );
 }
 
+const nestingOf = (char: string): number =>
+  Number('([{'.includes(char)) - Number(')]}'.includes(char));
+
 function depthOf(text: string): number {
   let depth = 0;
-  const depths = [...text].map(
-    (char) => (depth += Number('([{'.includes(char)) - Number(')]}'.includes(char))),
-  );
-  return Math.max(0, ...depths);
+  return Math.max(0, ...[...text].map((char) => (depth += nestingOf(char))));
 }
 
-/** A number or a lone letter among words is math too: "20% of 80", "for y". */
 function wordsIn(prose: string): Piece[] {
-  const ATOM =
-    /((?:(?<![\w)])-)?(?<![\w.])(?:\d+(?:,\d{3})*(?:\.\d+)?|\.\d+)(?: ?%|[a-z]\b)?(?!\w)|(?<![\w'’\\-])(?:[b-zB-HJ-Z]|[aAI](?! +(?!(?:and|if|when|in|given|the|such|that|by|using)\b)[a-zA-Z]))(?![\w'’-]))/;
   return withPlainSymbols(prose)
     .replace(/(\d) ?per ?cent\b/gi, '$1%')
     .replace(/\b([xy]) (?=(?:and y[- ])?intercept)/gi, '$1-')
@@ -55,12 +62,11 @@ function wordsIn(prose: string): Piece[] {
 }
 
 function formulasIn(source: string): Piece[] {
-  if (UNIT.test(source)) decline('a unit');
   return source
     .replace(ENVIRONMENT, ';')
     .replace(/\\\\|\\q?quad/g, ';')
     .replace(SPACING, ' ')
-    .replace(/\\(?:mathrm|mathit|mathbf|operatorname)\s*\{([a-z]+)\}/gi, ' $1')
+    .replace(/\\(?:mathrm|mathit|mathbf|operatorname)\s*\{\s*([a-z]+)\}/gi, ' $1')
     .split(WORDS_IN_MATH)
     .flatMap((part, at) => (at % 2 ? wordsIn(part) : listedIn(part)));
 }
@@ -69,18 +75,19 @@ function formulasIn(source: string): Piece[] {
 function listedIn(source: string): Piece[] {
   const parts = [''];
   let depth = 0;
-  for (const char of source.replace(
-    /(?<![\d.,(]|\d\^)([1-9]\d{0,2})((?:, ?\d{3})+)(?![\d)])/g,
-    (all: string) => (all.includes(' ') ? all : all.replaceAll(',', '')),
-  )) {
-    depth += Number('([{'.includes(char)) - Number(')]}'.includes(char));
+  for (const char of source.replace(THOUSANDS, (digits) => digits.replaceAll(',', ''))) {
+    depth += nestingOf(char);
     if (depth === 0 && ',;:'.includes(char)) parts.push('');
     else parts[parts.length - 1] += char;
   }
   return parts
     .map((part) => part.replace(/[.?\s]+$/, '').trim())
     .filter(Boolean)
-    .flatMap((tex, at) => (at ? [{ words: ',' }, { tex }] : [{ tex }]));
+    .flatMap((tex, at) =>
+      tex.startsWith('=')
+        ? [{ words: '=' }, { tex: tex.slice(1) }]
+        : [{ words: at ? ',' : '' }, { tex }],
+    );
 }
 
 /** Formulas with only a sign between them are one, as in `\frac{x}{2} + 3 = 5` without delimiters. */

@@ -1,6 +1,5 @@
 import { decline } from '../declined';
 import {
-  constant,
   contains,
   has,
   integerOf,
@@ -12,6 +11,7 @@ import {
   nodesOf,
   replace,
   valueOf,
+  withConstant,
   type Expr,
 } from '../math/expr';
 import { factorize } from '../math/factors';
@@ -26,10 +26,16 @@ import { EQUATION_WORDINGS } from './equations';
 import { EXPRESSION_WORDINGS } from './expressions';
 import { LINE_WORDINGS } from './lines';
 import { outlineOf, type Outline } from './outline';
+import { PERCENT_WORDINGS } from './percentages';
 import { takeWishes, wishesInWords } from './wishes';
 import { requestIn, type Request } from './wording';
 
-const WORDINGS = [...EXPRESSION_WORDINGS, ...EQUATION_WORDINGS, ...LINE_WORDINGS];
+const WORDINGS = [
+  ...EXPRESSION_WORDINGS,
+  ...PERCENT_WORDINGS,
+  ...EQUATION_WORDINGS,
+  ...LINE_WORDINGS,
+];
 /** Also bounds the time that the patterns can take. */
 const MOST_WORDS = 32;
 
@@ -45,7 +51,7 @@ export function understand(question: string): Task {
   const request =
     requestIn(rest, WORDINGS, outline, stated) ?? decline(`the wording "${rest.trim()}"`);
   const { unknowns = [], given = new Map<string, Expr>(), line } = request;
-  const start = withConstants(request);
+  const start = withImaginaryUnit(request);
   const wishes = fitted(request.wishes ?? stated, request);
   const goal =
     wishes.method === 'long division' && request.goal === 'simplify' ? 'divide' : request.goal;
@@ -54,6 +60,7 @@ export function understand(question: string): Task {
     goal,
     reading: say`${request.reading}${wishesInWords(wishes)}.`,
     start,
+    setUp: request.setUp,
     unknowns,
     given,
     line,
@@ -79,35 +86,11 @@ function withSmallLetters(outline: Outline): Outline {
   };
 }
 
-/** `e` and `i` are letters like any other, unless the question uses them as the constants. */
-function withConstants({ start, goal, unknowns = [], given }: Request): Expr {
-  const isNatural = (node: Expr): boolean =>
-    (node.op === 'log' && has(node.args[1], 'constant')) ||
-    (node.op === 'pow' &&
-      node.args[0].op === 'letter' &&
-      node.args[0].name === 'e' &&
-      !isNumber(tidy(node.args[1])));
-  const constants = [
-    contains(start, isNatural) && 'e',
-    (goal === 'simplify' || goal === 'divide') && 'i',
-  ];
-  if (
-    unknowns.length &&
-    lettersIn(start)
-      .filter((name) => !unknowns.includes(name))
-      .join() === 'i' &&
-    !given?.has('i')
-  ) {
-    decline('an equation with complex coefficients');
-  }
-  return replace(start, (node) =>
-    node.op === 'letter' &&
-    constants.includes(node.name) &&
-    !unknowns.includes(node.name) &&
-    !given?.has(node.name)
-      ? { ...constant(node.name), bracketed: node.bracketed }
-      : null,
-  );
+/** `i` is the imaginary unit in an expression, and a letter like any other in a formula. */
+function withImaginaryUnit({ start, goal, unknowns = [], given }: Request): Expr {
+  if (given?.has('i') || unknowns.includes('i') || !mentions(start, 'i')) return start;
+  if (goal === 'simplify' || goal === 'divide') return withConstant(start, 'i');
+  return lettersIn(start).length > 2 ? start : decline('complex coefficients');
 }
 
 /** "Standard form" and scientific notation take their meaning from the math. */

@@ -3,7 +3,7 @@ import type { Wishes } from '../task';
 import { phrase } from './wording';
 
 const ANSWER =
-  '(?:(?:your|the|each|all) )?(?:final )?(?:answers?|results?|solutions?|solution set|it) ';
+  '(?:(?:your|the|its|each|all) )?(?:final )?(?:answers?|results?|solutions?|solution set|it) ';
 const PUT = `(?:(?:and )?(?:express|expressing|write|writing|give|giving|leave|leaving|state|put|enter) ${ANSWER}|and (?:express|write) |${ANSWER}(?:should|must) (?:be|contain|have) )?`;
 const AS = `${PUT}(?:as|to|into|in) (?:an? )?`;
 const IN = `${PUT}(?:in|into|to|as|using) (?:an? |the |its )?`;
@@ -39,7 +39,9 @@ const CLAUSES: [string, Wishes][] = [
     `${IN}(?:decimal(?: notation| form| number)?|standard notation|ordinary number) `,
     { form: 'decimal' },
   ],
-  [`${IN}interval notation `, { form: 'interval' }],
+  [`(?:${IN}|(?:and )?(?:give|use) )interval notation `, { form: 'interval' }],
+  [`${AS}single logarithm `, {}],
+  ['^(?:in|for) the following (?:exercises|problems) ', {}],
   [
     `${IN}(?:slope intercept form(?: slope intercept)?|form slope intercept) `,
     { lineForm: 'slope-intercept' },
@@ -122,12 +124,12 @@ export function wishesInWords({ method, form, lineForm, places, numbers }: Wishe
   return [
     method && ` by ${method}`,
     numbers && ` among the ${numbers} numbers`,
-    form && `, ${FORM_NAMES[form]}`,
-    lineForm && `, in ${lineForm} form`,
+    form && ` ${FORM_NAMES[form]}`,
+    lineForm && ` in ${lineForm} form`,
     places !== undefined &&
       (places
-        ? `, to ${places} decimal place${places > 1 ? 's' : ''}`
-        : ', to the nearest whole number'),
+        ? ` to ${places} decimal place${places > 1 ? 's' : ''}`
+        : ' to the nearest whole number'),
   ]
     .filter(Boolean)
     .join('');

@@ -5,7 +5,7 @@ import type { Outline } from './outline';
 
 /** The part of a task that its wording decides. */
 export type Request = Pick<Task, 'goal' | 'reading' | 'start'> &
-  Partial<Pick<Task, 'unknowns' | 'given' | 'line' | 'wishes'>>;
+  Partial<Pick<Task, 'setUp' | 'unknowns' | 'given' | 'line' | 'wishes'>>;
 
 export interface Match {
   /** The words that a named group of the pattern took. */
@@ -30,6 +30,9 @@ export interface Wording {
 export function phrase(source: string, flags?: string): RegExp {
   return new RegExp(source.replace(/<([A-Z]+)>/g, '[$1]\\d+'), flags);
 }
+
+/** Lets a pattern say `a` and `b` for two expressions: `divide a by b `. */
+export const withOperands = (source: string): string => source.replace(/\b([ab]) /g, '(?<$1><E>) ');
 
 export function wording(source: string, read: Wording['read']): Wording {
   return { pattern: phrase(`^${source}$`), read };

@@ -1,0 +1,60 @@
+import { add, div, has, isNumber, minus, mul, type Expr } from '../math/expr';
+import { say } from '../math/text';
+import { isPercent } from './expressions';
+import { FIND, withOperands, wording, type Request, type Wording } from './wording';
+
+type Reading = Omit<Request, 'goal'> | null;
+
+function ofTwoNumbers(source: string, read: (a: Expr, b: Expr) => Reading): Wording {
+  return wording(withOperands(source), ({ one, wishes }) => {
+    const found = read(one('a'), one('b'));
+    return found && { goal: 'simplify', ...found, wishes: { ...wishes, ...found.wishes } };
+  });
+}
+
+function share(a: Expr, b: Expr): Reading {
+  const isShare = isPercent(a) || (a.op === 'frac' && a.args.every(isNumber));
+  if (!isShare || has(b, 'add', 'letter')) return null;
+  return { start: mul(a, b), reading: say`Find ${a} of ${b}`, setUp: '"Of" means multiply.' };
+}
+
+function whatPercent(a: Expr, b: Expr): Reading {
+  if (!isNumber(a) || !isNumber(b)) return null;
+  return {
+    start: div(a, b),
+    reading: say`Write ${a} out of ${b}`,
+    setUp: 'The share is the part divided by the whole.',
+    wishes: { form: 'percent' },
+  };
+}
+
+function ofWhat(a: Expr, b: Expr): Reading {
+  if (!isNumber(a) || !isPercent(b)) return null;
+  return {
+    start: div(a, b),
+    reading: say`Find the number of which ${a} is ${b}`,
+    setUp:
+      'The part is the percent times the whole, so the whole is the part divided by the percent.',
+  };
+}
+
+function changed(verb: string, change: (a: Expr, b: Expr) => Expr): (a: Expr, b: Expr) => Reading {
+  return (a, b) =>
+    isNumber(a) && isPercent(b)
+      ? {
+          start: change(a, mul(b, a)),
+          reading: say`${verb} ${a} by ${b}`,
+          setUp: 'The change is that percent of the starting amount.',
+        }
+      : null;
+}
+
+export const PERCENT_WORDINGS = [
+  ofTwoNumbers(`(?:${FIND}|evaluate |what number is )?a of b `, share),
+  ofTwoNumbers('a is what (?:percent|percentage|%) of b ', whatPercent),
+  ofTwoNumbers('what (?:percent|percentage|%) of b is a ', whatPercent),
+  ofTwoNumbers('a is b of (?:what|what number|which number) ', ofWhat),
+  ofTwoNumbers('b of (?:what|what number|which number) is a ', ofWhat),
+  ofTwoNumbers('increase a by b ', changed('Increase', add)),
+  ofTwoNumbers('(?:decrease|reduce) a by b ', changed('Decrease', minus)),
+];
