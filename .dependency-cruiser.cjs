@@ -1,5 +1,5 @@
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
-const tests = '\\.test\\.tsx?$';
+const tests = '\\.test\\.tsx?$|^app/test/';
 
 module.exports = {
   forbidden: [

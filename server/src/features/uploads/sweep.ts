@@ -14,7 +14,7 @@ export interface Shelf {
   graceHours: number;
 }
 
-const SHELVED = /^\/(\w+)\/([\da-f-]{36})\/(?:([\da-f-]{36})\w*\.(?:jpg|png)$)?/;
+const SHELVED = /^\/\w+\/([\da-f-]{36})\/(?:([\da-f-]{36})\w*\.(?:jpg|png)$)?/;
 
 /**
  * Removes the files that no record names. It keeps those of an owner that the database does not
@@ -32,10 +32,10 @@ export async function sweep(
   }
 
   const filesByOwner = new Map<string, Map<string, string | undefined>>();
-  for await (const { path, modifiedAt } of media.list()) {
-    const [, folder, ownerId, recordId] = SHELVED.exec(path) ?? [];
+  for await (const { path, modifiedAt } of media.list(`/${shelf.folder}`)) {
+    const [, ownerId, recordId] = SHELVED.exec(path) ?? [];
     const isOld = modifiedAt.getTime() < clock.now() - shelf.graceHours * HOUR;
-    if (folder !== shelf.folder || !ownerId || !isOld) continue;
+    if (!ownerId || !isOld) continue;
     const files = filesByOwner.get(ownerId) ?? new Map<string, string | undefined>();
     filesByOwner.set(ownerId, files.set(path, recordId));
   }
