@@ -1,4 +1,8 @@
+import type { SentMessage } from '@sqo/domain/messages';
+import { roomEndpoints } from '@sqo/domain/rooms';
+import type { ArgsOf } from '@sqo/domain/sync';
 import type { Api } from './api';
+import { earlierEdits, liveEdits, newsEdits, pruningEdits, readEdits, startOf } from './chatEdits';
 import type { Events } from './events';
 import type { Ledger } from './ledger';
 import type { OutboxEntry } from './outbox';
@@ -14,13 +18,92 @@ export interface ChatParts {
 
 /** Keeps the messages of the account's rooms, which the feed does not carry. */
 export interface Chat {
+  /** Resolves after a catch-up of every room that began after this call. */
+  catchUp(): Promise<void>;
+  /** Fetches the page before the room's oldest message on this phone. */
+  loadEarlier(roomId: string): Promise<void>;
+  /** Keeps all that is fetched of a room, until the returned function is called. */
+  open(roomId: string): () => void;
+  /** The server, and so the account's other phones, learn of it with the next catch-up. */
+  markRead(roomId: string): void;
   /** Fetches the messages that these accepted writes made. */
   confirm: (accepted: OutboxEntry[]) => Promise<void>;
   /** Called after each sync. */
   afterSync(): void;
 }
 
-export const createChat: (parts: ChatParts) => Chat = () => ({
-  confirm: () => Promise.resolve(),
-  afterSync() {},
-});
+/** For work that the next sync does again if it fails. */
+function unattended(work: Promise<unknown>): void {
+  work.catch(() => {});
+}
+
+export function createChat({ api, ledger, events }: ChatParts): Chat {
+  const openRooms = new Set<string>();
+  let requests: Promise<unknown> = Promise.resolve();
+  let nextCatchUp: Promise<void> | undefined;
+
+  /** Requests take turns, so no late page can bring back a message that a catch-up has dropped. */
+  function inTurn(request: () => Promise<void>): Promise<void> {
+    const turn = requests.then(request);
+    requests = turn.catch(() => {});
+    return turn;
+  }
+
+  async function fetchNews(): Promise<void> {
+    nextCatchUp = undefined;
+    await ledger.change((contents) => pruningEdits(contents, (id) => openRooms.has(id)));
+    const { rooms: joined, channels } = ledger.contents();
+    if (!joined.size) return;
+    const rooms = [...joined.keys()].map((id) => {
+      const { number, read, roster } = channels.get(id) ?? {};
+      return { id, number, read, roster };
+    });
+    const reply = await api.call(roomEndpoints.catchUp, { body: { rooms } });
+    await ledger.change((contents) => reply.rooms.flatMap((news) => newsEdits(contents, news)));
+  }
+
+  const catchUp = (): Promise<void> => (nextCatchUp ??= inTurn(fetchNews));
+
+  async function hear(message: SentMessage): Promise<void> {
+    await ledger.change((contents) => liveEdits(contents, message));
+    const reached = ledger.contents().channels.get(message.roomId)?.number ?? 0;
+    if (reached < message.number) await catchUp();
+  }
+
+  /** Whether the screen would jump if this entry left the outbox now. */
+  function isYetToShow({ type, args }: OutboxEntry): boolean {
+    if (type !== 'message.send' && type !== 'message.delete') return false;
+    const stored = ledger.contents().messages.has((args as ArgsOf<typeof type>).id);
+    return type === 'message.send' ? !stored : stored;
+  }
+
+  events.listen((event) => {
+    if (event.type === 'room_message') unattended(hear(event.message));
+    if (event.type === 'room_changed') unattended(catchUp());
+  });
+
+  return {
+    catchUp,
+    loadEarlier: (roomId) =>
+      inTurn(async () => {
+        const channel = ledger.contents().channels.get(roomId);
+        if (!channel?.hasEarlier) return;
+        const before = startOf(ledger.contents(), channel);
+        const page = await api.call(roomEndpoints.history, {
+          params: { roomId },
+          query: { before },
+        });
+        await ledger.change((contents) => earlierEdits(contents, { roomId, before }, page));
+      }),
+    open(roomId) {
+      openRooms.add(roomId);
+      return () => {
+        openRooms.delete(roomId);
+        unattended(catchUp());
+      };
+    },
+    markRead: (roomId) => unattended(ledger.change((contents) => readEdits(contents, roomId))),
+    confirm: (accepted) => (accepted.some(isYetToShow) ? catchUp() : Promise.resolve()),
+    afterSync: () => unattended(catchUp()),
+  };
+}
