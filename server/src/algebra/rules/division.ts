@@ -14,6 +14,7 @@ import {
 import { factorize, nonZero } from '../math/factors';
 import {
   collected,
+  commonFactorOf,
   degreeOf,
   divided,
   expanded,
