@@ -37,7 +37,7 @@ export function Answer({ explanation, outdated }: AnswerProps): ReactElement {
         <Wording
           title="Read as"
           text={readAs}
-          action={<EditButton label="Correct" id={id} part="reading" />}
+          action={<EditButton label="Correct it" id={id} part="reading" />}
         />
       ) : null}
       <AnswerHeading outdated={outdated} />

@@ -7,9 +7,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { dateAndTime } from '../../ui/dates';
 import { ErrorText } from '../../ui/ErrorText';
-import { Segmented } from '../../ui/Segmented';
 import { useAction } from '../../ui/useAction';
-import { STYLE_OPTIONS } from '../profile/answerStyles';
 import { allowanceLeft } from './allowanceLeft';
 import { requestExplanation } from './requestExplanation';
 
@@ -17,15 +15,9 @@ interface ExplainBarProps {
   questionId: string;
   label: 'Explain' | 'Explain again' | 'Retry';
   style: AnswerStyle;
-  onStyleChange: (style: AnswerStyle) => void;
 }
 
-export function ExplainBar({
-  questionId,
-  label,
-  style,
-  onStyleChange,
-}: ExplainBarProps): ReactElement {
+export function ExplainBar({ questionId, label, style }: ExplainBarProps): ReactElement {
   const account = useAccount();
   const online = useAccountState((state) => state.online);
   const allowance = useAllowance();
@@ -41,12 +33,6 @@ export function ExplainBar({
       ) : (
         <ErrorText message={explain.error} />
       )}
-      <Segmented
-        label="Answer style"
-        options={STYLE_OPTIONS}
-        value={style}
-        onChange={onStyleChange}
-      />
       <Button
         label={label}
         detail={allowance && allowanceLeft(allowance)}

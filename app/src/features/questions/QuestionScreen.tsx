@@ -16,6 +16,7 @@ import { CancelButton } from '../explanations/CancelButton';
 import { ExplainBar } from '../explanations/ExplainBar';
 import { Failure } from '../explanations/Failure';
 import { Progress } from '../explanations/Progress';
+import { StyleSelector } from '../explanations/StyleSelector';
 import { FailedWrite } from '../outbox/FailedWrite';
 import { MissingQuestion } from './MissingQuestion';
 import { QuestionMenu } from './QuestionMenu';
@@ -61,7 +62,6 @@ function QuestionDetail({ question }: { question: Question }): ReactElement {
               questionId={id}
               label={status === 'failed' ? 'Retry' : explanation ? 'Explain again' : 'Explain'}
               style={style}
-              onStyleChange={setStyle}
             />
           )
         )
@@ -73,11 +73,12 @@ function QuestionDetail({ question }: { question: Question }): ReactElement {
         <StatusBadge question={question} />
       </Row>
       <ErrorText message={reviewAgain.error} />
-      {!answered && <QuestionWords question={question} />}
-      {explaining && <Progress question={question} attempt={attempt} />}
       {status === 'failed' && attempt?.failure && (
         <Failure question={question} {...attempt.failure} />
       )}
+      {!answered && <QuestionWords question={question} />}
+      {explaining && <Progress question={question} attempt={attempt} />}
+      {!explaining && !answered && <StyleSelector value={style} onChange={setStyle} />}
       {explanation && (
         <View key={explanation.createdAt} onLayout={scrollToNewAnswer}>
           <Answer explanation={explanation} outdated={!answered} />

@@ -16,7 +16,11 @@ export function QuestionWords({ question }: { question: Question }): ReactElemen
         <Wording
           title={correctedText ? 'Corrected to' : 'Read as'}
           text={reading}
-          action={editable && <EditButton label="Correct" id={id} part="reading" />}
+          action={
+            editable && (
+              <EditButton label={correctedText ? 'Edit' : 'Correct it'} id={id} part="reading" />
+            )
+          }
         />
       ) : null}
       {typedText ? (

@@ -13,6 +13,7 @@ import { Screen } from '../../../ui/Screen';
 import { useSchemaForm } from '../../../ui/useSchemaForm';
 import { MissingQuestion } from '../MissingQuestion';
 import { QuestionPhoto } from '../QuestionPhoto';
+import { asTyped } from './asTyped';
 import { textBesidePhoto, wholeQuestion } from './inputs';
 import { MathField } from './MathField';
 
@@ -37,7 +38,7 @@ function Editor({ question, correcting }: EditorProps): ReactElement {
   // Only what differs from this is written, so a change from another phone is not undone.
   const [opened] = useState(question);
   const { id, imagePath } = opened;
-  const reading = opened.correctedText ?? opened.readAs;
+  const reading = opened.correctedText ?? (opened.readAs && asTyped(opened.readAs).trim());
 
   const form = useSchemaForm(
     texts,
