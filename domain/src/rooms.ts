@@ -154,7 +154,8 @@ export const roomEndpoints = {
   catchUp: {
     method: 'POST',
     path: '/rooms/catch-up',
-    summary: "Records how far the user has read, and returns what is new in each of a phone's rooms",
+    summary:
+      "Records how far the user has read, and returns what is new in each of a phone's rooms",
     access: 'session',
     body: z.object({ rooms: z.array(position.partial().extend({ id })).max(ROOMS_PER_ACCOUNT) }),
     reply: z.object({

@@ -1,10 +1,10 @@
 import type { SentMessage } from '@sqo/domain/messages';
 import { roomEndpoints } from '@sqo/domain/rooms';
-import type { ArgsOf } from '@sqo/domain/sync';
+import type { ArgsOf, Tables } from '@sqo/domain/sync';
 import type { Api } from './api';
 import { earlierEdits, liveEdits, newsEdits, pruningEdits, readEdits, startOf } from './chatEdits';
 import type { Events } from './events';
-import type { Ledger } from './ledger';
+import type { Edit, Ledger } from './ledger';
 import type { OutboxEntry } from './outbox';
 import type { AccountStore } from './state';
 
@@ -38,6 +38,9 @@ function unattended(work: Promise<unknown>): void {
 }
 
 export function createChat({ api, ledger, events }: ChatParts): Chat {
+  const stored = (): Tables => ledger.contents() as unknown as Tables;
+  const change = (plan: (tables: Tables) => Edit[]): Promise<void> =>
+    ledger.change(() => plan(stored()));
   const openRooms = new Set<string>();
   let requests: Promise<unknown> = Promise.resolve();
   let nextCatchUp: Promise<void> | undefined;
@@ -51,30 +54,30 @@ export function createChat({ api, ledger, events }: ChatParts): Chat {
 
   async function fetchNews(): Promise<void> {
     nextCatchUp = undefined;
-    await ledger.change((contents) => pruningEdits(contents, (id) => openRooms.has(id)));
-    const { rooms: joined, channels } = ledger.contents();
+    await change((tables) => pruningEdits(tables, (id) => openRooms.has(id)));
+    const { rooms: joined, channels } = stored();
     if (!joined.size) return;
     const rooms = [...joined.keys()].map((id) => {
       const { number, read, roster } = channels.get(id) ?? {};
       return { id, number, read, roster };
     });
     const reply = await api.call(roomEndpoints.catchUp, { body: { rooms } });
-    await ledger.change((contents) => reply.rooms.flatMap((news) => newsEdits(contents, news)));
+    await change((tables) => reply.rooms.flatMap((news) => newsEdits(tables, news)));
   }
 
   const catchUp = (): Promise<void> => (nextCatchUp ??= inTurn(fetchNews));
 
   async function hear(message: SentMessage): Promise<void> {
-    await ledger.change((contents) => liveEdits(contents, message));
-    const reached = ledger.contents().channels.get(message.roomId)?.number ?? 0;
+    await change((tables) => liveEdits(tables, message));
+    const reached = stored().channels.get(message.roomId)?.number ?? 0;
     if (reached < message.number) await catchUp();
   }
 
   /** Whether the screen would jump if this entry left the outbox now. */
   function isYetToShow({ type, args }: OutboxEntry): boolean {
     if (type !== 'message.send' && type !== 'message.delete') return false;
-    const stored = ledger.contents().messages.has((args as ArgsOf<typeof type>).id);
-    return type === 'message.send' ? !stored : stored;
+    const isStored = stored().messages.has((args as ArgsOf<typeof type>).id);
+    return type === 'message.send' ? !isStored : isStored;
   }
 
   events.listen((event) => {
@@ -86,14 +89,14 @@ export function createChat({ api, ledger, events }: ChatParts): Chat {
     catchUp,
     loadEarlier: (roomId) =>
       inTurn(async () => {
-        const channel = ledger.contents().channels.get(roomId);
+        const channel = stored().channels.get(roomId);
         if (!channel?.hasEarlier) return;
-        const before = startOf(ledger.contents(), channel);
+        const before = startOf(stored(), channel);
         const page = await api.call(roomEndpoints.history, {
           params: { roomId },
           query: { before },
         });
-        await ledger.change((contents) => earlierEdits(contents, { roomId, before }, page));
+        await change((tables) => earlierEdits(tables, { roomId, before }, page));
       }),
     open(roomId) {
       openRooms.add(roomId);
@@ -102,7 +105,7 @@ export function createChat({ api, ledger, events }: ChatParts): Chat {
         unattended(catchUp());
       };
     },
-    markRead: (roomId) => unattended(ledger.change((contents) => readEdits(contents, roomId))),
+    markRead: (roomId) => unattended(change((tables) => readEdits(tables, roomId))),
     confirm: (accepted) => (accepted.some(isYetToShow) ? catchUp() : Promise.resolve()),
     afterSync: () => unattended(catchUp()),
   };

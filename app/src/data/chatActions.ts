@@ -32,7 +32,10 @@ export function sendMessage(
 }
 
 /** The outbox entry of a message that the server has yet to confirm. */
-export function entryOf(outbox: readonly OutboxEntry[], messageId: string): OutboxEntry | undefined {
+export function entryOf(
+  outbox: readonly OutboxEntry[],
+  messageId: string,
+): OutboxEntry | undefined {
   return outbox.find(
     ({ type, args }) => type === 'message.send' && (args as ArgsOf<typeof type>).id === messageId,
   );
