@@ -43,8 +43,10 @@ function compareSolutions(a: Quantity[], b: Quantity[]): Agreement {
   return worst(
     byName(a).map((one, at) => {
       const other = others[at] ?? one;
-      const isRenamed = a.length > 1 && one.name && other.name && one.name !== other.name;
-      return isRenamed ? 'different' : compareQuantities(one, other);
+      const isRenamed = one.name && other.name && one.name.charAt(0) !== other.name.charAt(0);
+      // In a word problem, a student may have called the unknown by another letter.
+      const names = a.length > 1 ? 'different' : 'unknown';
+      return worst([compareQuantities(one, other), isRenamed ? names : 'same']);
     }),
   );
 }
@@ -75,6 +77,9 @@ function compareLoosely(short: Quantity, full: Quantity): Agreement {
   const [, whole, decimals] = /^-?(\d*)(?:\.|\{,\}(?!\d{3}))(\d+)$/.exec(short.tex) ?? [];
   const [rounded, exact] = [short, full].map(({ expr }) => evaluate(expr, {}, 'real')?.re);
   if (!decimals || rounded === undefined || exact === undefined) return 'different';
+  // In much of Europe, `2.500` is two and a half thousand.
+  if (decimals.length === 3 && Number(whole) > 0 && Number(`${whole}${decimals}`) === exact)
+    return 'unknown';
   const digits = `${whole}${decimals}`.replace(/^0+/, '').length;
   if (digits < 2 || Number(exact.toFixed(Math.min(decimals.length, 20))) !== rounded) {
     return 'different';

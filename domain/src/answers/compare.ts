@@ -40,17 +40,23 @@ export function comparisonWith(expected: string, question = ''): (given: string)
   const exercise = isExercise && formulas.length === 1 ? shapeOf(formulas.join()) : null;
   const choices = choicesOf(question);
   const right = bareAnswer(expected);
+  const known = new Map<string, Meaning[]>();
+  const read = (text: string): Meaning[] => {
+    known.set(text, known.get(text) ?? meaningsOf(text, unknowns));
+    return known.get(text) ?? [];
+  };
+  const compare: Compare = (a, b) => compareTexts(a, b, read);
 
   return (given) => {
     const answer = isWithinLimits(given) ? bareAnswer(given) : '';
     if (!answer || !right) return 'unknown';
-    const compare = (a: string, b: string): Agreement => compareTexts(a, b, unknowns);
     if (exercise && shapeOf(answer) === exercise && shapeOf(right) !== exercise) return 'different';
     return compareParts(answer, right, compare) ?? compareChoices(answer, right, choices, compare);
   };
 }
 
 type Compare = (given: string, expected: string) => Agreement;
+type Read = (text: string) => Meaning[];
 
 /** An expression's build, whatever the order of its terms and factors. */
 function shapeOf(text: string): string | null {
@@ -104,14 +110,14 @@ function compareChoices(
   return named && choices.includes(named) && named.letter !== picked.letter ? 'unknown' : 'same';
 }
 
-function compareTexts(given: string, expected: string, unknowns: string[] | null): Agreement {
+function compareTexts(given: string, expected: string, read: Read): Agreement {
   // Phones capitalise as they please, so case counts only in an answer that uses both, as `R - r`.
   const letters = expected.replace(/\\[a-z]+/gi, '');
   const caseCounts =
     !hasWords(expected) &&
     [...letters.matchAll(/[A-Z]/g)].some(([capital]) => letters.includes(capital.toLowerCase()));
   const [a = [], b = []] = [given, expected].map((text) =>
-    meaningsIn(caseCounts ? text : text.toLowerCase(), unknowns),
+    meaningsIn(caseCounts ? text : text.toLowerCase(), read),
   );
   const results = a.flatMap((one, i) =>
     // Both may be read in another way, but not both at once: `1,2` is not `2,1`.
@@ -119,19 +125,20 @@ function compareTexts(given: string, expected: string, unknowns: string[] | null
       .filter((other, j) => i === 0 || j === 0 || other.kind === 'condition')
       .map((other) => compareMeanings(one, other)),
   );
+  const essences = [given, expected].map(essenceOf);
+  if (essences[0] === essences[1] && !caseCounts) return 'same';
   if (best(results) !== 'unknown') {
-    const areSentences = [given, expected].every((text) => meaningsOf(text, unknowns).length === 0);
+    const areSentences = [given, expected].every((text) => read(text).length === 0);
     if (!areSentences) return best(results);
   }
-  const essences = [given, expected].map(essenceOf);
-  if (essences[0] === essences[1]) return 'same';
+  if (given === expected) return 'same';
   const areOpposite = OPPOSITES.some((pair) => pair.every((word) => essences.includes(word)));
   return areOpposite ? 'different' : 'unknown';
 }
 
 /** A short sentence that states one value, such as "She has 12 apples left", stands for it. */
-function meaningsIn(text: string, unknowns: string[] | null): Meaning[] {
-  const meanings = meaningsOf(text, unknowns);
+function meaningsIn(text: string, read: Read): Meaning[] {
+  const meanings = read(text);
   const words = withDigits(text).split(' ');
   if (meanings.length > 0 || words.length > MAX_SENTENCE_WORDS || HEDGE.test(text)) return meanings;
   const start = words.findIndex(
@@ -139,5 +146,5 @@ function meaningsIn(text: string, unknowns: string[] | null): Meaning[] {
       /^[a-z]?[^\p{L}\d]*[\d\\]/iu.test(word) ||
       /^[a-z] ?[-+=<>^]/i.test(`${word} ${words[at + 1]}`),
   );
-  return start > 0 ? meaningsOf(words.slice(start).join(' '), unknowns) : [];
+  return start > 0 ? read(words.slice(start).join(' ')) : [];
 }

@@ -30,7 +30,7 @@ const AND = /,?\s*\\text\{\s*,?\s*(?:and|et|und|y|for|if|where|with|,)\s*\}|[,;]
 const LAYOUT =
   /\\\{\s*(?=\\begin)|\\(?:begin\{array\}\{\w+\}|(?:begin|end)\{(?:cases|array|align|gather)\w*\*?\}|q?quad)|&/g;
 const NO_SOLUTION =
-  /^(?:there (?:is|are) )?no (?:real )?(?:solution|root)s?$|^(?:emptyset|varnothing)$/;
+  /^(?:there (?:is|are) )?no (?:real )?(?:solution|root)s?$|^(?:none|emptyset|varnothing)$/;
 const EVERY_NUMBER = /^(?:all|every|any) (?:reals?|(?:real )?numbers?)$|^(?:\w in )?mathbb r$/;
 const MAX_RELATIONS = 24;
 

@@ -2,6 +2,7 @@ import { splitMath } from '../reading/math';
 import { isWithinLimits } from './brackets';
 import { withPlainSymbols } from './symbols';
 import { MATH_NAMES, typedToTex } from './typed';
+import { unitOf } from './units';
 
 type Kind = 'number' | 'letter' | 'function' | 'sign' | 'suffix' | '(' | ')' | '|' | ',' | 'prose';
 
@@ -83,6 +84,14 @@ function isProduct(prose: string, start: number, end: number): boolean {
   const after = withPlainSymbols(prose.slice(end, end + 3));
   if (/(?:[\d}^+*=<>]|[\d)}][-/(]|=-)$/.test(before)) return true;
   if (/^(?:[\^+*=<>]|[-/](?:[\d(]|[a-z][=+^]))/.test(after)) return true;
+  const nearby = prose.slice(Math.max(0, start - 20), end + 20);
+  const isTerm = /[+=] $/.test(before) || (/- $/.test(before) && /^(?: [-+=]|$)/.test(after));
+  const isFactor =
+    /\d\/\d $/.test(prose.slice(Math.max(0, start - 4), start)) &&
+    word.length === 2 &&
+    !SHORT_WORD.test(word) &&
+    unitOf(word).size === null;
+  if (nearby.includes('=') && ((isTerm && word.length === 2) || isFactor)) return true;
   const isBesideSign = /[-+*/=] $/.test(before) || /^ [-+*/=]/.test(after);
   return isBesideSign && !SHORT_WORD.test(word) && !/^(?=.*[aeiou])(?!ab)[A-Za-z]{3}/.test(letters);
 }

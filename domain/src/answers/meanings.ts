@@ -34,7 +34,8 @@ const WORD =
 const NAME = /^(?:[a-z]|\\[a-z]+)(?:_\{\w+\})?'?(?:\([a-z]\))?$/i;
 const WITH_UNIT =
   /^(.*?(?:[\d})]|pi)) ?((?![a-z]\^\{?\d+\}? ?[a-z])[\p{L}¢][\p{L} ./-]*(?:\^?\{?[23]\}?)?)$/iu;
-const CHANGES_VALUE = /^(?:squared|cubed|factorial|times|dozen|k|bn)\b|\b(?:or|not|than)\b|ths?$/i;
+const CHANGES_VALUE =
+  /^(?:squared|cubed|factorial|times|dozen|k|bn)\b|^(?:[mb]ill(?:ion|iard|[oó]n|e\b)|mil\b|tausend)|[百千万亿]|\b(?:or|not|than)\b|(?<!mon)ths?$/i;
 
 export function hasWords(text: string): boolean {
   return WORD.test(text.replace(NOT_WORDS, ' '));
@@ -52,19 +53,35 @@ export function meaningsOf(answer: string, unknowns: string[] | null): Meaning[]
     .replace(/\\?[$€£¥] ?([\d.,]+)$/, '$1 dollars')
     .replace(/\\?[$€£¥]/g, '')
     .replace(/ ?per ?cent\b/gi, '%')
-    .replace(/(?<=^[^a-z]*|= ?[\d.]+)\^\{?\\circ\}? ?[CF]?$/i, ' degrees')
+    .replace(/ ?\^\{?\\circ\}? ?([CF])$/i, (_, scale: string) =>
+      /c/i.test(scale) ? ' celsius' : ' fahrenheit',
+    )
+    .replace(/^([^a-z]*|.*= ?[\d.]+)\^\{?\\circ\}?$/i, '$1 degrees')
+    .replace(/(?<=\.\d{0,6})(\d{1,6}?)\1+(?:\.{2,}|…)$/, '\\overline{$1}')
+    .replace(/(?<=.) \([a-z]{4}[a-z ]*\)$|,(?: for| where)? [a-z] ?\\neq?(?![a-z]).*/i, '')
+    .replace(/(?<![\\a-z])[a-z]{3,}/gi, (word) =>
+      isProductOf(unknowns, word) ? [...word].join(' ') : word,
+    )
     .replace(/^([a-z] ?(?:=|\\in) ?)?\\?\{(?!.*[|:])(.*?)\\?\}$/i, '$2')
     .trim();
   const [, amount = '', words = ''] = WITH_UNIT.exec(text) ?? [];
-  const measured = isUnit(words, text, unknowns) ? readings(amount, unitOf(words)) : [];
+  const measured = isUnit(words, text, unknowns)
+    ? readings(amount.split(` ${words}`).join(''), unitOf(words))
+    : [];
   return [...measured, ...readings(text)];
+}
+
+function isProductOf(unknowns: string[] | null, word: string): boolean {
+  const letters = word.toLowerCase().match(/\p{L}/gu) ?? [];
+  return (
+    word.replace(NOT_WORDS, '') === word && letters.every((letter) => unknowns?.includes(letter))
+  );
 }
 
 function isUnit(words: string, text: string, unknowns: string[] | null): boolean {
   if (!words || unitOf(words).size === null) return hasWords(words) && !CHANGES_VALUE.test(words);
-  const letters = words.toLowerCase().match(/\p{L}/gu) ?? [];
-  if (unknowns) return !letters.every((letter) => unknowns.includes(letter));
-  return letters.length > 1 || text.endsWith(` ${words}`) || /^m\^/.test(words);
+  if (unknowns) return !isProductOf(unknowns, words);
+  return /\p{L}.*\p{L}/u.test(words) || text.endsWith(` ${words}`) || /^m\^/.test(words);
 }
 
 function readings(text: string, unit?: Unit): Meaning[] {
@@ -76,6 +93,7 @@ function readings(text: string, unit?: Unit): Meaning[] {
         european.replace(/\./g, ''),
       ),
     text.replace(/,(?![}0])|,(?=0(?!\d))/g, ', '),
+    text.replace(/^([-\d./]+), ([-\d./]+)$/, '($1; $2)'),
   ];
   const texs = spellings.flatMap((typed) =>
     [false, true].map((wideDenominators) => typedToTex(typed, { wideDenominators })),

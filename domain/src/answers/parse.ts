@@ -32,8 +32,8 @@ export function parseMath(tex: string): Expr | null {
     .replace(/\\(sin|cos|tan)\^\{-1\}/g, '\\arc$1 ')
     .replace(/([\d.]+)\s*\\%/g, '($1/100)')
     .replace(/\\%/g, '(1/100)')
-    // The parser takes `0.5(12)` for a repeating decimal and `2e-1` for 0.2.
-    .replace(/\d*\.\d+(?=\s*\()/g, '{$&}')
+    // The parser takes `0.5(12)` for a repeating decimal, `P(1+r)` for a probability and `2e-1` for 0.2.
+    .replace(/(?:\d*\.\d+|(?<!\\[a-zA-Z]*)[A-Z])(?=\s*\()/g, '{$&}')
     .replace(/(\d\s*)([eE])/g, '$1{$2}');
   const hasNumbersSideBySide = /(?<![_^\d]|\\(?:frac|sqrt|binom)\s*)\d+\s+\d/.test(plain);
   // The parser tries each way of pairing bars, and recurses once for each command or sign.

@@ -10,7 +10,7 @@ const TOKEN = new RegExp(
     String.raw`\\(?:text[a-z]*|mbox|mathrm|operatorname|ce|begin|end)\s*\{[^{}]*\}`,
     String.raw`\\[a-z]+|\\.`,
     String.raw`\d+(?:\{,\}\d+)*(?:\.\d*\\overline\{\d+\}|\.\d+)?|\.\d+`,
-    String.raw`<=|>=|=/=|!=|\+/-|\*\*`,
+    String.raw`<=|>=|=<|=/=|!=|\+/-|\*\*`,
     String.raw`\b(?:or|and|infinity|inf)\b|${MATH_NAMES}|\S`,
   ].join('|'),
   'gi',
@@ -19,6 +19,7 @@ const TOKEN = new RegExp(
 const SPELLINGS: Record<string, string> = {
   '<=': '\\le',
   '>=': '\\ge',
+  '=<': '\\le',
   '!=': '\\ne',
   '=/=': '\\ne',
   '+/-': '\\pm',

@@ -36,6 +36,8 @@ const TABLE: Record<string, Record<string, number>> = {
   months: { month: 1, 'yr year': 12 },
   money: { 'dollar usd euro eur': 1, 'cent ¢': 0.01 },
   angle: { 'deg degree': 1, 'rad radian': 180 / Math.PI },
+  celsius: { celsius: 1 },
+  fahrenheit: { fahrenheit: 1 },
   force: { 'n newton': 1, kn: 1000 },
   energy: { 'j joule': 1, 'kj kilojoule': 1000, cal: 4.184, kcal: 4184, kwh: 3.6e6 },
   power: { 'w watt': 1, 'kw kilowatt': 1000 },
@@ -66,6 +68,7 @@ export function unitOf(written: string): Unit {
 
 function knownUnit(words: string): { measures: string; size: number } | null {
   const [name = '', power] = words
+    .replace(/^degrees? (?=celsius|fahrenheit)/, '')
     .replace(/^(?:square|sq) (.+)|^(.+) squared$/, '$1$2^2')
     .replace(/^(?:cubic|cu) (.+)|^(.+) cubed$/, '$1$2^3')
     .split(/\s*\^?(\d)$/);

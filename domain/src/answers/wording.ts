@@ -28,5 +28,5 @@ export function essenceOf(phrase: string): string {
     .replace(/^(?:the|an?) (?=\p{L}{2})/u, '')
     .replace(/(\d) (?=\d)/g, '$1~')
     .replace(/_\{(\w+)\}|\^\{?(\d?[-+])\}?$/g, '$1$2')
-    .replace(/[\u0300-\u036f\s_'’"“”]|[.,;](?!\d)|(?<=\p{L}{2})-(?=\p{L}{3})/gu, '');
+    .replace(/[\u0300-\u036f\s_'’"“”]|(?<=\p{L}{2})[.,;](?!\d)|(?<=\p{L}{2})-(?=\p{L}{3})/gu, '');
 }

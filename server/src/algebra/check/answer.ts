@@ -10,6 +10,8 @@ import { loneExpression, type Exercise, type Solving } from './exercise';
 import { UNCHECKED } from './findings';
 import { shown, type Side } from './sides';
 
+const MAX_SOLUTIONS = 12;
+
 /** Only an answer that can be held against the question itself is ever called checked. */
 export function checkAnswer(exercise: Exercise, finalAnswer: string, question: string): Check {
   const answer = bareAnswer(finalAnswer);
@@ -72,7 +74,7 @@ function conditionOf(meaning: Meaning, letters: string[]): Condition | null {
   const isComplete = meaning.solutions.every(
     (one) => one.length === letters.length || one.every(({ name }) => name),
   );
-  if (!isComplete) return null;
+  if (!isComplete || meaning.solutions.length > MAX_SOLUTIONS) return null;
   return meaning.solutions.map((quantities) =>
     quantities.map(({ expr, name }, at) => ({
       left: name?.replace(/_\{\d\}$/, '') ?? letters[at] ?? '',

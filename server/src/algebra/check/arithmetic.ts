@@ -22,7 +22,8 @@ const SCALES: Record<string, number> = {
   million: 1e6,
   billion: 1e9,
 };
-const CONVERSIONS = [7, 12, 16, 24, 52, 60, 365, 3600];
+/** Calendar, clock, foot and pound; then km/h, calorie, torr, kilopascal and electronvolt. */
+const CONVERSIONS = [7, 12, 16, 24, 52, 60, 365, 3600, 3.6, 4.184, 760, 101.325, 6.242e18];
 const OTHER_ARITHMETIC =
   /\bbase[- ]?(?:\$?\d|two|five|eight)|binary|hexadecimal|octal|boolean|\bxor\b|\d_\{?\d|[a-z] ?(?:\*|\\ast) ?[a-z]\$? ?(?:=|as|is|to)/i;
 
@@ -42,6 +43,7 @@ export function judgeArithmetic(left: Side, right: Side, setting: Setting): Outc
   const isExcused =
     outcomes.includes('doubtful') ||
     mayConvertUnits(a, b, left, right) ||
+    (left.math.includes('%') && Math.abs(size(b) / size(a) - 100) < 1e-6 && size(b) <= 100) ||
     mayWrapAround(a, b, setting.context) ||
     OTHER_ARITHMETIC.test(setting.context) ||
     /\d:\d/.test(left.math + right.math);
@@ -66,11 +68,16 @@ function fairValues({ text, math, readings }: Side): Value[] {
   );
   const spellings = new Set([
     withoutWords(inBaseUnits),
-    math.replace(/\\?%/g, ''),
+    // A percent sign may be a mere unit, but not where it scales a product.
+    /\*|times|cdot/.test(math) ? math.replace(/(?<=\b100 ?)\\?%/, '') : math.replace(/\\?%/g, ''),
+    math.replace(/^([^%]+?) ?\\?%$/, '($1)/100'),
+    math.replace(/!$/, ''),
     math.replace(/\^\{\\circ\}|\^\\circ/g, '*\\pi/180'),
     math.replace(/\\pm/g, '-'),
     math.replace(/^(.+?) ?([-+]) ?([\d.]+\\?%)$/, '($1)(1$2$3)'),
-    math.replace(/(?<=\d)(?:[.,]|\{,\})(?=\d)/g, (mark) => (mark === '.' ? '' : '.')),
+    math.replace(/(?<=\b[1-9]\d{0,2}|\.\d{3})\.(?=\d{3}\b)|(?<=\d)(?:,|\{,\})(?=\d)/g, (mark) =>
+      mark === '.' ? '' : '.',
+    ),
     math.replace(/(\d) ?(?=\\frac)/g, '$1*'),
     math.replace(/(\d+)-(\d\/\d)/g, '($1+$2)'),
     math.replace(

@@ -24,11 +24,12 @@ interface Extent {
 }
 
 const TOKEN = / ?(?:«[^«»]*»|\\[a-zA-Z]+|\\.|\d+(?:(?:[.,]|\{,\})\d+| \d{3}(?![\d/]))*|\.\d+|\S)/gu;
-const BOUNDARY = /^ ?(?:[¶=≈<>"“”?→，。：]|\\(?:[lg]eq?|neq?|equiv|to|rightarrow|in|sim|pmod)$)/;
+const BOUNDARY =
+  /^ ?(?:[¶=≈<>"“”?→←—，。：✓✔✅]|\\(?:[lg]eq?|neq?|equiv|to|rightarrow|in|sim|pmod)$)/;
 const SIGN = /^ ?(?:[-+*/^_:]|\\(?:times|cdot|div|pm))$/;
 const WORDED_SIGN = /^ ?«(?:of|times|plus|minus|divided by|multiplied by)»$/;
 const OPERATES =
-  /«(?:half|thirds?|quarters?|twice|double|triple|times|plus|minus|than|choose|mod|root|percent|divided by|multiplied by)»(?: «of»)?(?: «the»)?$|% «of»(?: «\w+»){1,2}$/i;
+  /«(?:half|thirds?|quarters?|twice|double|triple|times|plus|minus|than|choose|mod|root|square|cube|average|mean|reciprocal|opposite|inverse|absolute» «value|digits?|remainder|derivative|integral|percent|divided by|multiplied by)»(?: «of»)?(?: «the»)?$|% «of»(?: «\w+»){1,2}$/i;
 const MAX_SIDE_TOKENS = 400;
 const MAX_UNIT_WORDS = 7;
 
@@ -186,6 +187,7 @@ function sideOf(
   const unbulleted = which === 'left' && whole.startsWith('- ') ? [whole.slice(2)] : [];
   // In "5 m and width = 3" the words after the number are no unit.
   const endsInName =
-    which === 'left' && /«(?:and|so|but|with|while|then|where|if)»(?: «[^«»]*»)+$/.test(whole);
+    /[=≈]/.test(tokens[end] ?? '') &&
+    /«(?:and|so|but|with|while|then|where|if)»(?: «[^«»]*»)+$/.test(whole);
   return readSide([...unbulleted, whole, ...shorter.slice(0, 2)], isFragment || endsInName);
 }

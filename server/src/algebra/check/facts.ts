@@ -23,7 +23,7 @@ export interface Fact extends Relation {
   letters: string[];
   /** As written, for messages. */
   math: string;
-  /** It is approximate, periodic or in units that may change, so no later line is held to it. */
+  /** It is approximate, partly read, periodic or in units that may change, so no later line is held to it. */
   isLoose: boolean;
 }
 
@@ -39,7 +39,11 @@ export function factOf(claim: Claim): Fact | null {
   const math = `${claim.left.math} = ${claim.right.math}`;
   const mayChange = isAssignment(relation) && claim.right.units.length > 0;
   const isLoose =
-    claim.isApproximate || mayChange || /sin|cos|tan|cot|sec|csc|floor|ceil|\bi\b|\di|%/.test(math);
+    claim.isApproximate ||
+    claim.left.isFragment ||
+    claim.right.isFragment ||
+    mayChange ||
+    /sin|cos|tan|cot|sec|csc|floor|ceil|\bi\b|\di|%/.test(math);
   return letters.length > 0 ? { ...relation, letters, math, isLoose } : null;
 }
 
@@ -107,7 +111,7 @@ export function isNearMiss(fact: Fact, points: Point[]): boolean {
     .slice(0, MAX_NUMBERS)
     .some((gap) =>
       landmarksOf(gap, '?', first)
-        .filter((number) => isReal(number) && !isZero(number))
+        .filter((number) => isReal(number) && (!isZero(number) || isWholeSide(gap)))
         .some((number) =>
           [first, ...others].every((point) => {
             const rest = evaluate(gap, { ...point, '?': number });
@@ -115,6 +119,11 @@ export function isNearMiss(fact: Fact, points: Point[]): boolean {
           }),
         ),
     );
+}
+
+/** A zero that wipes out a term makes any equation fit, but one side may well be zero. */
+function isWholeSide(gap: Expr): boolean {
+  return typeof gap === 'object' && gap.includes('?');
 }
 
 function withOneNumberOpen(expr: Expr): Expr[] {

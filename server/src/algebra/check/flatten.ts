@@ -15,6 +15,8 @@ const LAYOUT =
   /\\(?:begin|end)\{(?:align|gather|eqnarray|equation|split|cases|array|multline)\w*\*?\}(?:\{[^{}]*\}(?=\s))?/g;
 const IMPLIES =
   /\\(?:(?:Long)?(?:[Rr]ight|[Ll]eftright)arrow(?<!\\rightarrow)|implies|iff|therefore)|[⇒⟹⇔∴]|=>/g;
+const WITH_REMAINDER =
+  /((?:\/|\\div|:) *(\d+) *= *)(\d+)[ ,]*(?:(?:«with» )?(?:«a» )?«(?:remainder|[Rr]este?|[Rr])»(?: «of»)?|«?[Rr]) *(\d+)»?/g;
 const WORD = '«[^«»]*»';
 
 /**
@@ -36,6 +38,7 @@ export function flatten(step: string): string {
     flat += `${runsOn ? '' : STOP}${math}${segment.display ? STOP : ''}`;
   }
   return withUnitsJoined(flat)
+    .replace(WITH_REMAINDER, '$1($3+$4/$2)')
     .replace(/\\approx|~=?(?= ?\d)/g, '≈')
     .replace(/(?:«is» )?«equal» «to»|«equals»/g, '«is»')
     .replace(/«(divided|multiplied)» «by»/g, '«$1 by»')

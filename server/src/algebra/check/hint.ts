@@ -116,5 +116,9 @@ function quotes(mention: Mention, source: Mention, wordsToMatch: number): boolea
   const hasSameLead = mention.before !== '' && mention.before === source.before;
   if (mention.isResult) return source.isResult && hasSameLead;
   const [a, b] = [mention, source].map(({ after }) => after.slice(0, wordsToMatch).join());
-  return mention.isOperand || hasSameLead || (a !== '' && a === b);
+  const isTerm =
+    source.isOperand &&
+    !/^(?:try|is|be|it|s|at|to)$/.test(mention.before) &&
+    mention.after[0] !== 'is';
+  return isTerm || mention.isOperand || hasSameLead || (a !== '' && a === b);
 }

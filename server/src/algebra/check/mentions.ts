@@ -27,6 +27,9 @@ const RESULT =
   /(?:[=≈]|\b(?:answer|result|solution|total|[b-z]) (?:is|be)|\bequals?(?: to)?|\b(?:get|gives|leaves)) ?[$€£]?$/i;
 const IDIOM =
   /\b(?:(?:the|this|that|which|each|no|any|other|a \w+) one|one(?= (?:of|side|step|more|way|another|thing|by|at|is|that|\w+ at a)\b)|by one|two(?= (?:numbers|sides|steps|terms|equations|factors|fractions|parts|cases|things|ways)\b)|(?:the|these|those) two)\b/gi;
+/** The zero that one side of an equation is brought to. The bar marks its place. */
+const ZERO_SIDE =
+  /(?:[\d)^]\w? ?=|\w\w (?:equals?|equal to)|(?:factors?|sides?) to) ?\||\|[ -]product/;
 const MAX_MENTIONS = 60;
 
 export function numbersIn(markdown: string): Mention[] {
@@ -50,6 +53,7 @@ export function numbersIn(markdown: string): Mention[] {
         goesOn ||
         /(?:[-+*/]|\b(?:by|add|adding|subtract|subtracting)|\\sqrt ?\(?) ?[$€£]?$/.test(behind),
       isLabel:
+        (number === '0' && ZERO_SIDE.test(`${behind}|${ahead}`)) ||
         /(?:\b(?:step|part|hint|equation) |[_^][{(]?|[a-z])$/.test(behind) ||
         /^(?:st|nd|rd|th)\b/.test(ahead),
     };

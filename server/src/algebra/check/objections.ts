@@ -3,6 +3,7 @@ import { sameExpression } from '@sqo/domain/answers/sampling';
 import { solutionsOf } from '../verify/solutions';
 import { judgeArithmetic, type Outcome } from './arithmetic';
 import {
+  holdsAt,
   isAssignment,
   isNearMiss,
   pointsWhere,
@@ -16,6 +17,7 @@ import { shown, shownNumber, type Side } from './sides';
 
 /** What came before an equation. */
 interface Background {
+  last: Fact | undefined;
   /** Equations in the very same letters, the latest first. */
   earlier: Fact[];
   /** Equations that still hold and bear on its letters, and some points that satisfy them. */
@@ -30,18 +32,20 @@ interface Conflict {
   against: Fact[];
 }
 
+/** How many starting points a search takes before a line is called wrong. */
+const THOROUGH = 14;
+
 /** An equation that follows from nothing is a slip only where it cannot be a new premise. */
 export function objectionTo(claim: Claim, fact: Fact, background: Background): Finding {
   const conflict =
     brokenIdentity(claim, fact) ??
-    brokenStep(claim, fact, background.earlier) ??
+    brokenStep(claim, fact, background) ??
     contradiction(claim, fact, background);
-  const { earlier, known } = background;
+  const { earlier, known, points } = background;
   if (!conflict) {
-    const isChosen = claim.role === 'supposed' || known.every(isAssignment);
-    return {
-      kind: (isAssignment(fact) ? isChosen : earlier.length === 0) ? 'premise' : 'doubtful',
-    };
+    const isOpen = known.every(isAssignment) || variety(points, fact.letters) > 2;
+    const isNew = isAssignment(fact) ? isOpen || claim.role === 'supposed' : earlier.length === 0;
+    return { kind: isNew ? 'premise' : 'doubtful' };
   }
   const outcomes = [...conflict.points, ...earlier.flatMap(rootsOf)].map((point) =>
     outcomeAt(claim, point),
@@ -55,7 +59,9 @@ export function objectionTo(claim: Claim, fact: Fact, background: Background): F
 }
 
 function rootsOf(line: Fact): Point[] {
-  return line.letters.length === 1 ? solutionsOf([[line]], {}, 'complex') : pointsWhere([line], []);
+  return line.letters.length === 1
+    ? solutionsOf([[line]], {}, 'complex')
+    : pointsWhere([line], [], THOROUGH);
 }
 
 function brokenIdentity({ left, right, role }: Claim, fact: Fact): Conflict | null {
@@ -73,20 +79,27 @@ function brokenIdentity({ left, right, role }: Claim, fact: Fact): Conflict | nu
   };
 }
 
-function brokenStep({ role }: Claim, fact: Fact, earlier: Fact[]): Conflict | null {
+function brokenStep(
+  { role }: Claim,
+  fact: Fact,
+  { last, earlier, known }: Background,
+): Conflict | null {
   const [previous] = earlier;
   if (!previous || role === 'supposed') return null;
   // "x - 2 = 0 or x + 3 = 0" lists two cases, where "2x = 10, or x = 5" says one thing twice.
-  const isSibling =
-    role === 'listed' ||
-    (role === 'alternative' &&
-      previous.math.split(' = ').some((side) => fact.math.split(' = ').includes(side)));
+  const sharesSide = previous.math
+    .split(' = ')
+    .some((side) => fact.math.split(' = ').includes(side));
+  const solvesIt = isAssignment(fact) && !isAssignment(previous) && !sharesSide;
+  const isSibling = role === 'listed' ? !solvesIt : role === 'alternative' && sharesSide;
   let source: Fact | undefined;
   if (fact.letters.length > 1) {
     source =
       isSibling || role === 'stated'
         ? undefined
-        : earlier.slice(0, 3).find((line) => isNearMiss(fact, rootsOf(line)));
+        : earlier.find(
+            (line) => (line === last || known.includes(line)) && isNearMiss(fact, rootsOf(line)),
+          );
   } else if (isSibling) {
     const [, parent] = earlier;
     source =
@@ -111,11 +124,20 @@ function contradiction(
 ): Conflict | null {
   // Once a lone letter has been found, it is free to serve in the next problem.
   const isOneLetter = [fact, ...known].every(({ letters }) => letters.length === 1);
-  if (role !== 'derived' || isOneLetter || points.length < 4) return null;
+  // A function's values, and a letter defined twice, belong to different cases.
+  const subjects = known
+    .map(({ left }) => left)
+    .filter((left) => typeof left === 'string' && left !== 'y');
+  const hasCases =
+    new Set(subjects).size < subjects.length ||
+    known.some(({ math }) => /(?<![a-z\d])[a-z]\(\w+\)/i.test(math));
+  if (role !== 'derived' || isOneLetter || hasCases || points.length < 4) return null;
   const isReassigned =
     isAssignment(fact) && known.some((one) => isAssignment(one) && sharesLetter(one, fact.letters));
   const isPinned = variety(points, fact.letters) <= 2;
   if (isPinned ? isReassigned : !isNearMiss(fact, points)) return null;
+  // A root that the first search missed may be the very one that the equation is about.
+  if (pointsWhere(known, fact.letters, THOROUGH).some((point) => holdsAt(fact, point))) return null;
   const others = known.slice(-3).map(({ math }) => shown(math));
   return {
     detail: `${shown(fact.math)} does not agree with ${others.join(' and ')}`,

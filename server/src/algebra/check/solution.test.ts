@@ -24,6 +24,9 @@ describe('arithmetic', () => {
     ['1234 * 56 = 69,105', '1234 × 56 is 69104, not 69,105'],
     ['$-3^2=9$', '-3^2 is -9, not 9'],
     ['Total = 3 × 4\nTotal = 14', '3 × 4 is 12, not 14'],
+    ['0.3 × 0.2 = 0.6', '0.3 × 0.2 is 0.06, not 0.6'],
+    ['15% × 80 = 1200', '15% × 80 is 12, not 1200'],
+    ['17 ÷ 5 = 3 remainder 4', '17 ÷ 5 is 3.4, not (3+4/5)'],
     ['一共有3×4=14个', '3 × 4 is 12, not 14'],
   ])('finds the slip in %s', (step, detail) => {
     expect(checkStep(step)).toEqual({ verdict: 'mismatch', detail });
@@ -32,6 +35,11 @@ describe('arithmetic', () => {
   test.each([
     '0.1 + 0.2 = 0.3',
     '22/7 = 3.14',
+    '19 ÷ 5 = 3 remainder 4',
+    '17 ÷ 5 = 3 R2',
+    'So 3 + 4 = 7!',
+    '2/3 = 66 2/3%',
+    'Check: $3(6-2) = 12$ ✓',
     '50.0 mL = 0.0500 L',
     '7/20 * 100 = 35%',
     '$80 + 10% = $88',
@@ -52,7 +60,7 @@ describe('arithmetic', () => {
 
   test.each([
     'Mitochondria make ATP.',
-    '19 ÷ 5 = 3 remainder 4',
+    'The derivative of x^3 = 3x^2, and the derivative of 2x^2 = 4x.',
     '$2H_2 + O_2 = 2H_2O$',
     '2 Na + 2 H2O = 2 NaOH + H2',
     '1 box = 12 eggs',
@@ -93,6 +101,10 @@ describe('algebra', () => {
     ['Solve 2x+3=11', ['2x = 11 + 3', '2x = 14', 'x = 7'], 'mcc'],
     ['Solve 2x+3=11', ['Subtract 3: $2x=8$', 'So $x=8-2=6$.'], 'cm'],
     ['Résous 4x − 3 = 9', ['On ajoute 3 : 4x = 6'], 'm'],
+    ['Solve 2x+3=11', ["Let's subtract 3: 2x=8, x=5"], 'm'],
+    ['Solve x^2=16', ['Take the square root: x=8'], 'm'],
+    ['Solve 2x^2+3x-2=0', ['a=2, b=3, c=-2', tex`$x=\frac{-b\pm\sqrt{b^2-4ac}}{2a}$`], 'uc'],
+    [tex`Solve $\sqrt{x+2}=x$`, ['$x-2=x^2$'], 'm'],
     ['Solve 3x=10', [tex`$x\approx3.33$`], 'c'],
     ['Solve x^2-5x+6=0', ['(x-2)(x-3)=0', 'x-2=0 or x-3=0', 'x=2 or x=3'], 'ccc'],
     ['Solve x^2-5x+6=0', ['(x-2)(x+3)=0'], 'm'],

@@ -17,9 +17,12 @@ export type Role =
 const DENIES =
   /\b(?:false|untrue|contradict\w*|impossible|absurd|incorrect\w*|wrong\w*|mistake\w*|extraneous|invalid|reject\w*|fails?|no solutions?|faux|falsch|falso)\b|(?:\bnot|n['’]t|never|cannot) (?:be |a )?(?:true|valid|correct|right|possible|equal|solution|work|hold|satisf|check|the case)|[✗❌]/i;
 const SUPPOSES =
-  /\b(?:if|let\w*|suppos\w+|assum\w+|cases?|or|when\w*|try\w*|test\w*|check\w*|set|setting|tak(?:e|ing)|consider|similarly|likewise|otherwise|example|say|denominators?|restrict\w+|exclu\w+|undefined|domain|intercepts?|vertex|axis|critical|asymptotes?|part|unless|at|where|want|need|si|ou|soit|oder|wenn|sei)\b|\bfor\W*$/i;
+  /\b(?:if(?! (?:we|you)\b)|let(?!['’]s| us)|letting|suppos\w+|assum\w+|cases?|or|when(?! (?:we|you)\b)|whenever|try\w*|test\w*|check\w*|set|setting|consider|similarly|likewise|otherwise|example|say|unless|part|si|ou|soit|oder|wenn|sei)\b|\b(?:for|at|where|take|taking|want|need)\W*$/i;
+/** These bring in an equation about another feature of the same problem. */
+const DIGRESSES =
+  /\b(?:restrict\w+|exclu\w+|undefined|domain|intercepts?|vertex|axis|critical|asymptotes?|derivative|denominators?\b.*\bzero)\b/i;
 const DERIVES =
-  /\b(?:implies|so|thus|hence|therefore|then|gives?|giving|get|yields?|becomes?|obtain|find|from|sides|means|(?:simplif|substitut|plug|solv|add|subtract|multipl|divid|expand|factor|rearrang|combin)\w*)\b/i;
+  /\b(?:implies|so|thus|hence|therefore|then|gives?|giving|get|yields?|becomes?|obtain|find|from|sides|means|(?:simplif|substitut|plug|solv|add|subtract|multipl|divid|expand|factor|re-?arrang|rewrit|distribut|isolat|squar|mov|combin)\w*)\b/i;
 
 function wordsOf(flat: string): string {
   return flat.replace(/[«»]/g, '');
@@ -34,6 +37,6 @@ export function roleAfter(lead: string, before: Role): Role {
   const words = wordsOf(lead.slice(-200));
   if (/^[ ¶]*(?:,|[ ¶,]*and)[ ¶]*$/.test(words)) return 'listed';
   if (/^[ ¶,]*or[ ¶]*$/.test(words)) return before === 'listed' ? 'listed' : 'alternative';
-  if (SUPPOSES.test(words)) return 'supposed';
+  if (SUPPOSES.test(words) || DIGRESSES.test(words)) return 'supposed';
   return DERIVES.test(words) || !/[«,]/.test(lead) ? 'derived' : 'stated';
 }

@@ -100,7 +100,8 @@ export class Working {
         : null;
     const role = asked && isIdentity({ left, right: asked }) ? 'rewritten' : this.role;
     // A finished result is seldom what a further equals sign continues.
-    const isFinished = isChained && isPlainNumber(left) && /^(?:\\frac|[\d{}/])+$/.test(right.math);
+    const isFinished =
+      isChained && isPlainNumber(left) && (goesOn || !/cdot|times/.test(right.math));
     const isFragment = left.isFragment || isFinished;
     const context = `${this.question}\n${step}`;
     return this.judge(

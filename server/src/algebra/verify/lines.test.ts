@@ -47,6 +47,7 @@ describe('compareLines', () => {
     [tex`\frac{1}{x}<1`, tex`x<0 \text{ or } x>1`, 'same'],
     ['ax=b', tex`x=\frac{b}{a}, a\ne 0`, 'same'],
     [tex`A=\pi r^2`, tex`r=\sqrt{\frac{A}{\pi}}`, 'narrower'],
+    ['A=P(1+rt)', 'A=P+Prt', 'same'],
     ['P=2l+2w', 'w=P-l', 'different'],
     [tex`\begin{cases}x+y=3\\x-y=1\end{cases}`, 'x=2, y=1', 'same'],
     ['y=2x+1, y=-x+4', '(x, y)=(1, 3)', 'same'],
