@@ -13,7 +13,6 @@ export default defineConfig({
   use: {
     launchOptions: chromiumOptions(),
     actionTimeout: 20_000,
-    screenshot: 'only-on-failure',
   },
   projects: [
     { name: 'browser', testDir: 'test/browser' },

@@ -47,9 +47,18 @@ export const test = base.extend<TestFixtures, { sharedServer: () => Promise<Test
     server.clock.set(Date.now());
   },
 
-  async onProblem({ browser }, use) {
+  async onProblem({ browser }, use, testInfo) {
     const problems: string[] = [];
     await use((problem) => void problems.push(problem));
+    // Playwright's own "only-on-failure" takes a screenshot of every page, and discards most.
+    const pages = testInfo.errors.length
+      ? browser.contexts().flatMap((context) => context.pages())
+      : [];
+    await Promise.allSettled(
+      pages.map((page, index) =>
+        page.screenshot({ path: testInfo.outputPath(`test-failed-${index + 1}.png`) }),
+      ),
+    );
     await Promise.all(browser.contexts().map((context) => context.close()));
     expect(problems, 'page errors and stray requests').toEqual([]);
   },
