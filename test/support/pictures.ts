@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 /** A picture of one colour, with nothing on it. */
@@ -41,5 +42,36 @@ export function photographedPage(
      <g transform="rotate(${tilt} ${width / 2} ${height / 2})">${words}${beside}</g>
      <rect width="100%" height="100%" fill="url(#shadow)"/>`,
     { width, height },
+  );
+}
+
+/**
+ * A HEIC as an iPhone saves one: on its side, with both `irot` and an EXIF orientation, in Display P3.
+ * Upright it is 64×96 and white, with a top left quarter of #dc2828. sharp cannot write one.
+ */
+export function turnedHeic(): Promise<Buffer> {
+  return readFile(new URL('turned.heic', import.meta.url));
+}
+
+/** The colour at a place given in shares of the width and height. */
+export async function colourAt(image: Buffer, x: number, y: number): Promise<number[]> {
+  const { width, height } = await sharp(image).metadata();
+  const place = { left: Math.round(x * (width - 1)), top: Math.round(y * (height - 1)) };
+  return [
+    ...(await sharp(image)
+      .extract({ ...place, width: 1, height: 1 })
+      .raw()
+      .toBuffer()),
+  ];
+}
+
+/** Clouds over a field of twigs: fine detail, and no writing. */
+export function landscape(): Promise<Buffer> {
+  return drawnJpeg(
+    `<filter id="clouds"><feTurbulence type="fractalNoise" baseFrequency="0.008" numOctaves="3"/></filter>
+     <filter id="twigs"><feTurbulence baseFrequency="0.09" numOctaves="2"/></filter>
+     <rect width="800" height="600" fill="#58a"/><rect width="800" height="360" filter="url(#clouds)"/>
+     <rect y="360" width="800" height="240" fill="#130"/>
+     <rect y="380" width="800" height="220" filter="url(#twigs)"/>`,
   );
 }

@@ -1,22 +1,26 @@
 import { CALCULATOR_SCREEN } from '@sqo/domain/photos';
 import { withMargin } from './page/frame';
-import { backdropOf, render } from './page/render';
+import { render } from './page/render';
 import { surveyOf } from './page/survey';
-import { imageOf } from './pixels';
+import { imageOf, type Pixels } from './pixels';
+
+function letterboxed(picture: Pixels, background: string): Promise<Buffer> {
+  return imageOf(picture)
+    .resize({ ...CALCULATOR_SCREEN, fit: 'contain', background })
+    .toColourspace('b-w')
+    .png()
+    .toBuffer();
+}
 
 /** A stored photo as a one-channel PNG of the calculator's screen size. Writing fills the screen. */
 export async function calculatorCopy(jpeg: Buffer): Promise<Buffer> {
   const survey = await surveyOf(jpeg);
-  const frame = withMargin(survey.mainFrame, survey.lettering.glyph / 3);
-  const { width, height } = CALCULATOR_SCREEN;
-  const scale = Math.min(1, 2 * Math.min(width / frame.width, height / frame.height));
-  return imageOf(await render(survey, { frame, scale, grey: true }))
-    .resize({
-      width,
-      height,
-      fit: 'contain',
-      background: survey.isPage ? backdropOf(survey) : 'black',
-    })
-    .png()
-    .toBuffer();
+  if (!survey.isPage) return letterboxed(survey.photo, 'black');
+  const frame = withMargin(survey.mainFrame, survey.lettering.glyph / 2);
+  const scale = Math.min(
+    CALCULATOR_SCREEN.width / frame.width,
+    CALCULATOR_SCREEN.height / frame.height,
+  );
+  const page = await render(survey, { frame, scale: Math.min(1, 2 * scale), style: 'grey' });
+  return letterboxed(page, page.backdrop);
 }

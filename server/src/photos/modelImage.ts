@@ -1,5 +1,5 @@
 import { withMargin } from './page/frame';
-import { backdropOf, render } from './page/render';
+import { render } from './page/render';
 import { type Survey, surveyOf } from './page/survey';
 import { imageOf } from './pixels';
 
@@ -36,7 +36,7 @@ export async function modelImage(jpeg: Buffer): Promise<ModelImage> {
   const content = await render(survey, {
     frame,
     scale: Math.min(1, scaleFor(survey)),
-    grey: false,
+    style: 'colour',
   });
   // A runner would stretch the image to whole tiles, so it is padded to them here.
   const width = Math.ceil(content.width / TILE) * TILE;
@@ -48,7 +48,7 @@ export async function modelImage(jpeg: Buffer): Promise<ModelImage> {
     top,
     right: width - content.width - left,
     bottom: height - content.height - top,
-    background: backdropOf(survey),
+    background: content.backdrop,
   });
   return {
     jpeg: await padded.jpeg({ quality: 92, chromaSubsampling: '4:4:4' }).toBuffer(),

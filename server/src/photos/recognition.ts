@@ -22,7 +22,7 @@ function strokesOf(survey: Survey): Promise<Pixels> {
   const frame = withMargin(survey.mainFrame, survey.lettering.glyph / 2);
   const largest = survey.isPage ? Math.sqrt(MOST_PIXELS / (frame.width * frame.height)) : 1;
   const scale = Math.min(GLYPH / survey.lettering.glyph, largest);
-  return render(survey, { frame, scale, grey: true, strokesOnly: true });
+  return render(survey, { frame, scale, style: 'strokes' });
 }
 
 async function readTurned(worker: Worker, page: Pixels, turn: number): Promise<Reading> {

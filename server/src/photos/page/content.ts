@@ -1,12 +1,13 @@
 import type { Size } from '../pixels';
 import { type Blob, blobsOf, type Box, liesOn, maskOf, runsAcross } from './blobs';
-import { brightestWithin } from './filters';
+import { brightestWithin, forEachInSlices } from './filters';
 import { straightBox } from './frame';
 import { isLetterShaped } from './glyphs';
+import type { Ink } from './ink';
 import type { Sheet } from './sheet';
 
-export interface Content {
-  /** Everything but a plain desk. */
+interface Content {
+  /** Everything but a bare desk. */
   all: Box[];
   /** Leaves out, too, what runs across the whole photo: ruled lines, a patterned desk, a fold. */
   main: Box[];
@@ -14,45 +15,56 @@ export interface Content {
 
 interface Found {
   sheet: Sheet;
-  marks: Blob[];
+  ink: Ink;
   glyphs: Blob[];
-  /** What the marks and glyphs were found in. */
+  /** What the ink and glyphs were found in. */
   copy: Size;
 }
 
 /** Anything smaller is a flaw in the ground: a figure that small is found as a mark. */
 const SMALLEST_FIGURE = 24;
+/** How far from a desk, in the ground's pixels, the paper's own edge can show as a mark. */
+const EDGE = 6;
 
 /** Where the things on a page are, in the pixels of the straightened photo. */
 export async function contentOf(
-  { sheet, marks, glyphs, copy }: Found,
+  { sheet, ink, glyphs, copy }: Found,
   photo: Size,
   tilt: number,
 ): Promise<Content> {
-  const { paper, desk, isFlat } = sheet;
+  const { paper } = sheet;
+  const desk = await brightestWithin(maskOf(sheet.desk, paper), sheet.desk.length && EDGE);
   const patches = await blobsOf(
     paper,
     (point) => !paper.data[point] && !desk.data[point],
     SMALLEST_FIGURE,
   );
   const clutter = patches.filter((patch) => runsAcross(patch, paper));
-  const isOnDesk = liesOn(desk, copy);
-  const isInClutter = liesOn(await brightestWithin(maskOf(clutter, paper), 3), copy);
-  // What looks like a desk may be a hard shadow with a few words in it.
-  const rescued = glyphs.filter((glyph) => isOnDesk(glyph) && isLetterShaped(glyph, copy));
+  const isInClutter = liesOn(
+    await brightestWithin(maskOf(clutter, paper), clutter.length && EDGE / 2),
+    copy,
+  );
+  const isOnDesk = liesOn(maskOf(sheet.desk, paper), copy);
+  const isNearDesk = liesOn(desk, copy);
 
-  const things = [
-    ...patches.map((patch) => ({
-      box: straightBox(patch, paper, photo, tilt),
-      aside: clutter.includes(patch),
-    })),
-    ...[...marks.filter((mark) => !isOnDesk(mark)), ...rescued].map((mark) => ({
-      box: straightBox(mark, copy, photo, tilt),
-      aside: runsAcross(mark, copy) || isInClutter(mark),
-    })),
-  ];
-  return {
-    all: things.map(({ box }) => box),
-    main: things.filter(({ aside }) => isFlat || !aside).map(({ box }) => box),
-  };
+  const content: Content = { all: [], main: [] };
+  function add(blob: Blob, foundIn: Size, isAside: boolean): void {
+    const box = straightBox(blob, foundIn, photo, tilt);
+    content.all.push(box);
+    if (sheet.isFlat || !(isAside || runsAcross(blob, foundIn))) content.main.push(box);
+  }
+  // What looks like a desk may be paper in a hard shadow, so marks on it count. Its edge does not.
+  const isNoEdge = (mark: Blob): boolean => !isNearDesk(mark) || isOnDesk(mark);
+  for (const patch of patches) add(patch, paper, false);
+  await forEachInSlices(ink.marks, (mark) => {
+    if (isNoEdge(mark)) add(mark, copy, isInClutter(mark) || isOnDesk(mark));
+  });
+  // A drawing that touches ruled lines is one mark with them, but its strokes stand apart.
+  await forEachInSlices(ink.strokes, (stroke) => {
+    if (isNoEdge(stroke)) add(stroke, copy, isInClutter(stroke));
+  });
+  await forEachInSlices(glyphs, (glyph) => {
+    if (!isNoEdge(glyph) && isLetterShaped(glyph, copy)) add(glyph, copy, false);
+  });
+  return content;
 }

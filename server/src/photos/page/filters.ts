@@ -1,17 +1,20 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Pixels } from '../pixels';
 
-const SLICE = 300_000;
-
 /** Works through `length` values a few milliseconds at a time, so that requests get their turn. */
 export async function inSlices(
   length: number,
   work: (from: number, to: number) => void,
+  slice = 300_000,
 ): Promise<void> {
-  for (let from = 0; from < length; from += SLICE) {
-    work(from, Math.min(length, from + SLICE));
+  for (let from = 0; from < length; from += slice) {
+    work(from, Math.min(length, from + slice));
     await setImmediate();
   }
+}
+
+export function forEachInSlices<T>(items: T[], work: (item: T) => void): Promise<void> {
+  return inSlices(items.length, (from, to) => items.slice(from, to).forEach(work), 1000);
 }
 
 /** The channels count alike: by brightness, a yellow line would vanish into white paper. */
@@ -49,7 +52,7 @@ async function extreme(picture: Pixels, radius: number, flip: number): Promise<P
   const row = picture.width * picture.channels;
   let { data } = picture;
   for (let reached = 0; reached < radius;) {
-    const step = Math.min(reached + 1, radius - reached);
+    const step = Math.min(2 * reached + 1, radius - reached);
     data = spread(spread(data, row, step * picture.channels, flip), data.length, step * row, flip);
     reached += step;
     await setImmediate();

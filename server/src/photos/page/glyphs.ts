@@ -1,6 +1,6 @@
 import type { Size } from '../pixels';
 import { type Blob, gapBetween, longSide } from './blobs';
-import { quantile, sample } from './filters';
+import { inSlices, quantile, sample } from './filters';
 
 export interface Lettering {
   /** The height of the usual glyph. */
@@ -24,17 +24,21 @@ function areNeighbours(a: Blob, b: Blob): boolean {
 }
 
 /** The blobs that are shaped like letters or words, and stand beside another of their size. */
-export function glyphsAmong(blobs: Blob[], picture: Size): Blob[] {
+export async function glyphsAmong(blobs: Blob[], picture: Size): Promise<Blob[]> {
   const shaped = blobs.filter((blob) => {
     const long = longSide(blob);
     const short = Math.min(blob.width, blob.height);
     const isDot = long < 2 * short && blob.points.length > 0.72 * long * short;
     return long >= 4 && long < 10 * short && long < longSide(picture) / 2 && !isDot;
   });
-  // Blobs come in order from the top, so a neighbour is never far away in the list.
-  return shaped.filter((blob, i) =>
-    shaped.slice(Math.max(0, i - 150), i + 150).some((other) => areNeighbours(blob, other)),
-  );
+  const glyphs: Blob[] = [];
+  function pick(from: number, to: number): void {
+    // Blobs come in order from the top, so a neighbour is never far away in the list.
+    const near = shaped.slice(Math.max(0, from - 150), to + 150);
+    glyphs.push(...shaped.slice(from, to).filter((a) => near.some((b) => areNeighbours(a, b))));
+  }
+  await inSlices(shaped.length, pick, 200);
+  return glyphs;
 }
 
 /** The most strokes that a plumb line through a glyph crosses. */

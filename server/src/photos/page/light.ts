@@ -49,8 +49,8 @@ export async function lightOn(ground: Pixels, paper: Pixels): Promise<Pixels> {
 /** The brightness for each share of the light reflected, in steps of 1/255. */
 function toneCurve({ white, black }: Tones): Uint8ClampedArray {
   // A power darkens pale writing without ever merging two dark tones, as a cut-off would.
-  const power = Math.min(2, Math.max(1, Math.log(0.15) / Math.log(black / white)));
-  return Uint8ClampedArray.from({ length: 256 }, (_, step) => 265 * (step / 255 / white) ** power);
+  const power = Math.min(2, Math.max(1.5, Math.log(0.15) / Math.log(black / white)));
+  return Uint8ClampedArray.from({ length: 256 }, (_, step) => 262 * (step / 255 / white) ** power);
 }
 
 /** Divides a picture by the light that fell on it, so that paper is white throughout. */

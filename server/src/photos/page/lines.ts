@@ -65,8 +65,8 @@ export function linesOf(glyphs: Blob[], picture: Size): Lines {
     sample(glyph.points, Math.ceil(4000 / glyphs.length)),
   );
   const nearby = nearbyLineScorer(points, picture, 20 * quantile(glyphs.map(longSide), 0.5));
-  const roughly = bestAround(45 * DEGREE, DEGREE, 90, nearby);
-  const angle = bestAround(roughly, DEGREE / 8, 7, lineScorer(points, picture));
+  const roughly = bestAround(46 * DEGREE, 2 * DEGREE, 45, nearby);
+  const angle = bestAround(roughly, DEGREE / 8, 12, lineScorer(points, picture));
 
   // A few glyphs, as in x² + y³, can line up along a slant by chance.
   const needed = glyphs.length < A_SENTENCE ? 2.2 : 1.7;

@@ -1,6 +1,5 @@
 import type { Pixels, Size } from '../pixels';
 import { areaOf, type Blob, type Box, liesOn, maskOf, runsAcross } from './blobs';
-import { brightestWithin } from './filters';
 import { A_SENTENCE } from './glyphs';
 import { type Surface, surfacesOf } from './ground';
 
@@ -8,8 +7,8 @@ export interface Sheet {
   /** A mask of the paper, and the share of the photo that it covers. */
   paper: Pixels;
   share: number;
-  /** A mask of a plain desk around the paper, with the paper's edge. */
-  desk: Pixels;
+  /** The plain surfaces around the paper. */
+  desk: Blob[];
   /** A screenshot or a scan, which has neither shadows nor a desk. */
   isFlat: boolean;
 }
@@ -38,10 +37,5 @@ export async function findSheet(ground: Pixels, glyphs: Blob[], copy: Size): Pro
   const desk = surfaces.filter(
     (surface) => !isFlat && !paper.includes(surface) && runsAcross(surface, ground),
   );
-  return {
-    isFlat,
-    paper: maskOf(paper, ground),
-    share: areaOf(paper) / area,
-    desk: await brightestWithin(maskOf(desk, ground), desk.length ? 6 : 0),
-  };
+  return { paper: maskOf(paper, ground), share: areaOf(paper) / area, desk, isFlat };
 }

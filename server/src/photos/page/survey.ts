@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import sharp from 'sharp';
 import { imageOf, type Pixels, pixelsOf, scaled } from '../pixels';
-import { areaOf, type Box, liesOn, longSide } from './blobs';
+import { areaOf, type Blob, type Box, liesOn, longSide } from './blobs';
 import { contentOf } from './content';
 import { quantile } from './filters';
 import { frameAround, turnedBox } from './frame';
@@ -20,6 +20,8 @@ export interface Survey {
   isPage: boolean;
   /** If so, `ground`, `light` and `tones` are those of the photo's negative. */
   lightOnDark: boolean;
+  /** A screenshot or a scan. */
+  isFlat: boolean;
   sideways: boolean;
   tilt: number;
   lettering: Lettering;
@@ -27,9 +29,10 @@ export interface Survey {
   frame: Box;
   mainFrame: Box;
   ground: Pixels;
-  light: Pixels;
+  /** Only a page has paper by which to judge the light. */
+  light?: Pixels;
   tones: Tones;
-  usualColour: string;
+  edgeColour: string;
 }
 
 /** The long sides of the copies on which ink and lighting are looked at. */
@@ -45,35 +48,38 @@ function negative(picture: Pixels): Promise<Pixels> {
   return pixelsOf(imageOf(picture).negate());
 }
 
-async function usualColourOf(picture: Pixels): Promise<string> {
-  const { data } = await shrunk(picture, 32);
-  return `rgb(${[0, 1, 2]
-    .map((c) =>
-      quantile(
-        data.filter((_, i) => i % 3 === c),
-        0.5,
-      ),
-    )
-    .join()})`;
+async function edgeColourOf(picture: Pixels): Promise<string> {
+  const side = 32;
+  const { data } = await pixelsOf(
+    imageOf(picture).resize(side, side, { fit: 'fill', kernel: 'nearest' }),
+  );
+  const edges = data.filter((_, i) => (Math.floor(i / 3) + 1) % side < 2);
+  const channels = [0, 1, 2].map((channel) => edges.filter((_, i) => i % 3 === channel));
+  return `rgb(${channels.map((values) => quantile(values, 0.5)).join()})`;
 }
 
+/** Where the paper has text on it, the grain of a desk or an illustration has no say. */
+function preferPaper(candidates: Blob[], isOnPaper: (blob: Blob) => boolean): Blob[] {
+  const onPaper = candidates.filter(isOnPaper);
+  const isEnough = onPaper.length >= A_SENTENCE || areaOf(onPaper) > 0.8 * areaOf(candidates);
+  return isEnough ? onPaper : candidates;
+}
+
+/** Looks at a stored photo once, for all the copies that `render` makes of it. */
 export async function surveyOf(jpeg: Buffer): Promise<Survey> {
   const photo = await pixelsOf(sharp(jpeg).flatten({ background: 'white' }));
   let fine = await shrunk(photo, FINE);
   let coarse = await shrunk(fine, COARSE);
-  const usualColour = await usualColourOf(coarse);
+  const edgeColour = await edgeColourOf(coarse);
   const lightOnDark = await isLightOnDark(coarse);
   if (lightOnDark) [fine, coarse] = await Promise.all([negative(fine), negative(coarse)]);
 
   const ground = await groundOf(coarse);
   const ink = await inkOf(fine, ground);
-  const anywhere = glyphsAmong(ink.strokes, fine);
+  const anywhere = await glyphsAmong(ink.strokes, fine);
   const allGlyphs = anywhere.filter(ink.standsClear);
   const sheet = await findSheet(ground, allGlyphs, fine);
-  // Where there is text on the paper, the grain of a desk or an illustration has no say.
-  const onPaper = anywhere.filter(liesOn(sheet.paper, fine));
-  const candidates =
-    onPaper.length >= A_SENTENCE || areaOf(onPaper) > 0.8 * areaOf(anywhere) ? onPaper : anywhere;
+  const candidates = preferPaper(anywhere, liesOn(sheet.paper, fine));
   const glyphs = candidates.filter(ink.standsClear);
   const { inLines, sideways, tilt } = linesOf(glyphs, fine);
   await setImmediate();
@@ -94,18 +100,17 @@ export async function surveyOf(jpeg: Buffer): Promise<Survey> {
     photo,
     hasWriting,
     isPage,
+    isFlat: sheet.isFlat,
     lightOnDark,
     sideways,
     lettering,
     ground,
     tones,
-    usualColour,
+    edgeColour,
   };
-  if (!isPage) return { ...survey, tilt: 0, frame: whole, mainFrame: whole, light: ground };
+  if (!isPage) return { ...survey, tilt: 0, frame: whole, mainFrame: whole };
 
-  // A drawing that touches ruled lines is one mark with them, but its strokes stand apart.
-  const found = { sheet, marks: [...ink.marks, ...ink.strokes], glyphs: allGlyphs, copy: fine };
-  const content = await contentOf(found, photo, tilt);
+  const content = await contentOf({ sheet, ink, glyphs: allGlyphs, copy: fine }, photo, tilt);
   const frame = frameAround(content.all, lettering.glyph) ?? turnedBox(whole, tilt);
   const mainFrame = frameAround(content.main, lettering.glyph) ?? frame;
   return { ...survey, tilt, frame, mainFrame, light: await lightOn(ground, sheet.paper) };
