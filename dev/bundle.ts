@@ -30,7 +30,8 @@ function configFor(outDir: string): InlineConfig {
     worker: { format: 'es' },
     build: {
       outDir,
-      emptyOutDir: true,
+      // A page that is open during a rebuild still needs the earlier files.
+      emptyOutDir: false,
       // It never leaves this machine, and so stack traces read well without source maps.
       minify: false,
       reportCompressedSize: false,
@@ -64,7 +65,7 @@ export async function watchBundle(): Promise<WatchedBundle> {
   const config = configFor(folder);
   const watcher = (await build({
     ...config,
-    build: { ...config.build, watch: {} },
+    build: { ...config.build, watch: { exclude: /node_modules/ } },
   })) as Rolldown.RolldownWatcher;
 
   let version = 0;

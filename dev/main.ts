@@ -1,8 +1,11 @@
 import { fileURLToPath } from 'node:url';
+import { createAlgebra } from '@sqo/server/algebra/algebra';
 import { createServer } from '@sqo/server/createServer';
 import { createSmtpMailer } from '@sqo/server/mailer';
 import { createRecogniser } from '@sqo/server/photos/recognition';
 import { exitWith, readSettings, SetupError, type Settings } from '@sqo/server/settings';
+import { createRunner } from '@sqo/server/tutor/runner';
+import { algebraBefore, createTutor } from '@sqo/server/tutor/tutor';
 import closeWithGrace from 'close-with-grace';
 import type { FastifyInstance } from 'fastify';
 import { watchBundle } from './bundle';
@@ -12,6 +15,12 @@ import { openMailbox } from './mailbox';
 import { devRoutes } from './routes/api';
 import { pageRoutes } from './routes/pages';
 import { withFailureSwitch } from './routes/tutor';
+
+function describeTutor({ MODEL_URL }: Settings): string {
+  return MODEL_URL
+    ? `Explanations are real, with the model at ${new URL(MODEL_URL).origin}.`
+    : 'Typed algebra is really solved. Anything else gets a sample explanation until you set MODEL_URL.';
+}
 
 /** Returns the address to open. */
 async function listen(app: FastifyInstance, { HOST, PORT }: Settings): Promise<string> {
@@ -37,28 +46,33 @@ async function main(): Promise<void> {
   });
   const bundle = await watchBundle();
 
-  const tutor = {
-    description: 'Explanations are samples. Set MODEL_URL for a real model.',
-    failing: false,
-  };
+  const algebra = createAlgebra();
+  const runner = createRunner(settings);
+  const provider = runner
+    ? createTutor(algebra, runner)
+    : algebraBefore(algebra, createFakeProvider());
+  const tutor = { description: describeTutor(settings), failing: false };
   const recogniser = createRecogniser();
   const [{ app, services }] = await Promise.all([
     createServer({
       settings,
-      provider: withFailureSwitch(createFakeProvider(), tutor),
+      provider: withFailureSwitch(provider, tutor),
       recogniser,
       mailer: createSmtpMailer(settings),
       clock: Date,
     }),
     bundle.ready,
+    algebra.warm(),
   ]);
   await app.register(pageRoutes, { folder: bundle.folder });
   await app.register(devRoutes, { prefix: '/dev/api', services, bundle, mailbox, tutor });
 
   closeWithGrace(async ({ err }) => {
     if (err) console.error(err);
+    // A browser keeps spare connections open, which would hold the server up.
+    setInterval(() => app.server.closeAllConnections(), 100).unref();
     await app.close();
-    await Promise.all([bundle.close(), mailbox.close(), recogniser.close()]);
+    await Promise.all([bundle.close(), mailbox.close(), algebra.close(), recogniser.close()]);
   });
 
   // Listening comes last, so that /health answers only once everything is ready.

@@ -1,6 +1,6 @@
 import { createRoot } from 'react-dom/client';
-import { applyColours } from '../colours';
+import { applyLook } from '../look';
 import { DevPage } from './DevPage';
 
-applyColours();
+applyLook();
 createRoot(document.getElementById('root') as HTMLElement).render(<DevPage />);

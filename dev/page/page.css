@@ -6,9 +6,7 @@
 body {
   background: var(--ground);
   color: var(--ink);
-  font:
-    15px/20px system-ui,
-    sans-serif;
+  font: 15px/20px var(--face);
   font-variant-numeric: tabular-nums;
 }
 

@@ -1,6 +1,6 @@
 import { App } from '@sqo/app/App';
 import { createRoot } from 'react-dom/client';
-import { applyColours } from '../colours';
+import { applyLook } from '../look';
 import { setOffline, switches } from '../switches';
 import { notices } from './notifications';
 import { browserPlatform } from './platform';
@@ -24,7 +24,7 @@ declare global {
 }
 window.phone = phone;
 
-applyColours();
+applyLook();
 createRoot(document.getElementById('root') as HTMLElement).render(
   <App platform={phone.platform} />,
 );

@@ -5,5 +5,13 @@ import { wrap } from 'comlink';
 export function workerTypesetter(): Typesetter {
   const worker = new Worker(new URL('./typesetterWorker.ts', import.meta.url), { type: 'module' });
   const remote = wrap<Typesetter>(worker);
-  return { typeset: (formulas) => remote.typeset(formulas) };
+  // A worker that fails to load would otherwise leave every call waiting.
+  const failed = new Promise((noticed) => (worker.onerror = noticed));
+  return {
+    typeset: (formulas) =>
+      Promise.race([
+        remote.typeset(formulas),
+        failed.then(() => Promise.reject(new Error('The typesetter did not load'))),
+      ]),
+  };
 }

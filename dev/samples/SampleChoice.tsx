@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { photograph } from './photograph';
 import { SAMPLES, type SampleName } from './questions';
 import './samples.css';
@@ -29,9 +29,13 @@ export function SampleChoice({ columns, chosen, onChoose }: SampleChoiceProps): 
 }
 
 function Thumbnail({ name }: { name: SampleName }): ReactNode {
-  const canvas = useRef<HTMLCanvasElement>(null);
+  const [address, setAddress] = useState<string>();
   useEffect(() => {
-    canvas.current?.getContext('2d')?.drawImage(photograph(name, canvas.current.width), 0, 0);
+    const made = photograph(name, 320)
+      .convertToBlob({ type: 'image/jpeg' })
+      .then((file) => URL.createObjectURL(file));
+    void made.then(setAddress);
+    return () => void made.then((used) => URL.revokeObjectURL(used));
   }, [name]);
-  return <canvas ref={canvas} width={320} height={240} aria-hidden />;
+  return <img src={address} alt="" />;
 }

@@ -146,3 +146,15 @@ test('math is typeset offline, and invalid TeX gives null', async ({ openPhone }
   expect(fraction?.pieces[0]?.svg).toContain('<path');
   expect(invalid).toBeNull();
 });
+
+test('a text scale of 2 doubles the size of text', async ({ openPhone }) => {
+  const { page } = await openPhone({ account: null });
+  const size = () =>
+    page
+      .getByRole('textbox')
+      .first()
+      .evaluate((field) => parseFloat(getComputedStyle(field).fontSize));
+  const normal = await size();
+  await page.goto('/dev/phone/?textScale=2');
+  expect((await size()) / normal).toBeCloseTo(2);
+});

@@ -11,6 +11,10 @@ const LINKS = {
   validate: (address: string) => /^https?:\/\//.test(address),
 };
 
+function bringIntoView(mail: HTMLElement | null): void {
+  mail?.scrollIntoView({ block: 'nearest' });
+}
+
 export function MailboxPanel(): ReactNode {
   const { value: mails = [] } = useLive<CaughtMail[]>('mailbox');
   return (
@@ -19,7 +23,12 @@ export function MailboxPanel(): ReactNode {
         <p>No mail yet. Sign-in codes and reset links arrive here, whatever their address.</p>
       )}
       {mails.map((mail, index) => (
-        <details key={mail.id} className="mail" open={index === 0}>
+        <details
+          key={mail.id}
+          className="mail"
+          open={index === 0}
+          ref={mail.receivedAt > performance.timeOrigin ? bringIntoView : undefined}
+        >
           <summary className="row">
             <span>
               {mail.subject}

@@ -6,9 +6,7 @@
   display: flex;
   flex-direction: column;
   gap: 8px;
-  font:
-    15px/20px system-ui,
-    sans-serif;
+  font: 15px/20px var(--face);
 }
 
 .banner {

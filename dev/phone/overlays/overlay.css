@@ -14,9 +14,7 @@
   border: 0;
   background: var(--ground);
   color: var(--ink);
-  font:
-    17px/24px system-ui,
-    sans-serif;
+  font: 17px/24px var(--face);
   text-align: center;
   --rc-drag-handle-size: 16px;
   --rc-drag-handle-bg-colour: var(--ink);
