@@ -70,7 +70,7 @@ async function main(): Promise<void> {
   closeWithGrace(async ({ err }) => {
     if (err) console.error(err);
     // A browser keeps spare connections open, which would hold the server up.
-    setInterval(() => app.server.closeAllConnections(), 100).unref();
+    setInterval(() => app.server.closeAllConnections(), 100);
     await app.close();
     await Promise.all([bundle.close(), mailbox.close(), algebra.close(), recogniser.close()]);
   });
