@@ -58,6 +58,8 @@ function compareQuantities(a: Quantity, b: Quantity): Agreement {
   }
   const amounts = best([
     agreementOf(sameExpression(a.expr, b.expr)),
+    // The answer expected settles whether `1,648` has a decimal comma.
+    agreementOf(a.tex !== b.tex && a.tex.replace('{,}', '.') === b.tex),
     compareLoosely(a, b),
     compareLoosely(b, a),
   ]);

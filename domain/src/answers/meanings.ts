@@ -6,6 +6,7 @@ import {
   parseTuple,
   type Condition,
 } from './conditions';
+import { evaluate } from './evaluate';
 import { withDigits } from './numberWords';
 import { lettersOf, parseMath, type Expr } from './parse';
 import { MATH_NAMES, typedToTex } from './typed';
@@ -144,6 +145,8 @@ function parseIntervals(tex: string): Condition | null {
   const inequalities = union.map((interval) => {
     const [, opener, from, to, closer] = /^\s*([([])(.+),(.+)([)\]])\s*$/.exec(interval) ?? [];
     if (!from || !to) return '';
+    const length = parseMath(`(${to})-(${from})`);
+    if (length !== null && (evaluate(length)?.re ?? 0) <= 0) return '';
     const lower = from.includes('\\infty') ? '' : `${from} ${opener === '(' ? '<' : '\\le'}`;
     const upper = to.includes('\\infty') ? '' : `${closer === ')' ? '<' : '\\le'} ${to}`;
     return lower || upper ? `${lower} x ${upper}` : 'x = x';

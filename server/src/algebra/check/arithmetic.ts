@@ -24,8 +24,10 @@ const SCALES: Record<string, number> = {
 };
 /** Calendar, clock, foot and pound; then km/h, calorie, torr, kilopascal and electronvolt. */
 const CONVERSIONS = [7, 12, 16, 24, 52, 60, 365, 3600, 3.6, 4.184, 760, 101.325, 6.242e18];
+const SUBSTANCE = /«(?:[A-Z][a-z]?_?\d*){2,}»|«[A-Z][a-z]?_?\d/;
 const OTHER_ARITHMETIC =
-  /\bbase[- ]?(?:\$?\d|two|five|eight)|binary|hexadecimal|octal|boolean|\bxor\b|\d_\{?\d|[a-z] ?(?:\*|\\ast) ?[a-z]\$? ?(?:=|as|is|to)/i;
+  /\bbase[- ]?(?:\$?\d|two|five|eight)|binary|hexadecimal|octal|boolean|\bxor\b|\d_\{?\d/i;
+const DEFINES_STAR = /\b[a-z] ?\* ?[a-z]\$? ?(?:=|as|is|to)/i;
 
 export function valuesOf(readings: Expr[]): Value[] {
   return readings.map((expr) => evaluate(expr)).filter((found) => found !== null);
@@ -46,6 +48,8 @@ export function judgeArithmetic(left: Side, right: Side, setting: Setting): Outc
     (left.math.includes('%') && Math.abs(size(b) / size(a) - 100) < 1e-6 && size(b) <= 100) ||
     mayWrapAround(a, b, setting.context) ||
     OTHER_ARITHMETIC.test(setting.context) ||
+    (left.math.includes('*') && DEFINES_STAR.test(setting.context)) ||
+    [left, right].every(({ text }) => SUBSTANCE.test(text)) ||
     /\d:\d/.test(left.math + right.math);
   return isExcused ? 'doubtful' : 'wrong';
 }
@@ -79,7 +83,7 @@ function fairValues({ text, math, readings }: Side): Value[] {
       mark === '.' ? '' : '.',
     ),
     math.replace(/(\d) ?(?=\\frac)/g, '$1*'),
-    math.replace(/(\d+)-(\d\/\d)/g, '($1+$2)'),
+    math.replace(/(\d+)(?:-(\d\/\d)| \((\d\/\d)\))/g, '($1+$2$3)'),
     math.replace(
       /[\d.]+ ?(?:\\times|\\cdot|\*) ?10\^(?:\{[^{}]*\}|\(-?\d+\)|-?\d+)|[\d.]+e-?\d+/g,
       '($&)',
@@ -109,8 +113,6 @@ function mayConvertUnits(a: Value, b: Value, left: Side, right: Side): boolean {
     /quarters?|dimes?|nickels?|[ap]\.?m\b|clock|dozen|pairs?\b/.test(words) &&
     new Set([...left.units, result]).size > 2
   )
-    return true;
-  if (/«(?:[A-Z][a-z]?_?\d*){2,}»|«[A-Z][a-z]?_?\d/.test(right.text) && left.units.length > 0)
     return true;
   if (left.units.length === 0 && result === undefined) return false;
   if (left.units.length > 0 && left.units.every((unit) => unit === result)) return false;

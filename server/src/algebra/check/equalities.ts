@@ -30,6 +30,7 @@ const SIGN = /^ ?(?:[-+*/^_:]|\\(?:times|cdot|div|pm))$/;
 const WORDED_SIGN = /^ ?«(?:of|times|plus|minus|divided by|multiplied by)»$/;
 const OPERATES =
   /«(?:half|thirds?|quarters?|twice|double|triple|times|plus|minus|than|choose|mod|root|square|cube|average|mean|reciprocal|opposite|inverse|absolute» «value|digits?|remainder|derivative|integral|percent|divided by|multiplied by)»(?: «of»)?(?: «the»)?$|% «of»(?: «\w+»){1,2}$/i;
+const OPENS_CLAUSE = /(?:^|[^»]¶|^¶|,|«(?:so|then|and|since|because|now|that)»¶?)$/i;
 const MAX_SIDE_TOKENS = 400;
 const MAX_UNIT_WORDS = 7;
 
@@ -130,18 +131,21 @@ function leftExtent(tokens: string[], from: number, end: number): Extent {
     if (startsAfresh(tokens, start)) {
       const lead = tokens.slice(Math.max(from, start - 4), start).join('');
       const isCall = isWord(tokens[start - 1]) && tokens[start] === '(';
+      const isLabel = start === end - 1 && isNumber(tokens[start]) && !OPENS_CLAUSE.test(lead);
       const followsSign = isSign(beforeWords) && start - words - 1 > from;
       return {
         start,
         end,
-        isFragment: followsSign || isCall || OPERATES.test(lead) || splitsAmount(tokens, start),
+        isFragment:
+          followsSign || isCall || isLabel || OPERATES.test(lead) || splitsAmount(tokens, start),
       };
     }
     if (words > 0 && isSign(tokens[start]) && !endsOperand(beforeWords)) {
       return { start: start + 1, end, isFragment: true };
     }
   }
-  return { start: from, end, isFragment: false };
+  // The tail of a number with a stray space, as in `1, 000`.
+  return { start: from, end, isFragment: /^ ?0\d/.test(tokens[from] ?? '') };
 }
 
 function rightExtent(tokens: string[], start: number, to: number): Extent {
@@ -164,7 +168,7 @@ function statesResult(tokens: string[], left: Extent, right: Extent): boolean {
   const opener = tokens.slice(Math.max(0, left.start - 2), left.start).join('');
   const result = tokens.slice(right.start, right.end).join('');
   return (
-    /(?:^|[^»]¶|^¶|,|«(?:so|then|and|since|because|now|that)»¶?)$/i.test(opener) &&
+    OPENS_CLAUSE.test(opener) &&
     isNumber(tokens[left.end - 1]) &&
     left.end - left.start > 2 &&
     /^ ?-?[\d.,]+(?: «(?!more|less|times)\w+»)?$/.test(result)

@@ -21,12 +21,11 @@ export function checkOf(findings: Finding[]): Check {
   if (kinds.has('doubtful')) return UNCHECKED;
   if (kinds.has('consequence')) kinds.delete('follows');
   const phrases = Object.entries(CONFIRMED).flatMap(([kind, phrase]) => {
-    if (!kinds.has(kind)) return [];
-    // A step that sets up its own equation does not follow from anything.
-    return kinds.has('premise') && phrase.startsWith('follows')
-      ? 'algebra checked, but not its set-up'
-      : phrase;
+    // A step that sets up its own equation does not as a whole follow from anything.
+    const isPartly = kinds.has('premise') && phrase.startsWith('follows');
+    return kinds.has(kind) ? [isPartly ? 'algebra checked' : phrase] : [];
   });
+  if (phrases.length > 0 && kinds.has('premise')) phrases.push('set-up not checked');
   const detail = phrases.join('; ').replace(/^./, (first) => first.toUpperCase());
   return detail ? { verdict: 'checked', detail } : UNCHECKED;
 }

@@ -17,6 +17,10 @@ const IMPLIES =
   /\\(?:(?:Long)?(?:[Rr]ight|[Ll]eftright)arrow(?<!\\rightarrow)|implies|iff|therefore)|[⇒⟹⇔∴]|=>/g;
 const WITH_REMAINDER =
   /((?:\/|\\div|:) *(\d+) *= *)(\d+)[ ,]*(?:(?:«with» )?(?:«a» )?«(?:remainder|[Rr]este?|[Rr])»(?: «of»)?|«?[Rr]) *(\d+)»?/g;
+const ENDS_OPEN = /(?:[-+*/=(]|\\(?:times|div|cdot))\s*$|\d ?$/;
+const STARTS_OPEN = /^\s*(?:[=+^_]|\\(?:times|div|cdot|approx))/;
+const BREAK_WITHIN_FORMULA = /¶(?=[=≈+]|\\times|\\cdot\b)|(?<=[=≈+])¶/g;
+const X_FOR_TIMES = /(?<=[\d%)»]) [xX] (?=\(?-?\.?\d|\\frac)|(?<=[\d%)»] ?)[xX](?= ?\.?\d)/g;
 const WORD = '«[^«»]*»';
 
 /**
@@ -31,10 +35,9 @@ export function flatten(step: string): string {
       continue;
     }
     const math = fromTex(segment.tex);
+    // A dash between the start of a line and a formula is a bullet.
     flat = flat.replace(/(?<=^|¶) *- $/, '');
-    const runsOn =
-      /[-+*/=(]\s*$|\\(?:times|div|cdot)\s*$|\d ?$/.test(flat.slice(-12)) ||
-      /^\s*(?:[=+^_]|\\(?:times|div|cdot|approx))/.test(math);
+    const runsOn = ENDS_OPEN.test(flat.slice(-12)) || STARTS_OPEN.test(math);
     flat += `${runsOn ? '' : STOP}${math}${segment.display ? STOP : ''}`;
   }
   return withUnitsJoined(flat)
@@ -43,8 +46,8 @@ export function flatten(step: string): string {
     .replace(/(?:«is» )?«equal» «to»|«equals»/g, '«is»')
     .replace(/«(divided|multiplied)» «by»/g, '«$1 by»')
     .replace(/[\s¶]+/g, (gap) => (gap.includes(STOP) ? STOP : ' '))
-    .replace(/¶(?=[=≈+]|\\times|\\cdot\b)|(?<=[=≈+])¶/g, ' ')
-    .replace(/(?<=[\d%)»]) [xX] (?=\(?-?\.?\d|\\frac)|(?<=[\d%)»] ?)[xX](?= ?\.?\d)/g, ' \\times ');
+    .replace(BREAK_WITHIN_FORMULA, ' ')
+    .replace(X_FOR_TIMES, ' \\times ');
 }
 
 function fromProse(prose: string, startsLine: boolean): string {
@@ -127,7 +130,7 @@ function withUnitsJoined(flat: string): string {
     )
     .replace(
       new RegExp(
-        String.raw`\\frac\{ *${WORD} *\}\{ *${WORD} *\}|\((?: *${WORD},?){1,8} *\)|(?<=» )\([A-Z]\)`,
+        String.raw`\\frac\{ *${WORD} *\}\{ *${WORD} *\}|(?<![^ ¶])\((?: *${WORD},?){1,8} *\)(?![(^])|(?<=» )\([A-Z]\)`,
         'g',
       ),
       joined,

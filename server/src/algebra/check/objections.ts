@@ -64,7 +64,9 @@ function rootsOf(line: Fact): Point[] {
     : pointsWhere([line], [], THOROUGH);
 }
 
-function brokenIdentity({ left, right, role }: Claim, fact: Fact): Conflict | null {
+function brokenIdentity(claim: Claim, fact: Fact): Conflict | null {
+  const { left, right, role, isApproximate } = claim;
+  if (isApproximate) return null;
   const points = pointsWhere([], fact.letters);
   const areExpressions = [left, right].every(
     ({ letters, readings }) => letters.length > 0 && typeof readings[0] !== 'string',
@@ -79,83 +81,73 @@ function brokenIdentity({ left, right, role }: Claim, fact: Fact): Conflict | nu
   };
 }
 
-function brokenStep(
-  { role }: Claim,
-  fact: Fact,
-  { last, earlier, known }: Background,
-): Conflict | null {
-  const [previous] = earlier;
-  if (!previous || role === 'supposed') return null;
-  // "x - 2 = 0 or x + 3 = 0" lists two cases, where "2x = 10, or x = 5" says one thing twice.
-  const sharesSide = previous.math
-    .split(' = ')
-    .some((side) => fact.math.split(' = ').includes(side));
-  const solvesIt = isAssignment(fact) && !isAssignment(previous) && !sharesSide;
-  const isSibling = role === 'listed' ? !solvesIt : role === 'alternative' && sharesSide;
-  let source: Fact | undefined;
-  if (fact.letters.length > 1) {
-    source =
-      isSibling || role === 'stated'
-        ? undefined
-        : earlier.find(
-            (line) => (line === last || known.includes(line)) && isNearMiss(fact, rootsOf(line)),
-          );
-  } else if (isSibling) {
-    const [, parent] = earlier;
-    source =
-      isAssignment(fact) && parent && variety(rootsOf(parent), fact.letters) > 1
-        ? parent
-        : undefined;
-  } else if (!isAssignment(previous) && rootsOf(previous).length > 0) {
-    source = previous;
-  }
+function brokenStep(claim: Claim, fact: Fact, background: Background): Conflict | null {
+  const source = claim.role !== 'supposed' && intendedSource(claim, fact, background);
   if (!source) return null;
-  return {
-    detail: `${shown(fact.math)} does not follow from ${shown(source.math)}`,
-    points: rootsOf(source),
-    against: [source],
-  };
+  const detail = `${shown(fact.math)} does not follow from ${shown(source.math)}`;
+  return { detail, points: rootsOf(source), against: [source] };
 }
 
-function contradiction(
-  { role }: Claim,
-  fact: Fact,
-  { known, points }: Background,
-): Conflict | null {
-  // Once a lone letter has been found, it is free to serve in the next problem.
-  const isOneLetter = [fact, ...known].every(({ letters }) => letters.length === 1);
-  // A function's values, and a letter defined twice, belong to different cases.
-  const subjects = known
-    .map(({ left }) => left)
-    .filter((left) => typeof left === 'string' && left !== 'y');
-  const hasCases =
-    new Set(subjects).size < subjects.length ||
-    known.some(({ math }) => /(?<![a-z\d])[a-z]\(\w+\)/i.test(math));
-  if (role !== 'derived' || isOneLetter || hasCases || points.length < 4) return null;
-  const isReassigned =
-    isAssignment(fact) && known.some((one) => isAssignment(one) && sharesLetter(one, fact.letters));
-  const isPinned = variety(points, fact.letters) <= 2;
-  if (isPinned ? isReassigned : !isNearMiss(fact, points)) return null;
+/** The earlier line that an equation was plainly meant to follow from. */
+function intendedSource({ role }: Claim, fact: Fact, background: Background): Fact | undefined {
+  const { last, earlier, known } = background;
+  const [previous, parent] = earlier;
+  if (!previous) return undefined;
+  // "x - 2 = 0 or x + 3 = 0" lists two cases, where "2x = 10, or x = 5" says one thing twice.
+  const solvesIt = isAssignment(fact) && !isAssignment(previous) && !shareSide(previous, fact);
+  const isSibling =
+    role === 'listed' ? !solvesIt : role === 'alternative' && shareSide(previous, fact);
+  if (fact.letters.length > 1) {
+    if (isSibling || role === 'stated') return undefined;
+    const isAtHand = (line: Fact): boolean =>
+      line === last || (known.includes(line) && !shareSide(line, fact));
+    return earlier.find((line) => isAtHand(line) && isNearMiss(fact, rootsOf(line)));
+  }
+  if (isSibling) {
+    const listsRoots = isAssignment(fact) && parent && variety(rootsOf(parent), fact.letters) > 1;
+    return listsRoots ? parent : undefined;
+  }
+  return !isAssignment(previous) && rootsOf(previous).length > 0 ? previous : undefined;
+}
+
+function shareSide(a: Fact, b: Fact): boolean {
+  return a.math.split(' = ').some((side) => b.math.split(' = ').includes(side));
+}
+
+/** An equation drawn from a system that the system's solutions do not satisfy. */
+function contradiction(claim: Claim, fact: Fact, { known, points }: Background): Conflict | null {
+  if (claim.role !== 'derived' || points.length < 4 || mayReuseLetters(fact, known)) return null;
+  const isDetermined = known.length >= new Set(known.flatMap(({ letters }) => letters)).size;
+  const isPinned = isDetermined && variety(points, fact.letters) <= 2;
+  if (!isPinned && !isNearMiss(fact, points)) return null;
   // A root that the first search missed may be the very one that the equation is about.
   if (pointsWhere(known, fact.letters, THOROUGH).some((point) => holdsAt(fact, point))) return null;
   const others = known.slice(-3).map(({ math }) => shown(math));
-  return {
-    detail: `${shown(fact.math)} does not agree with ${others.join(' and ')}`,
-    points,
-    against: known,
-  };
+  const detail = `${shown(fact.math)} does not agree with ${others.join(' and ')}`;
+  return { detail, points, against: known };
 }
 
-function isUncertain({ isFragment, math, readings: [first, ...others] }: Side): boolean {
-  const mayHoldUnit = /(?:\.\d+|10\^\{-?\d+\}) [msgLNJWVKM]\b/.test(math);
+/** Letters serve again in the next case, the next problem, or a formula applied a second time. */
+function mayReuseLetters(fact: Fact, known: Fact[]): boolean {
+  const defined = [fact, ...known]
+    .map(({ left }) => left)
+    .filter((left) => typeof left === 'string' && left !== 'y');
   return (
-    isFragment ||
-    mayHoldUnit ||
-    others.some((other) => first !== undefined && !sameExpression(first, other))
+    [fact, ...known].every(({ letters }) => letters.length === 1) ||
+    new Set(defined).size < defined.length ||
+    (isAssignment(fact) &&
+      known.some((one) => isAssignment(one) && sharesLetter(one, fact.letters))) ||
+    known.some(({ math }) => /(?<![a-z\d])[a-z]\(\w+\)/i.test(math))
   );
 }
 
-/** Whether rounding, a percent sign or a unit may be all that parts the two sides at this point. */
+function isUncertain({ isFragment, math, readings: [first, ...others] }: Side): boolean {
+  const mayHoldUnit = /(?:\.\d+|10\^\{-?\d+\}) [msg]\b|[\d}] [LNJWVKM]\b/.test(math);
+  const isAmbiguous = others.some((other) => first !== undefined && !sameExpression(first, other));
+  return isFragment || mayHoldUnit || isAmbiguous;
+}
+
+/** Judges the equation at a point as arithmetic, where it may hold a rounded number or a unit. */
 function outcomeAt(claim: Claim, point: Point): Outcome | null {
   const substituted = (side: Side): Side => {
     const amount = evaluate(side.readings[0] ?? 0, point, 'real')?.re;

@@ -28,7 +28,8 @@ export function roundingOf(
     place > 0 &&
     isZero(subtract(exact, value(Math.round(exact.re / place) * place, 0, 1e-13 * size(exact))));
   if (gap <= 0.5001 * place && gap < 0.2 * size(exact)) return 'right';
-  if (gap < 0.9999 * place || isZero(subtract(exact, stated))) return 'doubtful';
+  const isCutOrRaised = gap < 0.9999 * place && gap < Math.max(1, size(exact));
+  if (isCutOrRaised || isZero(subtract(exact, stated))) return 'doubtful';
   if (isPlainNumber(left) && gap <= 0.5 * lastPlace(left.math, exact, false)) return 'doubtful';
   const isInexact = place > 0 ? !fits : /\d\.\d/.test(left.math + right.math);
   const drift = isApproximate ? DRIFT_OF_ESTIMATE : isInexact ? DRIFT : 0;

@@ -27,6 +27,8 @@ describe('arithmetic', () => {
     ['0.3 × 0.2 = 0.6', '0.3 × 0.2 is 0.06, not 0.6'],
     ['15% × 80 = 1200', '15% × 80 is 12, not 1200'],
     ['17 ÷ 5 = 3 remainder 4', '17 ÷ 5 is 3.4, not (3+4/5)'],
+    ['$(7, 24+25)=(7, 48)$', '24+25 is 49, not 48'],
+    ['6*(2/3) = 1 hours', '6 × (2/3) is 4, not 1'],
     ['一共有3×4=14个', '3 × 4 is 12, not 14'],
   ])('finds the slip in %s', (step, detail) => {
     expect(checkStep(step)).toEqual({ verdict: 'mismatch', detail });
@@ -64,6 +66,9 @@ describe('arithmetic', () => {
     '$2H_2 + O_2 = 2H_2O$',
     '2 Na + 2 H2O = 2 NaOH + H2',
     '1 box = 12 eggs',
+    'Week 2 = 3 + 4',
+    tex`$\pi(\text{radius})^2=49\pi$`,
+    '100L + 3.13L ≈ 100L',
     'The rest + 5 + 3 = 20',
     '2 quarters + 3 dimes = 80 cents',
     '3:45 + 0:30 = 4:15',

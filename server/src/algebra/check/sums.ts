@@ -22,14 +22,18 @@ export function findingOfArithmetic(claim: Claim, goesOn: boolean): Finding | nu
   const outcome = judgeArithmetic(left, right, claim);
   if (outcome === 'right') return { kind: 'arithmetic' };
   if (carriesOn(left, right, claim)) return goesOn ? { kind: 'arithmetic' } : DOUBTFUL;
-  // "1 box = 12 eggs" and "20% = 15" match one thing to another, and compute nothing.
-  const matches = /^[\d.,]+ ?\\?%$/.test(left.math)
-    ? !/^0?\.|\/|frac/.test(right.math)
-    : isPlainNumber(left) && (isPlainNumber(right) || left.units.length > 0);
   const [sum, result] = isPlainNumber(left) ? [right, left] : [left, right];
   const [amount] = valuesOf(sum.readings);
-  if (!amount || outcome !== 'wrong' || matches || left.isFragment || right.isFragment)
-    return DOUBTFUL;
+  const isCertain = outcome === 'wrong' && !left.isFragment && !right.isFragment;
+  if (!amount || !isCertain || onlyMatches(claim, goesOn)) return DOUBTFUL;
   const verb = isReal(amount) ? `is ${shownNumber(amount.re)}, not` : 'is not';
   return { kind: 'wrong', detail: `${shown(sum.math)} ${verb} ${shown(result.math)}` };
+}
+
+/** "1 box = 12 eggs", "20% = 15" and "Day 2 = 3 + 4 = 7" match one thing to another. */
+function onlyMatches({ left, right }: Claim, goesOn: boolean): boolean {
+  if (/^[\d.,]+ ?\\?%$/.test(left.math)) return !/^0?\.|\/|frac/.test(right.math);
+  if (isPlainNumber(left)) return isPlainNumber(right) || left.units.length > 0 || goesOn;
+  // A conversion factor, such as 8 miles / 1 hour.
+  return right.text === '1' && left.units.length > 1 && /\/|frac/.test(left.math);
 }

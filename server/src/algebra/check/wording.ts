@@ -20,9 +20,12 @@ const SUPPOSES =
   /\b(?:if(?! (?:we|you)\b)|let(?!['’]s| us)|letting|suppos\w+|assum\w+|cases?|or|when(?! (?:we|you)\b)|whenever|try\w*|test\w*|check\w*|set|setting|consider|similarly|likewise|otherwise|example|say|unless|part|si|ou|soit|oder|wenn|sei)\b|\b(?:for|at|where|take|taking|want|need)\W*$/i;
 /** These bring in an equation about another feature of the same problem. */
 const DIGRESSES =
-  /\b(?:restrict\w+|exclu\w+|undefined|domain|intercepts?|vertex|axis|critical|asymptotes?|derivative|denominators?\b.*\bzero)\b/i;
+  /\b(?:restrict\w+|exclu\w+|undefined|domain|intercepts?|vertex|axis|critical|asymptotes?|derivative|convert\w*|denominators?\b.*\bzero)\b/i;
 const DERIVES =
   /\b(?:implies|so|thus|hence|therefore|then|gives?|giving|get|yields?|becomes?|obtain|find|from|sides|means|(?:simplif|substitut|plug|solv|add|subtract|multipl|divid|expand|factor|re-?arrang|rewrit|distribut|isolat|squar|mov|combin)\w*)\b/i;
+
+/** After this much prose, an equation may well be about something else. */
+const FAR_APART = 400;
 
 function wordsOf(flat: string): string {
   return flat.replace(/[«»]/g, '');
@@ -37,6 +40,6 @@ export function roleAfter(lead: string, before: Role): Role {
   const words = wordsOf(lead.slice(-200));
   if (/^[ ¶]*(?:,|[ ¶,]*and)[ ¶]*$/.test(words)) return 'listed';
   if (/^[ ¶,]*or[ ¶]*$/.test(words)) return before === 'listed' ? 'listed' : 'alternative';
-  if (SUPPOSES.test(words) || DIGRESSES.test(words)) return 'supposed';
+  if (lead.length > FAR_APART || SUPPOSES.test(words) || DIGRESSES.test(words)) return 'supposed';
   return DERIVES.test(words) || !/[«,]/.test(lead) ? 'derived' : 'stated';
 }

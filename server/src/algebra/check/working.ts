@@ -1,3 +1,4 @@
+import { splitOutside } from '@sqo/domain/answers/brackets';
 import type { Expr } from '@sqo/domain/answers/parse';
 import { Derivation, isIdentity } from './derivation';
 import { equalitiesIn, type Equality } from './equalities';
@@ -44,7 +45,7 @@ export class Working {
       const goesOn = equalities[at + 1]?.isChained ?? false;
       const found = [
         this.judgeRestatement(equality, step),
-        this.judgeEquality(equality, goesOn, step),
+        ...byCoordinate(equality).map((one) => this.judgeEquality(one, goesOn, step)),
       ];
       this.lastSide = equality.right;
       const end = equalities.find((_, index) => index >= at && !equalities[index + 1]?.isChained);
@@ -100,8 +101,7 @@ export class Working {
         : null;
     const role = asked && isIdentity({ left, right: asked }) ? 'rewritten' : this.role;
     // A finished result is seldom what a further equals sign continues.
-    const isFinished =
-      isChained && isPlainNumber(left) && (goesOn || !/cdot|times/.test(right.math));
+    const isFinished = isChained && isPlainNumber(left) && !/cdot|times/.test(right.math);
     const isFragment = left.isFragment || isFinished;
     const context = `${this.question}\n${step}`;
     return this.judge(
@@ -149,6 +149,20 @@ export class Working {
     });
     return finding;
   }
+}
+
+/** Two equal points have equal coordinates. */
+function byCoordinate(equality: Equality): Equality[] {
+  const [lefts = [], rights = []] = [equality.left, equality.right].map((side) => {
+    const inside = /^\((.+,.+)\)$/.exec(side?.math ?? '')?.[1];
+    return inside ? splitOutside(inside, /,(?!\d{3})/g).parts.slice(0, 3) : [];
+  });
+  if (lefts.length < 2 || lefts.length !== rights.length) return [equality];
+  return lefts.map((left, at) => ({
+    ...equality,
+    left: readSide([left]),
+    right: readSide(rights.slice(at, at + 1)),
+  }));
 }
 
 function partsOf(expr: Expr): Expr[] {
