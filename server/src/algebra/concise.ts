@@ -1,5 +1,6 @@
 import { casesOf, contains, has, isEquation, isImaginary, valueOf, type Expr } from './math/expr';
 import { sizeOf } from './math/numeric';
+import { alike } from './math/tex';
 import { formula, inTurn, listed, say, type Text } from './math/text';
 import type { Step, Working } from './rule';
 import { CHECK } from './rules/checking';
@@ -54,6 +55,8 @@ function answerText(task: Task, end: Expr): Text {
     };
     return say`${sentences[end.name]}`;
   }
+  if (task.goal === 'factor' && alike(end, task.start))
+    return say`${end} is prime: it does not factor`;
   if (end.op === 'and') return say`Answer: ${listed(end.args)}`;
   const cases = casesOf(end);
   if (task.goal === 'solve' && cases.every((each) => contains(each, isImaginary))) {

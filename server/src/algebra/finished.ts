@@ -15,25 +15,19 @@ import {
 import { hasBar } from './math/ratios';
 import { isSolved } from './math/relations';
 import { flatTermsOf, polynomialOf, termOf } from './math/terms';
-import type { Working } from './rule';
+import type { Rule, Working } from './rule';
+import { round } from './rules/decimals';
 import { isIrreducible } from './rules/factoring';
+import { describeSolutions } from './rules/inequalities';
+import { asPercent } from './rules/percentages';
 import { isScientific } from './rules/scientific';
-import type { Task, Wishes } from './task';
+import type { Task } from './task';
 
 /** Whether the rules reached what was asked for, and did not merely run out. */
-export function isFinished(task: Task, { steps, end }: Working): boolean {
-  const { goal, wishes, unknowns } = task;
-  if (!steps.length || !steps.some(({ hint }) => hint)) return false;
-  if (wishes.method && !steps.some(({ method }) => method === wishes.method)) return false;
-  if (end.op === 'verdict') return goal !== 'factor';
-  const isRestated = steps.some(({ answer }) => answer);
-  if (wishes.places !== undefined)
-    return (
-      isRestated &&
-      (goal === 'solve' || !unknowns.length) &&
-      (wishes.form ?? 'decimal') === 'decimal'
-    );
-  if (!hasForm(end, wishes, isRestated)) return false;
+export function isFinished(task: Task, working: Working): boolean {
+  const { goal, wishes, unknowns, start } = task;
+  const { steps, end } = working;
+  if (!steps.some(({ hint }) => hint) || !meetsWishes(task, working)) return false;
   switch (goal) {
     case 'factor':
       return termOf(end).powers.every(
@@ -43,28 +37,32 @@ export function isFinished(task: Task, { steps, end }: Working): boolean {
       return end.op !== 'and' && unknowns.every((unknown) => isSolved(end, unknown));
     case 'simplify':
     case 'divide':
-      return isSimplest(end) && !(wishes.expanded && (has(task.start, 'log') || !flatTermsOf(end)));
+      return isSimplest(end) && (!wishes.expanded || (!has(start, 'log') && !!flatTermsOf(end)));
     default:
       return true;
   }
 }
 
-function hasForm(end: Expr, { form, graph }: Wishes, isRestated: boolean): boolean {
-  const isInequality = contains(
-    end,
-    (node) => node.op === 'between' || (node.op === 'relation' && node.sign !== '='),
-  );
-  if (graph && !isInequality) return false;
+function meetsWishes({ goal, wishes, complex, unknowns }: Task, { steps, end }: Working): boolean {
+  const { method, numbers, positiveLetters, graph, places, form } = wishes;
+  const used = (rule: Rule): boolean => steps.some((step) => step.rule === rule);
+  if (method && !steps.some((step) => step.method === method)) return false;
+  if (numbers && (goal !== 'solve' || complex !== (numbers === 'complex'))) return false;
+  if (positiveLetters && unknowns.length) return false;
+  if (end.op === 'verdict') return true;
+  if ((graph || form === 'interval') && !used(describeSolutions)) return false;
+  if (places !== undefined) return used(round) && (form ?? 'decimal') === 'decimal';
+
   const results = casesOf(end).map(
     (each) => splitSign(each.op === 'relation' ? each.args[1] : each).size,
   );
   switch (form) {
     case 'scientific':
       return isScientific(end);
-    case 'interval':
-      return isInequality && isRestated;
+    case 'fraction':
+      return !results.some(isSum);
     case 'percent':
-      return results.every(({ op }) => op === 'percent');
+      return used(asPercent);
     case 'decimal':
     case 'mixed number':
       return results.every((each) =>
@@ -83,7 +81,8 @@ function isSimplest(end: Expr): boolean {
   )
     return true;
   const logs = nodesOf(end).filter(({ op }) => op === 'log');
-  return logs.length < 2 && !contains(end, isLeftUndone);
+  const isUnexpanded = (term: Expr): boolean => factorsOf(splitSign(term).size).some(isSum);
+  return logs.length < 2 && !addendsOf(end).some(isUnexpanded) && !contains(end, isLeftUndone);
 }
 
 function isLeftUndone(node: Expr): boolean {
@@ -91,7 +90,7 @@ function isLeftUndone(node: Expr): boolean {
     case 'div':
       return true;
     case 'abs':
-      return !has(node, 'letter');
+      return !has(node, 'letter') || !polynomialOf(node.args[0]) || !isIrreducible(node.args[0]);
     case 'frac':
       return (
         node.args.some((arg) => hasBar(arg, 'decimals')) ||

@@ -6,6 +6,7 @@ import * as checking from './rules/checking';
 import * as complex from './rules/complex';
 import * as decimals from './rules/decimals';
 import * as division from './rules/division';
+import * as expanding from './rules/expanding';
 import * as exponentialEquations from './rules/exponentialEquations';
 import * as factoring from './rules/factoring';
 import * as fractions from './rules/fractions';
@@ -14,6 +15,7 @@ import * as linear from './rules/linear';
 import * as lines from './rules/lines';
 import * as logarithms from './rules/logarithms';
 import * as logEquations from './rules/logEquations';
+import * as monomials from './rules/monomials';
 import * as percentages from './rules/percentages';
 import * as polynomials from './rules/polynomials';
 import * as powerEquations from './rules/powerEquations';
@@ -24,6 +26,7 @@ import * as radicalEquations from './rules/radicalEquations';
 import * as radicals from './rules/radicals';
 import * as rationalEquations from './rules/rationalEquations';
 import * as rationals from './rules/rationalExpressions';
+import * as rationalizing from './rules/rationalizing';
 import * as scientific from './rules/scientific';
 import * as substitution from './rules/substitution';
 import * as systems from './rules/systems';
@@ -63,13 +66,13 @@ const NUMBERS = [
 const TERMS = [
   complex.powerOfI,
   radicals.multiplyRoots,
-  powers.multiplyMonomials,
+  monomials.multiplyMonomials,
   polynomials.combineWithinBrackets,
 ];
 
 const POWERS_AND_ROOTS = [
   powers.powerOfProduct,
-  powers.divideMonomials,
+  monomials.divideMonomials,
   powers.powerOfQuotient,
   radicals.powerOfRoot,
   radicals.divideRoots,
@@ -82,9 +85,9 @@ const POWERS_AND_ROOTS = [
 ];
 
 const BRACKETS = [
-  polynomials.powerOfSum,
-  polynomials.multiplyBrackets,
-  polynomials.distribute,
+  expanding.powerOfSum,
+  expanding.multiplyBrackets,
+  expanding.distribute,
   polynomials.removeBrackets,
   polynomials.combineLikeTerms,
 ];
@@ -96,8 +99,8 @@ const QUOTIENTS = [
   fractions.divisionAsFraction,
   radicals.rootOfFraction,
   radicals.lowerIndex,
-  radicals.rationalize,
-  radicals.multiplyByConjugate,
+  rationalizing.rationalize,
+  rationalizing.multiplyByConjugate,
   complex.divideByI,
   complex.modulus,
   arithmetic.absoluteValue,
@@ -110,6 +113,7 @@ export const SIMPLIFYING: Rule[] = [
   ...BRACKETS,
   ...QUOTIENTS,
   complex.standardForm,
+  logarithms.combineLogs,
 ];
 
 const FACTORING = [
@@ -165,7 +169,6 @@ const SIMPLIFY = [
   scientific.fromScientific,
   ...SIMPLIFYING,
   radicals.factorUnderRoot,
-  logarithms.combineLogs,
   polynomials.orderTerms,
   ...FORMS,
 ];

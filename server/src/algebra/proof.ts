@@ -5,7 +5,7 @@ import { has, num, substitute, type Expr } from './math/expr';
 import { ONE } from './math/terms';
 import { tex } from './math/tex';
 import type { Move, Working } from './rule';
-import { coefficientsOfLine } from './rules/lines';
+import { coefficientsOfLine } from './rules/slopes';
 import type { LineQuestion, Point, Task } from './task';
 import { compareLines, satisfies } from './verify/lines';
 import type { Change } from './verify/solutions';

@@ -38,7 +38,7 @@ export function writeUp(task: Task, working: Working): WorkedSolution {
     const opening =
       !at && assumed.length ? say`As is usual with roots, assume ${listed(assumed)}. ` : '';
     const sentence = say`${opening}${step.say}${needs.length ? say` This needs ${listed(needs)}.` : ''}`;
-    const displays = displaysOf(step, steps[at - 1]?.to ?? task.start, notation);
+    const displays = displaysOf(step, steps[at - 1], task);
     return [sentence(notation), ...displays.map((line) => `\\[${line}\\]`)].join('\n');
   });
   return {
@@ -57,28 +57,33 @@ function answerTex(end: Expr, notation: Notation): string {
 
 function displaysOf(
   { via = [], aside = [], to, quiet }: Step,
-  before: Expr,
-  notation: Notation,
+  previous: Step | undefined,
+  { start, notation }: Task,
 ): string[] {
   const written = (lines: Expr[]): string[] => [
     ...new Set(lines.map((line) => tex(line, notation))),
   ];
   const lines = quiet ? via : [...via, to];
   const isCalculation = !quiet && !has(to, 'relation', 'between', 'verdict');
+  if (!isCalculation) return written([...aside, ...lines]);
+  const before = previous?.to ?? start;
+  const chain = chained(written([before, ...lines]));
+  // The line before is repeated only where it shares a line, or does not stand just above.
+  const standsAbove = previous && !previous.quiet && !aside.length && chain.length > 1;
   return [
     ...written(aside),
-    ...(isCalculation ? chained(written([before, ...lines])) : written(lines)),
+    ...chain.slice(standsAbove && chain[0] === tex(before, notation) ? 1 : 0),
   ];
 }
 
-/** Equal expressions in lines that fit. The first is the line before, repeated only if there is room. */
-function chained([before = '', ...rest]: string[]): string[] {
+/** Equal expressions, joined by equals signs into lines that fit. */
+function chained([first = '', ...rest]: string[]): string[] {
   const width = (line: string): number =>
     line.replace(/\\(left|right|frac)|[{}^\s]/g, '').replace(/\\[a-z]+/g, '.').length;
-  const lines = [before];
+  const lines = [first];
   for (const next of rest) {
     if (width(`${lines.at(-1)}=${next}`) > LINE_WIDTH) lines.push('');
     lines[lines.length - 1] += `=${next}`;
   }
-  return rest.length ? lines.filter((line) => line !== before) : lines;
+  return lines;
 }

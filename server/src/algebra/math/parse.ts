@@ -15,6 +15,7 @@ import {
   log,
   mul,
   neg,
+  nodesOf,
   num,
   openAddendsOf,
   pow,
@@ -24,13 +25,16 @@ import {
   splitSign,
   withConstant,
   type Expr,
+  type Relation,
   type Sign,
 } from './expr';
+import { isBelow } from './relations';
 import { tex } from './tex';
 import { DIVIDED_BY, plainTex } from './tokens';
 
 const syntax = new LatexSyntax();
 const HIGHEST_INDEX = 30;
+const MOST_PARTS = 140;
 const SIGNS: Record<string, Sign> = {
   Equal: '=',
   Less: '<',
@@ -69,6 +73,7 @@ export function parseTex(source: string): Expr {
   }
 
   const expr = read(syntax.parse(text));
+  if (nodesOf(expr).length > MOST_PARTS) decline('too large');
   return contains(expr, isNatural) ? withConstant(expr, 'e') : expr;
 }
 
@@ -92,7 +97,7 @@ function build(head: string, args: Expr[]): Expr {
   if (head === 'InvisibleOperator') return sideBySide(args);
   const sign = SIGNS[head];
   if (sign && second && third && args.length === 3) {
-    return { op: 'between', signs: [sign, sign], args: [first, second, third] };
+    return between(relation(first, sign, second), sign, third);
   }
   if (third) decline(`a long ${head}`);
   if (!second) return unary(head, first);
@@ -119,9 +124,15 @@ function binary(head: string, left: Expr, right: Expr): Expr {
   const index = integerOf(right) ?? 0;
   if (head === 'Root' && index >= 2 && index <= HIGHEST_INDEX) return root(left, index);
   if (head === 'And' && left.op === 'relation' && right.op === 'relation') {
-    return { op: 'between', signs: [left.sign, right.sign], args: [...left.args, right.args[1]] };
+    return between(left, right.sign, right.args[1]);
   }
   return decline(head);
+}
+
+function between(first: Relation, sign: Sign, last: Expr): Expr {
+  const signs: [Sign, Sign] = [first.sign, sign];
+  if (signs.includes('=') || isBelow(sign) !== isBelow(first.sign)) decline('a chain of relations');
+  return { op: 'between', signs, args: [...first.args, last] };
 }
 
 function logarithm(of: Expr, base: Expr): Expr {

@@ -56,6 +56,7 @@ export const termsOf = (expr: Expr): Term[] => (is(expr, 0) ? [] : addendsOf(exp
 export function scaled({ coefficient, powers }: Term, by: Fraction | number | bigint): Term {
   return term(coefficient.mul(by), powers);
 }
+export const unsigned = (of: Term): Term => scaled(of, of.coefficient.s);
 export const negated = (terms: Term[]): Term[] => terms.map((each) => scaled(each, -1));
 
 function merged(terms: Term[]): Term {

@@ -49,7 +49,7 @@ export const divisionByZero: Rule = {
 
 export const doubleSigns: Rule = {
   gist: 'tidy the signs',
-  hint: 'Two signs stand side by side. Which single sign does the same job?',
+  hint: 'A pair of signs stands side by side. Which single sign does the same job?',
   apply(node) {
     const undone = (each: Expr): Expr | null =>
       each.op === 'neg' && each.args[0].op === 'neg' ? each.args[0].args[0] : null;
@@ -70,8 +70,6 @@ const GROUPS: Partial<Record<Expr['op'], string>> = {
   frac: 'A fraction bar works like brackets, so do the sums above and below it first.',
   root: 'Work out what is under the root.',
   abs: 'Work out what is between the bars.',
-  relation: 'Work out the numbers.',
-  between: 'Work out the numbers.',
 };
 
 export const addNumbers: Rule = {
@@ -83,6 +81,14 @@ export const addNumbers: Rule = {
     if (!values) return null;
     const to = num(total(values));
     if (!parent) return { to, ...howToAdd(values) };
+    if (parent.op === 'relation' || parent.op === 'between') {
+      return {
+        say: say`Work out the numbers.`,
+        to,
+        gist: 'add up',
+        hint: 'Work out the plain numbers first.',
+      };
+    }
     if (parent.op === 'pow' && parent.args[1] === node) {
       return { say: say`Work out the exponent.`, to, gist: 'work out the exponent', hint: ORDER };
     }
@@ -210,9 +216,9 @@ export const powerOfNumber: Rule = {
     if (base.equals(0) && exponent <= 0) decline('zero to a power that is not positive');
     if (exponent < 1 || !Number.isSafeInteger(exponent) || !isWorkable(base, exponent)) return null;
     const to = num(base.pow(exponent));
-    if (parent?.op === 'neg' && base.gt(0)) {
+    if (parent?.op === 'neg' && base.gt(0) && exponent % 2 === 0) {
       return {
-        say: say`Work out the power. The minus sign in front is not part of its base.`,
+        say: say`Work out the power. A minus sign in front of it is not part of its base.`,
         hint: 'Powers come before minus signs. What exactly is the base here?',
         to,
       };

@@ -29,6 +29,7 @@ import {
   scaled,
   termOf,
   termsOf,
+  unsigned,
   type Term,
 } from '../math/terms';
 import { alike } from '../math/tex';
@@ -104,7 +105,7 @@ function divideOut(
     const top = fromTerms(
       positiveFirst(termsOf(side).map((each) => scaled(each, factor.coefficient.s))),
     );
-    return settle(over(top, fromTerm(scaled(factor, factor.coefficient.s))));
+    return settle(over(top, fromTerm(unsigned(factor))));
   };
   const move = {
     to: mapArgs(shape, (side, at) => (at === place ? target : quotient(side))),

@@ -12,13 +12,13 @@ import {
 } from '../math/expr';
 import { sizeOf } from '../math/numeric';
 import { rootsOf } from '../math/relations';
+import { rootOf } from '../math/roots';
 import { alike, tex } from '../math/tex';
 import { listed, say, type Text } from '../math/text';
 import type { Move, Rule, Scene } from '../rule';
 import { satisfies } from '../verify/lines';
 import { gathered } from './cases';
 import { approximately } from './decimals';
-import { rootOf } from './radicals';
 
 export const CHECK = 'check';
 

@@ -18,6 +18,7 @@ import {
   valueOf,
 } from '../math/expr';
 import { productOf } from '../math/ratios';
+import { rootOf } from '../math/roots';
 import {
   divided,
   flatTermsOf,
@@ -32,8 +33,8 @@ import {
 import { formula, say } from '../math/text';
 import type { Rule } from '../rule';
 import { doubleSigns, multiplyNumbers } from './arithmetic';
-import { multiplyMonomials } from './powers';
-import { rootOf, rootOfNumber } from './radicals';
+import { multiplyMonomials } from './monomials';
+import { rootOfNumber } from './radicals';
 
 const i = constant('i');
 

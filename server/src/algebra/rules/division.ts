@@ -22,12 +22,12 @@ import {
   fromTerms,
   negated,
   polynomialOf,
-  scaled,
+  unsigned,
   type Term,
 } from '../math/terms';
 import { formula, say } from '../math/text';
 import type { Move, Rule } from '../rule';
-import { asQuotient } from './powers';
+import { asQuotient } from './monomials';
 
 const LONGEST_QUOTIENT = 10;
 
@@ -44,10 +44,7 @@ export const divideByMonomial: Rule = {
     const [terms, [divisor, ...rest]] = (!parent && polynomialsIn(line)) || [[], []];
     if (!divisor || rest.length) return null;
     const parts = terms.map((each) =>
-      signed(
-        each.coefficient.lt(0),
-        frac(fromTerm(scaled(each, each.coefficient.s)), fromTerm(divisor)),
-      ),
+      signed(each.coefficient.lt(0), frac(fromTerm(unsigned(each)), fromTerm(divisor))),
     );
     return [
       { say: say`Put each term of the numerator over the divisor.`, to: add(...parts) },

@@ -33,16 +33,16 @@ import {
   termsOf,
   times,
   toPower,
+  unsigned,
   type Term,
 } from '../math/terms';
 import { alike } from '../math/tex';
 import { formula, say } from '../math/text';
 import type { Move, Rule, Scene } from '../rule';
+import { multiplyMonomials } from './monomials';
 import { removeBrackets } from './polynomials';
-import { multiplyMonomials } from './powers';
 
 const bracket = (...terms: Term[]): Expr => bracketed(fromTerms(terms));
-const sizeOf = (each: Term): Term => scaled(each, each.coefficient.s);
 const signOf = (each: Term): string => (each.coefficient.lt(0) ? '-' : '+');
 
 export function isIrreducible(sum: Expr): boolean {
@@ -80,7 +80,7 @@ export const commonFactor: Rule = {
     const { common, rest } = withoutCommonFactor(terms.length === 3 ? ordered(terms) : terms);
     if (isOne(common)) return 'leave';
     const to = fromTerm(times(common, termOf(bracket(...rest))));
-    if (isOne(sizeOf(common)))
+    if (isOne(unsigned(common)))
       return { say: say`Take out ${-1}, so that the leading term is positive.`, to };
     return {
       say: say`Every term has the factor ${fromTerm(common)}. Take it out in front of a bracket.`,
@@ -90,7 +90,7 @@ export const commonFactor: Rule = {
               ...rest.map((each) =>
                 signed(
                   common.coefficient.lt(0),
-                  mul(fromTerm(sizeOf(common)), bracketed(fromTerm(each))),
+                  mul(fromTerm(unsigned(common)), bracketed(fromTerm(each))),
                 ),
               ),
             ),
@@ -128,7 +128,9 @@ export const cubes: Rule = {
     const [same, other] = [signOf(b), signOf(scaled(b, -1))];
     return {
       say: say`This is a ${same === '+' ? 'sum' : 'difference'} of two cubes, so use ${formula`A^3${same}B^3=(A${same}B)(A^2${other}AB+B^2)`}.`,
-      via: [add(pow(fromTerm(a), num(3)), signed(same === '-', pow(fromTerm(sizeOf(b)), num(3))))],
+      via: [
+        add(pow(fromTerm(a), num(3)), signed(same === '-', pow(fromTerm(unsigned(b)), num(3)))),
+      ],
       to: mul(bracket(a, b), bracket(toPower(a, 2), scaled(times(a, b), -1), toPower(b, 2))),
     };
   }),
@@ -139,11 +141,17 @@ export const perfectSquare: Rule = {
   hint: 'The first and last terms are perfect squares. How is the middle term related to their roots?',
   apply: onPolynomials(([first, middle, last, ...rest]) => {
     const [a, b] = [first && exactRootOf(first, 2), last && exactRootOf(last, 2)];
-    if (!a || !b || !middle || rest.length || !isOne(divided(sizeOf(middle), times(term(2), a, b))))
+    if (
+      !a ||
+      !b ||
+      !middle ||
+      rest.length ||
+      !isOne(divided(unsigned(middle), times(term(2), a, b)))
+    )
       return null;
     const sign = signOf(middle);
     return {
-      say: say`The outer terms are the squares of ${fromTerm(a)} and ${fromTerm(b)}, and ${fromTerm(sizeOf(middle))} is twice their product. So use ${formula`A^2${sign}2AB+B^2=(A${sign}B)^2`}.`,
+      say: say`The outer terms are the squares of ${fromTerm(a)} and ${fromTerm(b)}, and ${fromTerm(unsigned(middle))} is twice their product. So use ${formula`A^2${sign}2AB+B^2=(A${sign}B)^2`}.`,
       to: pow(bracket(a, scaled(b, middle.coefficient.s)), num(2)),
     };
   }),
@@ -163,7 +171,7 @@ function inPairs(terms: Term[]): Move[] | null {
   const shared = bracket(...left.rest);
   if (!alike(shared, bracket(...right.rest))) return null;
   const part = ({ common }: typeof left): Expr =>
-    signed(common.coefficient.lt(0), mul(fromTerm(sizeOf(common)), shared));
+    signed(common.coefficient.lt(0), mul(fromTerm(unsigned(common)), shared));
   return [
     {
       say: say`Group the terms in pairs, and take the common factor out of each pair.`,
@@ -219,11 +227,11 @@ export const grouping: Rule = {
 
 export const squareWithin: Rule = {
   gist: 'find the perfect square',
-  hint: 'Three of the terms make a perfect square. Which are they?',
+  hint: 'Some of the terms make a perfect square. Which are they?',
   apply: onPolynomials((terms) => {
     for (const spare of terms.length === 4 ? terms : []) {
       const square = factorize(fromTerms(terms.filter((each) => each !== spare)));
-      if (!exactRootOf(scaled(times(square, spare), -1), 2) || !exactRootOf(sizeOf(spare), 2))
+      if (!exactRootOf(scaled(times(square, spare), -1), 2) || !exactRootOf(unsigned(spare), 2))
         continue;
       return {
         say: say`Three of the terms make a perfect square.`,

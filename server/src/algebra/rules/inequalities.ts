@@ -4,10 +4,12 @@ import {
   every,
   has,
   letter,
+  mapArgs,
   mentions,
   num,
   or,
   relation,
+  substitute,
   verdict,
   type Expr,
   type Sign,
@@ -18,7 +20,7 @@ import { alike, tex, type Notation } from '../math/tex';
 import { formula, listed, say, type Text } from '../math/text';
 import type { Move, Rule } from '../rule';
 import { isolate } from './balance';
-import { CHECK, sidesAt } from './checking';
+import { CHECK } from './checking';
 
 interface End {
   at: Expr;
@@ -149,8 +151,7 @@ function wholeNumberIn({ from, to }: Interval): number | undefined {
 
 export const describeSolutions: Rule = {
   gist: CHECK,
-  apply(line, scene) {
-    const { task, steps } = scene;
+  apply(line, { task, steps, settle }) {
     const [unknown] = task.unknowns;
     const intervals = unknown && isSolved(line, unknown) && every(casesOf(line).map(intervalOf));
     if (!intervals || !steps.length) return 'leave';
@@ -170,9 +171,9 @@ export const describeSolutions: Rule = {
     };
     const sample = intervals.map(wholeNumberIn).find((each) => each !== undefined);
     if (sample === undefined || has(task.start, 'or', 'and')) return description;
+    const filled = substitute(task.start, new Map([...task.given, [unknown, num(sample)]]));
     const check: Move = {
-      say: say`Check with one of these numbers, such as ${equation(letter(unknown), num(sample))}. The original inequality holds.`,
-      aside: sidesAt(task.start, new Map([...task.given, [unknown, num(sample)]]), scene),
+      say: say`Check with one of these numbers. For ${equation(letter(unknown), num(sample))} the original inequality says ${filled}, that is ${mapArgs(filled, settle)}, which is true.`,
       to: line,
       quiet: true,
     };

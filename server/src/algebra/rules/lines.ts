@@ -3,7 +3,6 @@ import { decline } from '../declined';
 import {
   bracketed,
   equation,
-  frac,
   isEquation,
   letter,
   minus,
@@ -13,149 +12,24 @@ import {
   type Expr,
 } from '../math/expr';
 import { productOf } from '../math/ratios';
-import {
-  coefficientOf,
-  collected,
-  commonFactorOf,
-  fromTerms,
-  scaled,
-  term,
-  termOf,
-  ZERO,
-  type Term,
-} from '../math/terms';
+import { commonFactorOf, scaled, term, termOf, ZERO } from '../math/terms';
 import { alike, tex } from '../math/tex';
 import { formula, say, type Text } from '../math/text';
 import { tidy } from '../math/tidy';
 import type { Move, Rule, Scene } from '../rule';
-import type { LineQuestion, Point } from '../task';
+import type { Point } from '../task';
 import { inOneStep, solvedAside } from './cases';
-import { arranged, linearTermsOf } from './systems';
-
-const [X, Y, M] = [letter('x'), letter('y'), letter('m')];
-const AFRESH = 'starts afresh';
+import { coefficientsOfLine, slopeIntercept, slopeOf, sum, X, Y } from './slopes';
+import { arranged, linearTermsOf } from './systemMethods';
 
 export const pointText = ({ x, y }: Point): Text => formula`\left(${x}, ${y}\right)`;
-const sum = (...terms: Term[]): Expr => fromTerms(collected(terms));
-const slopeIntercept = (m: Fraction, b: Fraction): Expr =>
-  equation(Y, sum(scaled(termOf(X), m), term(b)));
-
-/** The numbers of `ax + by + c = 0`. */
-export function coefficientsOfLine(
-  line: Expr,
-  scene: Pick<Scene, 'settle'>,
-): Record<'a' | 'b' | 'c', Fraction> {
-  const terms = isEquation(line) ? linearTermsOf(line, scene) : [];
-  const [a, b] = [coefficientOf(terms, X, 1), coefficientOf(terms, Y, 1)];
-  if (a.equals(0) && b.equals(0)) decline('not a line');
-  return { a, b, c: terms.find(({ powers }) => !powers.length)?.coefficient ?? ZERO };
-}
-
-/** How the slope was found, and what it is: null for a vertical line. */
-interface Slope {
-  moves: Move[];
-  m: Fraction | null;
-}
-
-function slopeBetween(p: Point, q: Point, line: Expr): Slope {
-  const [rise, run] = [q.y.sub(p.y), q.x.sub(p.x)];
-  const words = {
-    gist: 'find the slope',
-    hint: 'The slope is the rise over the run: the change in height divided by the change across.',
-  };
-  if (run.equals(0)) {
-    if (rise.equals(0)) decline('the same point twice');
-    const sentence = say`Both points have ${equation(X, num(p.x))}, so the run is ${0}. The line is vertical, and its slope is undefined.`;
-    return { m: null, moves: [{ ...words, say: sentence, to: line, quiet: true }] };
-  }
-  const move: Move = {
-    ...words,
-    say: say`The slope is the rise over the run, ${formula`m=\frac{y_2-y_1}{x_2-x_1}`}.`,
-    via: [
-      frac(minus(num(q.y), num(p.y)), minus(num(q.x), num(p.x))),
-      frac(num(rise), num(run)),
-    ].map((each) => equation(M, each)),
-    to: equation(M, num(rise.div(run))),
-    effect: AFRESH,
-  };
-  return { m: rise.div(run), moves: [move] };
-}
-
-function slopeOfEquation(line: Expr, scene: Scene): Slope {
-  const { a, b, c } = coefficientsOfLine(line, scene);
-  const words = {
-    gist: say`write the line as ${formula`y=mx+b`}`,
-    hint: say`In the form ${formula`y=mx+b`}, the slope and the intercept can be read off.`,
-  };
-  if (b.equals(0)) {
-    return {
-      m: null,
-      moves: [
-        {
-          ...words,
-          say: say`${line} has no ${Y}, so it is a vertical line, whose slope is undefined.`,
-          to: line,
-          quiet: true,
-        },
-      ],
-    };
-  }
-  const [m, intercept] = [a.neg().div(b), c.neg().div(b)];
-  const working = solvedAside(line, 'y', scene);
-  const to = slopeIntercept(m, intercept);
-  const solving = working.steps.length
-    ? [{ ...words, ...inOneStep(say`Solve ${line} for ${Y}`, working), to: working.end }]
-    : [];
-  const reading = say`Compare with ${formula`y=mx+b`}: the slope is ${m}, and the ${Y}-intercept is ${intercept}.`;
-  return { m, moves: [...solving, { ...words, say: reading, to }] };
-}
-
-function slopeOf(
-  { points: [p, q], slope, kinship }: LineQuestion,
-  line: Expr,
-  scene: Scene,
-): Slope {
-  if (slope) return { moves: [], m: slope };
-  if (p && q) return slopeBetween(p, q, line);
-  const { moves, m } = slopeOfEquation(line, scene);
-  const remark = (sentence: Text): Move[] => [
-    ...moves,
-    { say: sentence, gist: `take the ${kinship} slope`, to: moves.at(-1)?.to ?? line, quiet: true },
-  ];
-  if (kinship === 'parallel')
-    return {
-      m,
-      moves: remark(
-        m
-          ? say`Parallel lines have the same slope, so ${equation(M, num(m))}.`
-          : say`A line parallel to it is vertical too.`,
-      ),
-    };
-  if (kinship !== 'perpendicular') return { moves, m };
-  if (!m || m.equals(0)) {
-    return {
-      m: m ? null : ZERO,
-      moves: remark(
-        say`Horizontal and vertical lines are perpendicular, so the new line is ${m ? 'vertical' : say`horizontal, with slope ${0}`}.`,
-      ),
-    };
-  }
-  const turned = m.inverse().neg();
-  return {
-    m: turned,
-    moves: remark(
-      say`Perpendicular slopes are negative reciprocals: turn ${m} over and change its sign, to get ${equation(M, num(turned))}.`,
-    ),
-  };
-}
-
 function equationThrough(p: Point, m: Fraction | null, { task }: Scene): Move[] {
   if (!m)
     return [
       {
         say: say`Every point of a vertical line has the same ${X}.`,
         to: equation(X, num(p.x)),
-        effect: AFRESH,
+        effect: 'starts afresh',
       },
     ];
   const final = slopeIntercept(m, p.y.sub(m.mul(p.x)));
@@ -167,7 +41,7 @@ function equationThrough(p: Point, m: Fraction | null, { task }: Scene): Move[] 
         say: say`The line is horizontal, so every point on it has the same ${Y} as ${pointText(p)}.`,
         hint,
         to: final,
-        effect: AFRESH,
+        effect: 'starts afresh',
       },
     ];
   }
@@ -178,7 +52,7 @@ function equationThrough(p: Point, m: Fraction | null, { task }: Scene): Move[] 
         say: say`Put the slope ${m} and the ${Y}-intercept ${p.y} into ${formula`y=mx+b`}.`,
         hint,
         to: final,
-        effect: AFRESH,
+        effect: 'starts afresh',
       },
     ];
   }
@@ -189,7 +63,7 @@ function equationThrough(p: Point, m: Fraction | null, { task }: Scene): Move[] 
     hint: 'You know a point and the slope, which is just what the point-slope form needs.',
     via: [equation(minus(Y, num(p.y)), mul(num(m), bracketed(minus(X, num(p.x)))))].map(tidy),
     to: equation(left, productOf(num(m), sum(termOf(X), term(p.x.neg())))),
-    effect: AFRESH,
+    effect: 'starts afresh',
   };
   const gist = say`solve for ${Y}`;
   const rest: Move[] = [
@@ -268,6 +142,7 @@ function intercepts(line: Expr, scene: Scene): Move[] {
 
 export const straightLine: Rule = {
   gist: 'write the equation',
+  hint: 'A line is fixed by its slope and a point on it.',
   apply(line, scene) {
     const { task, steps } = scene;
     if (!task.line || steps.length) return 'leave';

@@ -46,7 +46,7 @@ function singleLog(side: Expr): { of: Expr; base: Expr } | null {
 
 export const equalLogs: Rule = {
   gist: 'drop the logarithms',
-  hint: 'If two logarithms with the same base are equal, what must be true of what is inside them?',
+  hint: 'If logarithms with the same base are equal, what must be true of what is inside them?',
   apply: onEquations((line) => {
     const [left, right] = line.args.map(singleLog);
     if (!left || !right || !alike(left.base, right.base)) return null;

@@ -15,11 +15,11 @@ import {
   type Expr,
 } from '../math/expr';
 import { primeFactorsOf } from '../math/factors';
+import { rootOf } from '../math/roots';
 import { fromTerm, ONE, termsOf, ZERO, type Term } from '../math/terms';
 import { alike } from '../math/tex';
 import { formula, say } from '../math/text';
 import type { Rule } from '../rule';
-import { rootOf } from './radicals';
 
 /** A positive number as a power of the smallest base above 1 that can give it: 1/8 is 2 to the -3. */
 export function asPower(value: Fraction): { base: Fraction; exponent: Fraction } | null {

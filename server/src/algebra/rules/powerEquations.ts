@@ -12,12 +12,12 @@ import {
 } from '../math/expr';
 import { sizeOf } from '../math/numeric';
 import { unknownPartsOf } from '../math/relations';
+import { rootName } from '../math/roots';
 import { powerOf, termsOf } from '../math/terms';
 import { formula, say } from '../math/text';
 import type { Rule } from '../rule';
 import { facing, isolate, onEquations } from './balance';
 import { splitPlusMinus } from './cases';
-import { rootName } from './radicals';
 
 export const takeRoots: Rule = {
   gist: 'take the root of both sides',

@@ -120,7 +120,7 @@ export function factoringTheLeft(rule: Rule): Rule {
 
 export const zeroProduct: Rule = {
   gist: 'set each factor to zero',
-  hint: 'A product can only vanish when one of its factors does.',
+  hint: 'A product can only vanish when a factor of it does.',
   apply: onEquations(({ args: [left, right] }, unknown, scene) => {
     const { powers, coefficient } = termOf(is(left, 0) ? right : left);
     const isProduct =
@@ -149,7 +149,7 @@ export const zeroProduct: Rule = {
 
 export const quadraticFormula: Rule = {
   gist: 'use the quadratic formula',
-  hint: 'Use the quadratic formula. Start by reading off the three coefficients, with their signs.',
+  hint: 'Use the quadratic formula. Start by reading off the coefficients, with their signs.',
   apply: onEquations((line, unknown, { task, settle }) => {
     const coefficients = is(line.args[1], 0) && coefficientsIn(line, unknown);
     if (!coefficients) return null;

@@ -2,10 +2,13 @@ import {
   bare,
   equation,
   isSum,
+  lettersIn,
   mapArgs,
   mentions,
   num,
+  over,
   pow,
+  relation,
   splitSign,
   verdict,
   type Expr,
@@ -13,27 +16,23 @@ import {
 import { sizeOf } from '../math/numeric';
 import { productOf } from '../math/ratios';
 import { unknownPartsOf } from '../math/relations';
+import { rootName, rootOf } from '../math/roots';
 import { divided, fromTerm, termOf, termsOf, toPower } from '../math/terms';
 import { say } from '../math/text';
 import type { Rule } from '../rule';
 import { isolate, onEquations } from './balance';
-import { rootName, rootOf } from './radicals';
 
-const MOST_SQUARINGS = 2;
+const MOST_RAISINGS = 2;
 const RAISE = 'undo the root';
 
 export const undoRoot: Rule = {
   gist: RAISE,
-  hint: 'The root stands alone, so undo it by raising both sides to a power. Remember to test what you find.',
+  hint: 'The root stands alone, so undo it by raising both sides to a power.',
   apply: onEquations((line, unknown, scene) => {
     const target = unknownPartsOf(line, unknown).find(({ op }) => op === 'root');
+    const raisings = scene.steps.filter(({ rule, effect }) => rule === undoRoot && effect);
     const index = target && rootOf(target)?.index;
-    if (
-      !target ||
-      !index ||
-      scene.steps.filter(({ gist }) => gist === RAISE).length >= MOST_SQUARINGS
-    )
-      return null;
+    if (!target || !index || raisings.length >= MOST_RAISINGS) return null;
     const rootIn = (side: Expr): Expr | undefined =>
       termOf(side).powers.find(
         ({ base, exponent }) => rootOf(base)?.index === index && exponent.equals(1),
@@ -71,12 +70,19 @@ export const undoRoot: Rule = {
         ? pow(side, num(index))
         : scene.settle(pow(side, num(index)));
     };
-    const warning = index % 2 ? '' : ' This can bring in false solutions.';
+    // A formula has no numbers to test, so it states when it holds.
+    const isFormula = lettersIn(line).length > 1;
+    const warning = index % 2 || isFormula ? '' : ' This can bring in false solutions.';
+    const rootValue =
+      alone && over(other, fromTerm(divided(termOf(alone), termOf(rootIn(alone) ?? alone))));
     return {
       say: say`${['Square both sides', 'Cube both sides'][index - 2] ?? say`Raise both sides to the power ${index}`}, to undo the root.${warning}`,
       via: [mapArgs(line, (side) => pow(side, num(index)))],
       to: equation(power(line.args[0]), power(line.args[1])),
       effect: 'may add solutions',
+      gist: ['square both sides', 'cube both sides'][index - 2] ?? RAISE,
+      conditions:
+        isFormula && rootValue && index % 2 === 0 ? [relation(rootValue, '\\ge', num(0))] : [],
     };
   }),
 };

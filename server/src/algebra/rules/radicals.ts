@@ -1,16 +1,11 @@
 import Fraction from 'fraction.js';
 import {
   abs,
-  addendsOf,
   bare,
-  bracketed,
-  contains,
-  factorsOf,
   frac,
   has,
   integerOf,
   is,
-  isImaginary,
   isSum,
   lettersIn,
   mul,
@@ -19,65 +14,28 @@ import {
   raised,
   root,
   signed,
-  splitSign,
   valueOf,
   type Expr,
 } from '../math/expr';
-import { exactRootOf, factorize, primeFactorsOf, wholeRootIn } from '../math/factors';
+import { exactRootOf, factorize, wholeRootIn } from '../math/factors';
 import { sizeOf } from '../math/numeric';
 import { productOf, ratioOf } from '../math/ratios';
+import { besideRoots, productUnder, rootName, rootOf, rootsIn, type Root } from '../math/roots';
 import {
   commonFactorOf,
   divided,
   exponentIn,
-  flatTermsOf,
   fromTerm,
-  fromTerms,
-  isMonomial,
   isOne,
   polynomialOf,
-  powerOf,
-  scaled,
   term,
-  termOf,
   toPower,
   type Power,
-  type Term,
 } from '../math/terms';
 import { formula, say } from '../math/text';
 import type { Rule } from '../rule';
 import { multiplyNumbers } from './arithmetic';
-import { multiplyMonomials } from './powers';
-
-interface Root {
-  under: Expr;
-  index: number;
-}
-
-export function rootOf(expr: Expr): Root | null {
-  return expr.op === 'root' ? { under: expr.args[0], index: integerOf(expr.args[1]) ?? 2 } : null;
-}
-
-export function rootName(index: number): string {
-  return `${['square', 'cube', 'fourth', 'fifth', 'sixth'][index - 2] ?? `index-${index}`} root`;
-}
-
-const rootsIn = (product: Expr): Root[] =>
-  factorsOf(product).flatMap((factor) => rootOf(factor) ?? []);
-const besideRoots = (product: Expr): Expr[] => factorsOf(product).filter(({ op }) => op !== 'root');
-
-/** What is under a root, if it is one product of whole powers with nothing left to work out. */
-function productUnder(under: Expr): Term | null {
-  const isReady = (factor: Expr): boolean =>
-    isMonomial(factor) || (isSum(powerOf(factor).base) && has(factor, 'letter', 'root'));
-  const product = termOf(under);
-  const isWhole =
-    product.coefficient.d === 1n &&
-    product.powers.every(({ exponent }) => exponent.d === 1n && exponent.gt(0));
-  return isWhole && factorsOf(splitSign(under).size).every(isReady) && !contains(under, isImaginary)
-    ? product
-    : null;
-}
+import { multiplyMonomials } from './monomials';
 
 export const rootOfNumber: Rule = {
   gist: 'take the root',
@@ -292,69 +250,5 @@ export const fractionalExponent: Rule = {
       say: say`In a fractional exponent, the denominator is the index of a root and the numerator is a power.`,
       to: raised(root(num(base), Number(exponent.d)), Number(exponent.n)),
     };
-  },
-};
-
-export const rationalize: Rule = {
-  gist: 'rationalize the denominator',
-  hint: 'What could you multiply the numerator and the denominator by, so that the root in the denominator comes out exactly?',
-  apply(node, { settle }) {
-    if (node.op !== 'frac' || !isMonomial(node.args[1])) return null;
-    const [top, bottom] = node.args;
-    const [found] = rootsIn(bottom);
-    const product = found && productUnder(found.under);
-    if (!found || !product || product.coefficient.lte(0)) return null;
-    const { index } = found;
-    const lack = (count: number): number => (index - (count % index)) % index;
-    const missing = term(
-      primeFactorsOf(product.coefficient.n).reduce(
-        (all, [prime, count]) => all * prime ** BigInt(lack(count)),
-        1n,
-      ),
-      product.powers.map(({ base, exponent }) => ({
-        base,
-        exponent: new Fraction(lack(exponent.valueOf())),
-      })),
-    );
-    const by = root(fromTerm(missing), index);
-    return {
-      say: say`To clear the root from the denominator, multiply the numerator and the denominator by ${by}.`,
-      via: [frac(mul(top, by), mul(bottom, by))],
-      to: frac(productOf(top, by), settle(mul(bottom, by))),
-    };
-  },
-};
-
-export const multiplyByConjugate: Rule = {
-  gist: 'multiply by the conjugate',
-  hint: 'Use the conjugate of the denominator: the same terms, with the opposite sign between them.',
-  apply(node, { settle }) {
-    if (node.op !== 'frac' || addendsOf(node.args[1]).length !== 2) return null;
-    const [top, bottom] = node.args;
-    const isAwkward = (each: Expr): boolean => each.op === 'root' || isImaginary(each);
-    const [a, b] = flatTermsOf(bottom) ?? [];
-    if (
-      !a ||
-      !b ||
-      !contains(bottom, isAwkward) ||
-      contains(bottom, (each) => (rootOf(each)?.index ?? 2) > 2)
-    )
-      return null;
-    const conjugate = bracketed(fromTerms([a, scaled(b, -1)]));
-    const above = productOf(top, conjugate);
-    const squares = [a, b].map((each) => pow(fromTerm(scaled(each, each.coefficient.s)), num(2)));
-    const difference = (parts: Expr[]): Expr =>
-      frac(above, { op: 'add', args: parts.map((part, at) => signed(at > 0, part)) });
-    return [
-      {
-        say: say`Multiply the numerator and the denominator by the conjugate of the denominator, ${conjugate}.`,
-        to: frac(above, mul(bracketed(bottom), conjugate)),
-      },
-      {
-        say: say`The denominator is now a difference of squares, which leaves no ${has(bottom, 'root') ? 'root' : formula`i`} in it.`,
-        via: [difference(squares), difference(squares.map(settle))],
-        to: frac(above, settle(mul(bottom, conjugate))),
-      },
-    ];
   },
 };

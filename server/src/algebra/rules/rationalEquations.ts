@@ -43,7 +43,7 @@ export const excludedValues: Rule = {
 
 export const crossMultiply: Rule = {
   gist: 'cross-multiply',
-  hint: 'Two fractions are equal, so you can cross-multiply.',
+  hint: 'A fraction equals a fraction, so you can cross-multiply.',
   apply: onEquations((line, unknown, { task }) => {
     const [[left, ...moreLeft] = [], [right, ...moreRight] = []] = line.args.map(
       (side) => simpleRatiosOf(side, task.notation) ?? [],

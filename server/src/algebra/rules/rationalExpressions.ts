@@ -136,7 +136,7 @@ export const addRationals: Rule = {
     const factor: Move = {
       say: say`Factor the denominators, to see what they have in common.`,
       gist: 'factor the denominators',
-      hint: 'You need a common denominator. Factor each denominator to find the least one.',
+      hint: 'You need the least common denominator. Factor each denominator to find it.',
       to: add(
         ...ratios.map(({ negative, top, bottom }) =>
           signed(negative, over(top, fromTerm(factorize(bottom)))),

@@ -10,7 +10,7 @@ import {
   substitute,
   type Expr,
 } from '../math/expr';
-import { isSolved } from '../math/relations';
+import { isSolved, swapped } from '../math/relations';
 import { listed, say } from '../math/text';
 import { valuesIn, whenText } from './expressions';
 import { FIND, GIVEN, RELATIONS, THE, wording, type Match, type Request } from './wording';
@@ -18,7 +18,7 @@ import { FIND, GIVEN, RELATIONS, THE, wording, type Match, type Request } from '
 const KIND =
   '(?:linear|quadratic|cubic|polynomial|rational|radical|absolute value|exponential|logarithmic|literal|simultaneous|compound|double|(?:one|two|multi) step) ';
 const NOUN = `(?:${KIND})*(?:equations?|inequality|inequalities|proportions?|formula|quadratic) `;
-const THING = `${THE}(?:(?:linear )?(?:systems?|pair) (?:of )?)?(?:${NOUN})?(?:below )?`;
+const THING = `${THE}(?:(?:linear )?(?:systems?|pair) (?:of )?)?(?:${NOUN})?(?:below |it )?`;
 const LETTERS = '<L> (?:(?:and )?<L> )*';
 const IN_TERMS = `(?:in terms of ${LETTERS})?`;
 const SUCH_THAT =
@@ -54,6 +54,10 @@ function single(start: Expr, named: string[], given = new Map<string, Expr>()): 
   const letters = lettersIn(substitute(start, given));
   const [unknown, another] = named.length ? named : letters;
   if (!unknown || another || !letters.includes(unknown)) return null;
+  // `x = 2/4` and `5 = x` are somebody's answer, not a question.
+  const isAnswer =
+    start.op === 'relation' && [start, swapped(start)].some((each) => isSolved(each, unknown));
+  if (isAnswer && !named.length) return null;
   const asked = letters.length > 1 || given.size ? say` for ${letter(unknown)}` : '';
   const reading = say`Solve ${start}${asked}${given.size ? whenText(given) : ''}`;
   return { goal: 'solve', start, unknowns: [unknown], given, reading };

@@ -39,7 +39,7 @@ import {
 
 const KIND =
   '(?:algebraic|numerical|rational|radical|complex|exponential|polynomial|quadratic|mixed|indicated|improper) ';
-const THING = `${THE}(?:(?:${KIND})*(?:expressions?|fractions?|polynomials?|binomials?|trinomials?|monomials?|quadratics?|radicals?|surds?|square roots?|numbers?|decimals?|integers?|logarithms?|products?|quotients?|powers?) )?(?:below )?`;
+const THING = `${THE}(?:(?:${KIND})*(?:expressions?|fractions?|polynomials?|binomials?|trinomials?|monomials?|quadratics?|radicals?|surds?|square roots?|numbers?|decimals?|integers?|logarithms?|products?|quotients?|powers?) )?(?:below |it )?`;
 const FULLY = '(?:(?:fully|completely) )?';
 const VERB = [
   'simplify|evaluate|calculate|compute|work out|solve|find|determine|what is|how much is|reduce|condense',
@@ -75,7 +75,10 @@ function verbFor(start: Expr, { form, places }: Wishes): string {
 
 function simplifying(written: Expr, wishes: Wishes, orders = ''): Request | null {
   const start = bare(written);
-  if (contains(start, addsBarePercent)) return null;
+  const lacksOperation =
+    /multiply|divide|product|quotient/.test(orders) && !has(start, 'mul', 'div', 'frac', 'pow');
+  const lacksPlaces = orders.includes('round') && wishes.places === undefined;
+  if (lacksOperation || lacksPlaces || contains(start, addsBarePercent)) return null;
   if (/expand|distribut|multiply out/.test(orders)) {
     return {
       goal: 'simplify',
@@ -87,6 +90,8 @@ function simplifying(written: Expr, wishes: Wishes, orders = ''): Request | null
   const divides =
     /divide|quotient/.test(orders) || (start.op === 'div' && !orders.includes('simplify'));
   const verb = divides && has(start, 'letter') ? 'Divide' : verbFor(start, wishes);
+  // A lone `50%` or `2 1/2` is somebody's answer, not a question.
+  if (verb === 'Write' && !orders && !Object.keys(wishes).length) return null;
   return { goal: divides ? 'divide' : 'simplify', start, reading: say`${verb} ${start}` };
 }
 
@@ -137,8 +142,15 @@ function applying({ one, outline: { fn } }: Match): Request | null {
   return { goal: 'simplify', start, given: new Map([[fn.letter, value]]), reading };
 }
 
+type Operation = (a: Expr, b: Expr) => Expr | null;
+
+/** Words have no brackets, so "3 times 4 + 2" could mean two things. */
+function ofNumbers(build: Operation): Operation {
+  return (a, b) => ([a, b].map(tidy).every(isNumber) ? build(a, b) : null);
+}
+
 /** An operation that is put in words, such as "subtract a from b". */
-function inWords(source: string, build: (a: Expr, b: Expr) => Expr | null): Wording {
+function inWords(source: string, build: Operation): Wording {
   return wording(
     `(?:${FIND}|evaluate )?${withOperands(source)}(?:and simplify )?`,
     ({ all, wishes }) => {
@@ -172,9 +184,18 @@ export const EXPRESSION_WORDINGS = [
   inWords('subtract b from a ', minus),
   inWords('(?:multiply|the product of) a (?:and|by) b ', mul),
   inWords('(?:divide|the quotient of) a (?:and|by) b ', div),
-  inWords('a divided by b ', div),
-  inWords('a times b ', mul),
-  inWords('(?:the )?square root of a ', (a) => (isNumber(a) ? root(bare(a)) : null)),
-  inWords('(?:the )?cube root of a ', (a) => (isNumber(a) ? root(bare(a), 3) : null)),
-  inWords('the square of a ', (a) => pow(a, num(2))),
+  inWords('a divided by b ', ofNumbers(div)),
+  inWords('a times b ', ofNumbers(mul)),
+  inWords(
+    '(?:the )?square root of a ',
+    ofNumbers((a) => root(bare(a))),
+  ),
+  inWords(
+    '(?:the )?cube root of a ',
+    ofNumbers((a) => root(bare(a), 3)),
+  ),
+  inWords(
+    'the square of a ',
+    ofNumbers((a) => pow(a, num(2))),
+  ),
 ];

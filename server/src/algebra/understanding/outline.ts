@@ -27,6 +27,8 @@ const FORM_NAMES: [RegExp, string][] = [
 /** `f(x)` and `P(3)` are functions; `x(x+1)` and `P(1+rt)` are products. */
 const LOOKS_LIKE_FUNCTION =
   /(?<![a-z\\])[fg](?:\^\{-1\})?\(|(?<!\\[a-z]*)[a-z]\(-?(?:[a-z]|[\d.]+)\)/i;
+const FUNCTION_NAME =
+  /(?<![a-z\\])(?:max|min|mod|det|arg|re|im|lim|int|sum|avg|sqr|lg|c?tg|sen|gcf|hcf|lcm)(?![a-z])/i;
 const DERIVATIVE = /\\frac\{d(?:\^\{\d\})?[a-z]?\}\{d(?:[a-z]|\}[a-z])/;
 
 export function outlineOf(question: string): Outline {
@@ -79,7 +81,11 @@ function markFor(source: string, at: number, outline: Outline): string {
   }
   const [, called, argument] = /^([a-z]) ?\(([^()]+)\)$/i.exec(tex) ?? [];
   if (argument && called === outline.fn?.name) return keep('V', parseTex(argument));
-  if (LOOKS_LIKE_FUNCTION.test(tex.replace(/ (?=\()/g, '')) || DERIVATIVE.test(tight))
+  if (
+    LOOKS_LIKE_FUNCTION.test(tex.replace(/ (?=\()/g, '')) ||
+    FUNCTION_NAME.test(tex) ||
+    DERIVATIVE.test(tight)
+  )
     decline('a function');
 
   const expr = parseTex(tex);

@@ -2,23 +2,15 @@ import { withTypesetMath } from '@sqo/domain/answers/mathRuns';
 import { withPlainSymbols } from '@sqo/domain/answers/symbols';
 import { typedToTex } from '@sqo/domain/answers/typed';
 import { splitMath } from '@sqo/domain/reading/math';
-import { decline } from '../declined';
+import { exerciseIn, nestingOf } from './exercise';
 
 export type Piece = { words: string } | { tex: string };
 
-/** An exercise is far shorter and flatter than this. */
-const LONGEST_QUESTION = 700;
-const DEEPEST_BRACKETS = 12;
-
-const LABEL =
-  /^(?:(?:question|problem|exercise|example|q|no)\.? ?#?\d+(?:\.\d+)*[a-z]?[.):]?\s|#\d+[.):]?\s|\d{1,3}[a-z]?(?:\)|\.\s)|\(?[a-h]\)\s|[a-h]\.\s|\(\d{1,3}\)\s(?=[a-z]{4}))\s*(?![-+*/=^<>]\s|[*/=^<>])/i;
 const ENVIRONMENT =
   /(?:\\left\s*\\\{\s*)?\\begin\{(?:array\}\{[lcr ]*|(?:cases|aligned|align|gathered|gather|equation|eqnarray)\*?)\}|\\end\{[a-z]+\*?\}(?:\s*\\right\s*\.)?/g;
 const SPACING = /\\(?:displaystyle|textstyle|[bB]igg?[lr]?)(?![a-z])|\\[,;:! ]|[~&]/g;
 const THOUSANDS = /(?<![\d.,(^])[1-9]\d{0,2}(?:,\d{3})+(?![\d)])/g;
 const WORDS_IN_MATH = /\\(?:text|textrm|textbf|textit|mbox)\s*\{([^{}]*)\}/;
-const UNIT =
-  /\\mathrm\s*\{\s*~|(?:\\[,; ]|~)\s*\\mathrm|\d\s*\\mathrm\s*\{(?:[kcm]?[mgl]|s|ft|in|lb|oz|min|hr?)\}/i;
 
 const LONE_NUMBER = String.raw`(?:(?<![\w)])-)?(?<![\w.])(?:\d+(?:,\d{3})*(?:\.\d+)?|\.\d+)(?: ?%|[a-z]\b)?(?!\w)`;
 const NOT_A_WORD = String.raw`(?! +(?!(?:and|if|when|in|given|the|such|that|by|using)\b)[a-zA-Z])`;
@@ -28,29 +20,11 @@ const ATOM = new RegExp(`(${LONE_NUMBER}|${LONE_LETTER})`);
 
 /** A question as its words and its separate formulas, in order. */
 export function piecesOf(question: string): Piece[] {
-  if (question.length > LONGEST_QUESTION || depthOf(question) > DEEPEST_BRACKETS)
-    decline('too large');
-  if (/^\s*[-*] .*\n\s*[-*] /m.test(question)) decline('bullets that could be minus signs');
-  if (/\d\/\d+\/\d/.test(question)) decline('a date');
-  if (UNIT.test(question) && !/\bfor \W*(\\mathrm\{)?[a-z]\b/i.test(question)) decline('a unit');
-  const text = question
-    .replace(/(?<![\w)])\*\*(?=\S)([^*\n]+)\*\*(?![\w(])|^#+ /gm, '$1')
-    .replace(/[([]\d+ (?:marks?|points?|pts?)[)\]]/i, '')
-    .trim()
-    .replace(LABEL, '');
   return joined(
-    splitMath(withTypesetMath(text)).flatMap((segment) =>
+    splitMath(withTypesetMath(exerciseIn(question))).flatMap((segment) =>
       segment.kind === 'math' ? formulasIn(segment.tex) : wordsIn(segment.text),
     ),
   );
-}
-
-const nestingOf = (char: string): number =>
-  Number('([{'.includes(char)) - Number(')]}'.includes(char));
-
-function depthOf(text: string): number {
-  let depth = 0;
-  return Math.max(0, ...[...text].map((char) => (depth += nestingOf(char))));
 }
 
 function wordsIn(prose: string): Piece[] {

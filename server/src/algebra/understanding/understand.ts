@@ -10,16 +10,17 @@ import {
   mentions,
   nodesOf,
   replace,
+  splitSign,
   valueOf,
   withConstant,
   type Expr,
 } from '../math/expr';
 import { factorize } from '../math/factors';
+import { rootOf } from '../math/roots';
 import { polynomialOf } from '../math/terms';
 import type { Notation } from '../math/tex';
 import { say } from '../math/text';
 import { tidy } from '../math/tidy';
-import { rootOf } from '../rules/radicals';
 import { isScientific, scientificOf } from '../rules/scientific';
 import type { Task, Wishes } from '../task';
 import { EQUATION_WORDINGS } from './equations';
@@ -100,6 +101,9 @@ function fitted({ lineForm, ...wishes }: Wishes, { goal, start }: Request): Wish
   if (lineForm && (lineForm !== 'standard' || !isExpression)) decline('the form of a line');
   if (goal === 'solve' && isAboutRoots(tidy(start))) return { numbers: 'real', ...wishes };
   if (!isExpression || wishes.form || has(start, 'letter')) return wishes;
+  if (start.op === 'add' && start.args.every((each) => splitSign(each).size.op === 'percent')) {
+    return { ...wishes, form: 'percent' };
+  }
   if (scientificOf(start))
     return lineForm && !isScientific(start)
       ? decline('standard form, which has two meanings')

@@ -1,0 +1,142 @@
+import { describe, expect, test } from 'vitest';
+import { solve } from './solve';
+
+const tex = String.raw;
+
+function solved(question: string) {
+  const outcome = solve(question);
+  expect(outcome).not.toHaveProperty('reason');
+  return outcome.solution!;
+}
+
+describe('the answer', () => {
+  test.each([
+    ['x^2=3x', 'x=0, x=3'],
+    [tex`\frac{x}{x-2}=\frac{2}{x-2}`, tex`\text{no solution}`],
+    ['2x+2=2(x+1)', tex`\text{all real numbers}`],
+    [tex`\sqrt{x^2}`, tex`\left|x\right|`],
+    ['sqrt(x^2+6x+9)', tex`\left|x+3\right|`],
+    ['-3^2', '-9'],
+    [tex`\sqrt{-4}\sqrt{-9}`, '-6'],
+    ['0.1+0.2', '0.3'],
+    ['5/0', tex`\text{undefined}`],
+    ['Evaluate (b+2)/(b^2-4) when b = -2', tex`\text{undefined}`],
+    [tex`Write $0.1\overline{6}$ as a fraction`, tex`\frac{1}{6}`],
+    ['Write 2/3 as a decimal', tex`0.\overline{6}`],
+    ['Write 17/5 as a mixed number', tex`3\frac{2}{5}`],
+    ['Write 0.00045 in scientific notation', tex`4.5 \times 10^{-4}`],
+    ['Write 3.2 x 10^5 in standard notation', '320000'],
+    ['12 is what percent of 48?', tex`25\%`],
+    ['Round 2.675 to 2 decimal places', '2.68'],
+    ['8^(-2/3)', tex`\frac{1}{4}`],
+    ['i^23', '-i'],
+    ['log(4) + log(25)', '2'],
+    [tex`\sqrt[3]{2}\sqrt{3}`, tex`\sqrt[6]{108}`],
+    [tex`\frac{a-b}{\sqrt{a}-\sqrt{b}}`, tex`\sqrt{a}+\sqrt{b}`],
+    ['Factor -x^2+5x-6', '-(x-2)(x-3)'],
+    ['Factor x^2+2xy+y^2-9', '(x+y-3)(x+y+3)'],
+    ['Factor out the GCF: 4x^3-16x', tex`4x\left(x^{2}-4\right)`],
+    ['x^3-8=0', tex`x=2, x=-1-i\sqrt{3}, x=-1+i\sqrt{3}`],
+    ['x^4-3x^2-4=0', 'x=-2, x=2, x=-i, x=i'],
+    ['Find all real solutions of x^2+4=0', tex`\text{no solution}`],
+    ['(x-1)^(2/3)=4', 'x=-7, x=9'],
+    ['|x-1| = 2x+4', 'x=-1'],
+    ['4^x - 6*2^x + 8 = 0', 'x=1, x=2'],
+    ['2^x = 10', tex`x=\log_{2} 10`],
+    ['Solve 5e^(0.2t) = 40. Round to the nearest hundredth.', 't=10.40'],
+    ['log_x(49) = 2', 'x=7'],
+    ['|x+1| >= 4', tex`x \le -5 \text{ or } x \ge 3`],
+    ['x + 3 > 1 and 2x < 10', '-2<x<5'],
+    ['Solve 4 - x ≤ 9 and give interval notation', tex`\left[-5, \infty\right)`],
+    ['Solve A = P(1+rt) for t', tex`t=\frac{A-P}{Pr}`],
+    ['2x+4y=6 and x+2y=3', tex`\text{infinitely many solutions}`],
+    ['y=3x+1, y=3x-2', tex`\text{no solution}`],
+    ['Find the slope of the line through (-1, 4) and (-1, 7)', tex`\text{undefined}`],
+    ['Find the slope and y-intercept of 4x - 2y = 10', 'm=2, b=-5'],
+    ['Find the intercepts of 2x + 3y = 12', '(6, 0), (0, 4)'],
+    [
+      'Find the equation of the line perpendicular to y = 2x through (4, -1), in standard form',
+      'x+2y=2',
+    ],
+  ])('to %s is %s', (question, answer) => {
+    expect(solved(question).finalAnswer).toBe(answer);
+  });
+});
+
+test('a step is a sentence that says what and why, and then the math', () => {
+  expect(solved('2x+3=11')).toEqual({
+    readAs: tex`Solve \(2x+3=11\).`,
+    hint: expect.stringContaining('by itself'),
+    steps: [
+      [
+        tex`Subtract \(3\) from both sides, to leave the term with \(x\) alone.`,
+        tex`\[2x+3-3=11-3\]`,
+        tex`\[2x=8\]`,
+      ],
+      [
+        tex`Divide both sides by \(2\), to undo the multiplication.`,
+        tex`\[\frac{2x}{2}=\frac{8}{2}\]`,
+        tex`\[x=4\]`,
+      ],
+      [
+        tex`Check by putting \(x=4\) into the original equation. Both sides agree.`,
+        tex`\[2(4)+3=11\]`,
+      ],
+    ].map((lines) => lines.join('\n')),
+    concise: [tex`Subtract \(3\), then divide by \(2\).`, tex`Answer: \(x=4\).`].join('\n\n'),
+    finalAnswer: 'x=4',
+  });
+});
+
+test('a false solution is tested and rejected in a step of its own', () => {
+  const { steps, finalAnswer } = solved(tex`\sqrt{x+2}=x`);
+  expect(steps).toContainEqual(expect.stringMatching(/^Test \\\(x=-1\\\).*rejected/));
+  expect(finalAnswer).toBe('x=2');
+});
+
+test('dividing by a negative number turns an inequality round, and says so', () => {
+  const { steps, finalAnswer } = solved('-2x<6');
+  expect(steps[0]).toContain('the inequality turns round');
+  expect(finalAnswer).toBe('x>-3');
+});
+
+test('an equation without real solutions says so, and then gives the complex ones', () => {
+  const { concise, finalAnswer } = solved('x^2+1=0');
+  expect(concise).toContain('There is no real solution. The complex solutions are');
+  expect(finalAnswer).toBe('x=-i, x=i');
+});
+
+test.each([
+  [tex`\frac{x^2-1}{x-1}`, tex`x \ne 1`],
+  ['ax=b for x', tex`a \ne 0`],
+  ['sqrt(18x^3)', tex`x \ge 0`],
+  ['Solve v = sqrt(2gh) for h', tex`v \ge 0`],
+])('%s states its condition %s in a step and beside the answer', (question, condition) => {
+  const { steps, concise } = solved(question);
+  expect(steps.join()).toContain(condition);
+  expect(concise).toContain(condition);
+});
+
+test.each([
+  ['x^2+6x+5=0', 'two numbers whose product'],
+  ['x^2+6x+5=0\n\nuse the quadratic formula', 'discriminant'],
+  ['Solve (x+1)(x+5)=0 by completing the square', 'complete the square'],
+  ['Solve by substitution: x+y=3, x-y=1', 'in place of'],
+  ['Solve by elimination: y=3-x, y=x-1', 'so they cancel'],
+])('%j is worked by the method that it names, or else the easiest', (question, words) => {
+  expect(solved(question).steps.join()).toContain(words);
+});
+
+test.each([
+  'Solve x^2+x-1=0 by factoring',
+  'x^2 > 4',
+  '1/x > 2',
+  'x = |x|',
+  'y = x^2, y = x + 2',
+  'x^5-x-1=0',
+  '0^0',
+  'sqrt(3+2sqrt(8))',
+  '(x+1)^8(x+2)^8',
+])('%s is declined, since the rules cannot finish it', (question) => {
+  expect(solve(question).solution).toBeNull();
+});
