@@ -1,3 +1,4 @@
 import type { Screens } from '../../navigation/routes';
+import { CardsScreen } from './CardsScreen';
 
-export const cardScreens: Screens = {};
+export const cardScreens: Screens = { Cards: CardsScreen };
