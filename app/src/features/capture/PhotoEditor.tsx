@@ -13,10 +13,16 @@ import type { PhotoEdits } from './usePhotoEdits';
 interface PhotoEditorProps {
   edits: PhotoEdits;
   locked: boolean;
+  /** What the photo shows, for a screen reader. */
+  label?: string;
 }
 
 /** The photo, as large as the screen allows, over its tools. */
-export function PhotoEditor({ edits, locked }: PhotoEditorProps): ReactElement {
+export function PhotoEditor({
+  edits,
+  locked,
+  label = 'The captured question',
+}: PhotoEditorProps): ReactElement {
   const { colors } = useTheme();
   const tool = { variant: 'quiet', disabled: locked || edits.busy } as const;
   return (
@@ -25,7 +31,7 @@ export function PhotoEditor({ edits, locked }: PhotoEditorProps): ReactElement {
         <View style={styles.photo}>
           <Image
             source={{ uri: edits.photo.uri }}
-            aria-label="The captured question"
+            aria-label={label}
             accessible
             accessibilityIgnoresInvertColors
             resizeMode="contain"

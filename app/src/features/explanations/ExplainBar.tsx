@@ -20,16 +20,20 @@ interface ExplainBarProps {
 export function ExplainBar({ questionId, label, style }: ExplainBarProps): ReactElement {
   const account = useAccount();
   const online = useAccountState((state) => state.online);
+  const stuck = useAccountState(({ outbox }) =>
+    outbox.some(({ lane, failure }) => lane === questionId && failure),
+  );
   const allowance = useAllowance();
   const explain = useAction(() => requestExplanation(account, questionId, style));
   const spent = allowance !== undefined && unitsLeft(allowance) === 0;
+  const obstacle =
+    (!online && 'Offline') ||
+    (spent && `Resets ${dateAndTime(allowance.allowanceResetAt)}`) ||
+    (stuck && 'Not uploaded');
   return (
     <>
       {spent ? (
-        <Banner
-          tone="warning"
-          message={`Your AI allowance is used up: ${allowanceLeft(allowance)}.`}
-        />
+        <Banner tone="warning" message={`No AI allowance: ${allowanceLeft(allowance)}`} />
       ) : (
         <ErrorText message={explain.error} />
       )}
@@ -37,7 +41,7 @@ export function ExplainBar({ questionId, label, style }: ExplainBarProps): React
         label={label}
         detail={allowance && allowanceLeft(allowance)}
         busy={explain.busy}
-        disabled={online ? spent && `Resets ${dateAndTime(allowance.allowanceResetAt)}` : 'Offline'}
+        disabled={obstacle}
         onPress={explain.run}
       />
     </>

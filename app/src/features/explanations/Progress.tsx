@@ -1,14 +1,16 @@
 import type { Attempt } from '@sqo/domain/explanations';
 import type { Question } from '@sqo/domain/questions';
 import Check from 'lucide-react-native/icons/check';
-import Dot from 'lucide-react-native/icons/dot';
+import Circle from 'lucide-react-native/icons/circle';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, ActivityIndicator } from 'react-native';
 import { useAccountState } from '../../session/contexts';
+import { Icon } from '../../ui/Icon';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { MaxTextScale } from '../../ui/textScale';
 import { useTheme } from '../../ui/theme';
 
 const STAGES = [
@@ -44,9 +46,11 @@ export function Progress({ question, attempt }: ProgressProps): ReactElement {
       <Stack accessible role="progressbar" aria-label={now}>
         {labels.map((label, at) => (
           <Row key={label} gap="md">
-            {at < current && <Check size={20} color={colors.accent} />}
-            {at === current && <ActivityIndicator aria-hidden color={colors.accent} />}
-            {at > current && <Dot size={20} color={colors.outline} strokeWidth={5} />}
+            <MaxTextScale value={1}>
+              {at < current && <Icon icon={Check} color="accent" />}
+              {at === current && <ActivityIndicator aria-hidden color={colors.accent} />}
+              {at > current && <Icon icon={Circle} color="line" />}
+            </MaxTextScale>
             <Text color={at === current ? 'ink' : 'muted'} strong={at === current}>
               {label}
             </Text>

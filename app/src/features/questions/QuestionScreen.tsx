@@ -9,6 +9,7 @@ import { dateAndTime } from '../../ui/dates';
 import { ErrorText } from '../../ui/ErrorText';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { useLargeText } from '../../ui/textScale';
 import { space } from '../../ui/theme';
 import { useReviewAgain } from '../capture/useReviewAgain';
 import { Answer } from '../explanations/Answer';
@@ -47,25 +48,22 @@ function QuestionDetail({ question }: { question: Question }): ReactElement {
     scroller.current?.scrollTo({ y: nativeEvent.layout.y - space.md });
   }
 
+  const label = status === 'failed' ? 'Retry' : explanation ? 'Explain again' : 'Explain';
+  const action = explaining ? (
+    <CancelButton questionId={id} />
+  ) : (
+    !answered && <ExplainBar questionId={id} label={label} style={style} />
+  );
+  // In large text a footer scrolls, and would come only after the whole of an earlier answer.
+  const large = useLargeText();
+
   return (
     <Screen
       title="Question"
       subtitle={dateAndTime(question.createdAt)}
       scrollRef={scroller}
       actions={<QuestionMenu question={question} onReviewAgain={() => reviewAgain.run('whole')} />}
-      footer={
-        explaining ? (
-          <CancelButton questionId={id} />
-        ) : (
-          !answered && (
-            <ExplainBar
-              questionId={id}
-              label={status === 'failed' ? 'Retry' : explanation ? 'Explain again' : 'Explain'}
-              style={style}
-            />
-          )
-        )
-      }
+      footer={!large && action}
     >
       <FailedWrite lane={id} />
       {imagePath ? <QuestionPhoto imagePath={imagePath} small={status !== 'saved'} /> : null}
@@ -79,6 +77,7 @@ function QuestionDetail({ question }: { question: Question }): ReactElement {
       {!answered && <QuestionWords question={question} />}
       {explaining && <Progress question={question} attempt={attempt} />}
       {!explaining && !answered && <StyleSelector value={style} onChange={setStyle} />}
+      {large && action}
       {explanation && (
         <View key={explanation.createdAt} onLayout={scrollToNewAnswer}>
           <Answer explanation={explanation} outdated={!answered} />

@@ -6,6 +6,7 @@ import { ChipRow } from '../../../ui/ChipRow';
 import { Field, type FieldProps } from '../../../ui/Field';
 import { Panel } from '../../../ui/Panel';
 import { Text } from '../../../ui/Text';
+import { BAR_TEXT_SCALE, MaxTextScale } from '../../../ui/textScale';
 import { TypedMath } from '../TypedMath';
 import { MATH_KEYS, pressKey, type MathKey, type Selection } from './mathKeys';
 
@@ -59,16 +60,18 @@ export function MathField<Values extends FieldValues, Parsed>({
           setPlaced(undefined);
         }}
         strip={
-          <ChipRow label="Math keys">
-            {MATH_KEYS.map((key) => (
-              <Chip
-                key={key.label}
-                label={key.label}
-                spoken={key.spoken}
-                onPress={() => press(key)}
-              />
-            ))}
-          </ChipRow>
+          <MaxTextScale value={BAR_TEXT_SCALE}>
+            <ChipRow label="Math keys">
+              {MATH_KEYS.map((key) => (
+                <Chip
+                  key={key.label}
+                  label={key.label}
+                  spoken={key.spoken}
+                  onPress={() => press(key)}
+                />
+              ))}
+            </ChipRow>
+          </MaxTextScale>
         }
       />
       <Panel>
