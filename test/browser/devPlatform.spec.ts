@@ -158,3 +158,21 @@ test('a text scale of 2 doubles the size of text', async ({ openPhone }) => {
   await page.goto('/dev/phone/?textScale=2');
   expect((await size()) / normal).toBeCloseTo(2);
 });
+
+test('the harness notices page errors and requests to other servers', async ({
+  server,
+  openPhone,
+}) => {
+  const problems: string[] = [];
+  const { page } = await openPhone({
+    account: null,
+    onProblem: (problem) => problems.push(problem),
+  });
+  const otherOrigin = server.url.replace('127.0.0.1', 'localhost');
+  await page.evaluate((url) => {
+    reportError(new Error('Broken'));
+    return fetch(url, { mode: 'no-cors' }).catch(() => {});
+  }, otherOrigin);
+  await expect.poll(() => problems.join()).toContain('Broken');
+  await expect.poll(() => problems).toContain(`A request left the app: ${otherOrigin}/`);
+});
