@@ -1,5 +1,5 @@
 /** Longer or deeper math is not read at all, which keeps every later pass quick. */
-export const MAX_MATH_LENGTH = 2000;
+const MAX_MATH_LENGTH = 2000;
 const MAX_DEPTH = 24;
 
 function depthChange(character: string): number {
@@ -8,7 +8,7 @@ function depthChange(character: string): number {
 }
 
 /** How many brackets are open just before each character, and at the end. */
-export function depthsOf(text: string): number[] {
+function depthsOf(text: string): number[] {
   let depth = 0;
   return [0, ...text.split('').map((character) => (depth += depthChange(character)))];
 }

@@ -48,7 +48,7 @@ interface Piece {
   inside?: string;
 }
 
-export interface TypedOptions {
+interface TypedOptions {
   /** Reads `1/2x` as 1/(2x), as people often mean it, and not as a half of x. */
   wideDenominators?: boolean;
 }

@@ -78,7 +78,7 @@ function fromTex(tex: string): string {
     .replace(/\\[$]|\\(?:nonumber|notag)|\\tag\{[^{}]*\}/g, '')
     .replace(LAYOUT, STOP)
     .replace(/\\\\(?:\[\w+\])?\s*&\s*(?:\\q?quad\s*)+(?=-[^=]*(?:\\\\|$))/g, ' ')
-    .replace(/\\\\(?:\[\w+\])?/g, STOP)
+    .replace(/,? ?\\\\(?:\[\w+\])?/g, STOP)
     .replace(/(?:&|\\q?quad)\s*(?=[-+=])|(?<==\s?)&/g, ' ')
     .replace(/\.{3}/g, '…')
     .split(TEXT)

@@ -3,6 +3,7 @@ import { sameExpression } from '@sqo/domain/answers/sampling';
 import { solutionsOf } from '../verify/solutions';
 import { judgeArithmetic, type Outcome } from './arithmetic';
 import {
+  degreeOf,
   holdsAt,
   isAssignment,
   isNearMiss,
@@ -94,9 +95,11 @@ function intendedSource({ role }: Claim, fact: Fact, background: Background): Fa
   const [previous, parent] = earlier;
   if (!previous) return undefined;
   // "x - 2 = 0 or x + 3 = 0" lists two cases, where "2x = 10, or x = 5" says one thing twice.
-  const solvesIt = isAssignment(fact) && !isAssignment(previous) && !shareSide(previous, fact);
+  const hasOneRoot = earlier.length > 1 && earlier.every((line) => degreeOf(line) === 1);
+  const goesOn =
+    (isAssignment(fact) || hasOneRoot) && !isAssignment(previous) && !shareSide(previous, fact);
   const isSibling =
-    role === 'listed' ? !solvesIt : role === 'alternative' && shareSide(previous, fact);
+    role === 'listed' ? !goesOn : role === 'alternative' && shareSide(previous, fact);
   if (fact.letters.length > 1) {
     if (isSibling || role === 'stated') return undefined;
     const isAtHand = (line: Fact): boolean =>

@@ -110,6 +110,7 @@ describe('algebra', () => {
     ['Solve x^2=16', ['Take the square root: x=8'], 'm'],
     ['Solve 2x^2+3x-2=0', ['a=2, b=3, c=-2', tex`$x=\frac{-b\pm\sqrt{b^2-4ac}}{2a}$`], 'uc'],
     [tex`Solve $\sqrt{x+2}=x$`, ['$x-2=x^2$'], 'm'],
+    ['Solve 2(x+3)=14', ['2x+6=14, 2x=20'], 'm'],
     ['Solve 3x=10', [tex`$x\approx3.33$`], 'c'],
     ['Solve x^2-5x+6=0', ['(x-2)(x-3)=0', 'x-2=0 or x-3=0', 'x=2 or x=3'], 'ccc'],
     ['Solve x^2-5x+6=0', ['(x-2)(x+3)=0'], 'm'],

@@ -6,9 +6,9 @@ import { isReal, type Value } from '@sqo/domain/answers/values';
 import { compareConditions, type Change, type Search } from './solutions';
 
 /** TeX for each letter. */
-export type Substitution = Readonly<Record<string, string>>;
+type Substitution = Readonly<Record<string, string>>;
 
-export interface Assumptions extends Omit<Search, 'given'> {
+interface Assumptions extends Omit<Search, 'given'> {
   given?: Substitution;
 }
 

@@ -14,8 +14,8 @@ import {
 } from '@sqo/domain/answers/values';
 
 /** Coefficients, the constant first. */
-export type Polynomial = Value[];
-export type Quotient = [above: Polynomial, below: Polynomial];
+type Polynomial = Value[];
+type Quotient = [above: Polynomial, below: Polynomial];
 
 const MAX_DEGREE = 24;
 const MAX_ROUNDS = 200;
