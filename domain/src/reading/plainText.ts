@@ -10,6 +10,7 @@ const SIGNS = new Map(
 );
 const LAYOUT =
   /\\(?:begin|end)\{[a-zA-Z*]+\}|\\(?:left|right|text[a-z]*|math[a-z]+|operatorname|boxed|ce|displaystyle)(?![a-zA-Z])|\^(?=\{?\\circ)|(?<!\\)&/g;
+const DEEPEST = 8;
 
 /** A tutor's text without its marks, for search and for places that cannot typeset. */
 export function plainText(text: string): string {
@@ -22,21 +23,28 @@ export function plainSpans(spans: readonly Span[]): string {
 }
 
 function plainMath(tex: string): string {
-  return tex
+  let text = tex
     .replace(/\\[\\,;:! ]|\\q?quad/g, ' ')
     .replace(LAYOUT, '')
-    .replace(/([_^]|\\sqrt)\{([^{}]*)\}/g, (_, sign: string, part: string) => sign + grouped(part))
-    .replace(
-      /(\d?)\\[dt]?frac\{((?:[^{}]|\{[^{}]*\})*)\}\{((?:[^{}]|\{[^{}]*\})*)\}/g,
-      (_, whole: string, top: string, bottom: string) =>
-        `${whole && `${whole} `}${grouped(top)}/${grouped(bottom)}`,
-    )
-    .replace(/\\([a-zA-Z]+|.)|[{}]/g, (_, name: string = '') => SIGNS.get(name) ?? name)
+    .replace(/\\([a-zA-Z]+)/g, (command, name: string) => SIGNS.get(name) ?? command);
+  for (let depth = 0; depth < DEEPEST && text.includes('{'); depth++) text = unwrapInnermost(text);
+  return text
+    .replace(/\\(.)|[{}]/g, '$1')
     .replace(/\s+/g, ' ')
     .trim();
 }
 
-/** Braces keep it apart from a command before it, and are dropped last. */
+function unwrapInnermost(text: string): string {
+  return text
+    .replace(/([_^√])\{([^{}]*)\}/g, (_, sign: string, part: string) => sign + grouped(part))
+    .replace(/(?<!frac|[}\\_^√])\{([^{}]*)\}/g, '$1')
+    .replace(
+      /(\d?)\\[dt]?frac\{([^{}]*)\}\{([^{}]*)\}/g,
+      (_, whole: string, top: string, bottom: string) =>
+        `${whole && `${whole} `}${grouped(top)}/${grouped(bottom)}`,
+    );
+}
+
 function grouped(part: string): string {
-  return /^-?[\w.^\\{}]*$/.test(part) ? `{${part}}` : `(${part})`;
+  return /^-?√?[\wα-ω.^°]*$/.test(part) ? part : `(${part})`;
 }

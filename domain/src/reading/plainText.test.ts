@@ -1,0 +1,10 @@
+import { expect, test } from 'vitest';
+import { plainText } from './plainText';
+
+test.each([
+  [String.raw`$\frac{\sqrt{3^{2}+1}}{2\times10^{-3}}$`, '(√(3^2+1))/(2×10^-3)'],
+  [String.raw`$\frac{\frac{1}{2}+1}{\frac{3}{4}}$`, '(1/2+1)/(3/4)'],
+  [String.raw`$\frac{6\text{ m}}{\pi}$`, '(6 m)/π'],
+])('nested math keeps its meaning as plain text: %s', (text, plain) => {
+  expect(plainText(text)).toBe(plain);
+});
