@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Endpoint } from './endpoints';
 import { done } from './endpoints';
 import { id } from './fields';
+import type { Question } from './questions';
 import type { Collection } from './writes';
 
 export const answerStyle = z.enum(['hint', 'steps', 'concise']);
@@ -20,6 +21,8 @@ export interface Explanation {
   /** The question's id. */
   id: string;
   style: AnswerStyle;
+  /** The question's texts when it was explained. */
+  asked: Pick<Question, 'typedText' | 'correctedText'>;
   /** The question as it was understood. */
   readAs: string;
   hint: string;

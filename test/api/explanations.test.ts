@@ -71,7 +71,10 @@ test('an edited question is explained again for a unit, and keeps its old answer
   await edit(id, 'Second');
   server.fake.failing = true;
   await outcomeOf(user, id);
-  expect(await stateOf(user, id)).toMatchObject({ used: 1, explanation: { readAs: 'First' } });
+  expect(await stateOf(user, id)).toMatchObject({
+    used: 1,
+    explanation: { readAs: 'First', asked: { typedText: 'First', correctedText: null } },
+  });
 
   server.fake.failing = false;
   await explain(user, id);

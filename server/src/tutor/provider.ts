@@ -11,7 +11,10 @@ export interface ExplanationRequest {
   notes: string[];
 }
 
-export type Answer = Omit<Explanation, 'id' | 'style' | 'notes' | 'revision' | 'createdAt'>;
+export type Answer = Omit<
+  Explanation,
+  'id' | 'asked' | 'style' | 'notes' | 'revision' | 'createdAt'
+>;
 
 export interface Progress {
   stage: 'reading' | 'solving' | 'checking';

@@ -3,6 +3,7 @@ create table explanations (
   question_id uuid not null unique references questions on delete cascade,
   user_id uuid not null references users on delete cascade,
   style text not null check (style in ('hint', 'steps', 'concise')),
+  asked jsonb not null,
   read_as text not null,
   hint text not null,
   steps text[] not null,

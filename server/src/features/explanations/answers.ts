@@ -35,7 +35,7 @@ export function storedAnswer(
 export async function storeAnswer(
   { tx, userId }: Writer,
   origin: { questionId: string; createdAt: Date },
-  { style, revision, notes }: Inputs,
+  { style, revision, notes, typedText, correctedText }: Inputs,
   answer: Answer,
 ): Promise<void> {
   const applied = answer.caveats.includes('notes_not_applied') ? [] : notes;
@@ -45,6 +45,7 @@ export async function storeAnswer(
     userId,
     style,
     revision,
+    asked: { typedText, correctedText },
     markdown: markdownOf(answer),
     checks: JSON.stringify(answer.checks),
     working: JSON.stringify(answer.working),

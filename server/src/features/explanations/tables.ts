@@ -53,6 +53,7 @@ export const explanationFeed: Feed<Explanation> = {
   fields: {
     id: 'question_id',
     style: 'style',
+    asked: 'asked',
     readAs: 'read_as',
     hint: 'hint',
     steps: 'steps',
