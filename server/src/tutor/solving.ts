@@ -6,10 +6,10 @@ import { ANOTHER_HINT, repairFrom, SECTION, type Prompt } from './prompts';
 import type { Answer } from './provider';
 import { saysNone } from './reading';
 import { sectionsOf, type Section, type Sections } from './sections';
-import { stepsOf } from './steps';
+import { openingOf, stepsOf } from './steps';
 
 const REPAIRS = 2;
-const OTHER_HINTS = 2;
+const HINT_PROMPTS = [SECTION.hint, ANOTHER_HINT, ANOTHER_HINT];
 /** A result in more words than this is for a person to compare. */
 const VALUE_WORDS = 12;
 
@@ -93,12 +93,17 @@ async function safeHint(
   { conversation, algebra, question }: Lesson,
   draft: Draft,
 ): Promise<string> {
-  let hint = draft.hint ?? (await askFor(conversation, 'hint', SECTION.hint));
-  for (let tries = 0; await algebra.hintSpoils({ question, answer: draft.answer, hint }); tries++) {
-    if (tries === OTHER_HINTS) throw new ExplanationFailure('hint_spoils');
-    hint = await askFor(conversation, 'hint', ANOTHER_HINT);
+  const spoils = (hint: string): Promise<boolean> =>
+    algebra.hintSpoils({ question, answer: draft.answer, hint });
+  for (const prompt of HINT_PROMPTS) {
+    const hint =
+      (prompt === SECTION.hint && draft.hint) || (await askFor(conversation, 'hint', prompt));
+    if (!(await spoils(hint))) return hint;
   }
-  return hint;
+  // The first step says how to start too, which is better than losing a sound solution.
+  const opening = openingOf(draft.steps[0] ?? '');
+  if (opening && !(await spoils(opening))) return opening;
+  throw new ExplanationFailure('hint_spoils');
 }
 
 /** Has the model solve the question, and asks again for whatever is missing, wrong or spoils. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { stepsOf } from './steps';
+import { openingOf, stepsOf } from './steps';
 
 test.each([
   ['1. Add.\n   $$1+2=3$$\n\n2) Double.', ['Add.\n$$1+2=3$$', 'Double.']],
@@ -33,4 +33,13 @@ test('no word is lost or moved, however the lines are numbered', () => {
     ).toEqual(text.match(/word\d+/g));
   });
   fc.assert(property, { seed: 1 });
+});
+
+test.each([
+  ['Take $2.5$ from both sides: $x=4$. Done.', 'Take $2.5$ from both sides.'],
+  ['**Factor:** $(x-1)(x-2)$', '**Factor.**'],
+  ['Halve it\n$$x=4$$', 'Halve it'],
+  ['$\\frac{8}{2}=4$', null],
+])('the opening of %j leaves its result out', (step, opening) => {
+  expect(openingOf(step)).toBe(opening);
 });

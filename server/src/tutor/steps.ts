@@ -1,7 +1,10 @@
+import { splitMath } from '@sqo/domain/reading/math';
+
 const NUMBERED =
   /^ ?(?:#+ *)?(?<bold>\*\*)?(?:(?:step|[ée]tape|pass?o|schritt) (?<named>\d+) ?[.:)–-]?|(?<bare>\d{1,2})(?:[.)](?=\s|\*\*|$)|、))(?<closed>\*\*)?:?(?<rest>.*)/i;
 const PART_TITLE = /^[#* ]*(?:part )?\(?[a-h]\)[*: ]*$/i;
 const OPENS_WITH_MATH = /^(?:\$|\\\[|\\\(|\\begin)/;
+const SENTENCE_END = /(?<=[.:?!]\**)\s|(?<=[。：？])/;
 
 export interface Steps {
   steps: string[];
@@ -45,4 +48,22 @@ export function stepsOf(text: string): Steps {
   }
   if (first === null) return { steps: paragraphsOf(text), first };
   return { steps: [...steps, lead].map((lines) => lines.join('\n').trim()).filter(Boolean), first };
+}
+
+/** A step's first sentence, up to the math that it leads to. Null if it opens with no words. */
+export function openingOf(step: string): string | null {
+  let opening = '';
+  let hasWords = false;
+  for (const piece of splitMath(step)) {
+    if (piece.kind === 'math') {
+      if (piece.display) break;
+      opening += piece.source;
+      continue;
+    }
+    const [sentence = '', ...more] = piece.text.split(SENTENCE_END);
+    opening += sentence;
+    hasWords ||= /\p{L}{3}/u.test(sentence);
+    if (more.length) break;
+  }
+  return hasWords ? opening.trim().replace(/ ?[:：](\**)$/, '.$1') : null;
 }

@@ -204,8 +204,13 @@ describe('checking', () => {
     expect(answer.hint).toBe('Undo the multiplication.');
   });
 
-  test('it fails rather than show a hint that spoils', async () => {
+  test("if every hint spoils, the first step's opening words serve", async () => {
     runner.script(solution({ hint: 'You should get 43.' }));
+    expect((await explain()).hint).toBe('Count the eggs.');
+  });
+
+  test('it fails rather than show a hint that spoils', async () => {
+    runner.script(solution({ steps: ['There are 43 left.'], hint: 'You should get 43.' }));
     await expect(explain()).rejects.toMatchObject({ reason: 'hint_spoils' });
   });
 });
