@@ -4,6 +4,7 @@ import { loggerOptions } from '../http/logging';
 import { startServices, type Services } from '../services';
 import { exitWith, readSettings } from '../settings';
 import { addAccountCommands } from './accounts';
+import { addCalculatorCommands } from './calculators';
 import { addCardCommands } from './cards';
 import { addReportCommands } from './reports';
 
@@ -18,6 +19,6 @@ const program = new Command('npm run admin --')
   })
   .hook('postAction', () => services.close());
 
-for (const add of [addAccountCommands, addCardCommands, addReportCommands])
+for (const add of [addAccountCommands, addCalculatorCommands, addCardCommands, addReportCommands])
   add(program, () => services);
 await program.parseAsync().catch(exitWith);

@@ -1,4 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
+import type { TextSize } from '@sqo/domain/devices';
 import { CALCULATOR_SCREEN } from '@sqo/domain/photos';
 import type { Block } from '@sqo/domain/reading/blocks';
 import { parseReading } from '@sqo/domain/reading/parse';
@@ -6,7 +7,7 @@ import sharp from 'sharp';
 import { type Box, slices } from './boxes';
 import { layOutBlocks, type Strip } from './layout';
 
-const FONT_SIZES = { S: 13, M: 17, L: 22 };
+const FONT_SIZES: Record<TextSize, number> = { S: 13, M: 17, L: 22 };
 const MARGIN = 6;
 const { width: WIDTH, height: HEIGHT } = CALCULATOR_SCREEN;
 
@@ -20,18 +21,16 @@ export interface Pages {
 type Page = { line: Box; top: number }[];
 
 /** Lays out a section of an answer for the calculator: a text, or steps, which it numbers. */
-export function layOutPages(
-  section: string | readonly string[],
-  size: keyof typeof FONT_SIZES,
-): Pages {
+export function layOutPages(section: string | readonly string[], size: TextSize): Pages {
   const frame = { width: WIDTH - 2 * MARGIN, fontSize: FONT_SIZES[size] };
   const pages = paginate(layOutBlocks(blocksOf(section), frame), HEIGHT - 2 * MARGIN);
+  const drawn: Buffer[] = [];
   return {
     count: pages.length,
     async draw(index) {
       const page = pages[index];
       if (!page) throw new RangeError(`There is no page ${index} among ${pages.length}`);
-      return drawPage(page);
+      return (drawn[index] ??= await drawPage(page));
     },
   };
 }
