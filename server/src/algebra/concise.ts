@@ -1,7 +1,16 @@
-import { casesOf, contains, has, isEquation, isImaginary, valueOf, type Expr } from './math/expr';
+import {
+  casesOf,
+  contains,
+  has,
+  isEquation,
+  isImaginary,
+  splitSign,
+  valueOf,
+  type Expr,
+} from './math/expr';
 import { sizeOf } from './math/numeric';
-import { alike } from './math/tex';
-import { formula, inTurn, listed, say, type Text } from './math/text';
+import { alike, tex } from './math/tex';
+import { displayed, inTurn, listed, say } from './math/text';
 import type { Step, Working } from './rule';
 import { CHECK } from './rules/checking';
 import { approximately } from './rules/decimals';
@@ -10,20 +19,23 @@ import type { Task } from './task';
 
 const MOST_GISTS = 4;
 
-/** The way in one sentence, and the answer with its conditions in another. */
+/** The way in one sentence, then the answer and its conditions. */
 export function concise(
   task: Task,
   { steps, end }: Working,
   conditions: Expr[],
   restated?: string,
 ): string {
-  const way = inTurn(gistsOf(steps, task))(task.notation).replace(/^./, (first) =>
-    first.toUpperCase(),
-  );
-  const answer = restated ? say`Answer: ${formula`${restated}`}` : answerText(task, end);
-  const proviso =
-    conditions.length && end.op !== 'verdict' ? say`, where ${listed(conditions)}` : '';
-  return `${way}.\n\n${say`${answer}${proviso}`(task.notation)}.`;
+  const { notation } = task;
+  const way = inTurn(gistsOf(steps, task))(notation).replace(/^./, (first) => first.toUpperCase());
+  const opening = `${way}. ${remarkOn(end, task)}`.trim();
+  if (end.op === 'verdict') return opening;
+  const results = restated ? [restated] : casesOf(end).map((each) => withFamiliarForm(each, task));
+  return [
+    opening,
+    ...results.map((result, at) => displayed(at ? `\\text{or } ${result}` : result)),
+    ...(conditions.length ? [say`This needs ${listed(conditions)}.`(notation)] : []),
+  ].join('\n');
 }
 
 /** Every operation if they are few, and otherwise the main ideas. */
@@ -45,37 +57,28 @@ function gistsOf(steps: Step[], { notation }: Task): string[] {
   return [...ideas, ...tidying, ...ending];
 }
 
-function answerText(task: Task, end: Expr): Text {
-  const real = task.wishes.numbers === 'real' ? 'real ' : '';
+function remarkOn(end: Expr, { goal, start, wishes }: Task): string {
   if (end.op === 'verdict') {
-    const sentences = {
-      'no solution': `There is no ${real}solution`,
-      'all real numbers': 'Every real number is a solution',
-      undefined: 'The result is undefined',
-    };
-    return say`${sentences[end.name]}`;
+    return {
+      'no solution': `There is no ${wishes.numbers === 'real' ? 'real ' : ''}solution.`,
+      'all real numbers': 'Every real number is a solution.',
+      undefined: 'The result is undefined.',
+    }[end.name];
   }
-  if (task.goal === 'factor' && alike(end, task.start))
-    return say`${end} is prime: it does not factor`;
-  if (end.op === 'and') return say`Answer: ${listed(end.args)}`;
-  const cases = casesOf(end);
-  if (task.goal === 'solve' && cases.every((each) => contains(each, isImaginary))) {
-    return say`There is no real solution. The complex solutions are ${listed(cases)}`;
-  }
-  return say`Answer: ${listed(
-    cases.map((each) => withFamiliarForm(each, task)),
-    ' or ',
-  )}`;
+  if (goal === 'factor' && alike(end, start)) return 'There is none, so the polynomial is prime.';
+  const isComplex = goal === 'solve' && casesOf(end).every((each) => contains(each, isImaginary));
+  return isComplex ? 'There is no real solution. The complex solutions are:' : '';
 }
 
 /** An irrational solution is also given roughly, and mixed numbers are answered in kind. */
-function withFamiliarForm(result: Expr, { start }: Task): Text {
-  const value = valueOf(result);
-  const mixed = value && has(start, 'mixed') && start.op !== 'mixed' && mixedNumber(value);
-  if (mixed) return formula`${result}=${mixed}`;
+function withFamiliarForm(result: Expr, { start, notation }: Task): string {
+  const [written, value] = [tex(result, notation), valueOf(result)];
+  const mixed =
+    value && has(start, 'mixed') && splitSign(start).size.op !== 'mixed' && mixedNumber(value);
+  if (mixed) return `${written}=${tex(mixed)}`;
   const exact = isEquation(result) && has(result, 'root', 'log', 'constant') && result.args[1];
   const size = Math.abs((exact && sizeOf(exact)) || 0);
   return exact && size > 0.01 && size < 1e6
-    ? formula`${result} \approx ${approximately(exact)}`
-    : say`${result}`;
+    ? `${written} \\approx ${tex(approximately(exact))}`
+    : written;
 }

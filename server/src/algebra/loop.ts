@@ -22,7 +22,7 @@ export function follow(
   const steps: Step[] = [];
   let line = tidy(start);
   while (!steps.at(-1)?.last && !done?.(line)) {
-    const next = firstFit(rules, line, { ...setting, steps });
+    const next = firstFit(rules, line, { ...setting, steps, parent: undefined });
     if (!next.length) break;
     steps.push(...next);
     line = next.at(-1)?.to ?? line;
@@ -45,24 +45,24 @@ function withTidying(step: Step, rules: readonly Rule[], scene: Scene): Step {
   return steps.length ? { ...step, via: [...(step.via ?? []), step.to], to: end } : step;
 }
 
+/** Every node that a rule has moves for, from the outside in. */
+function placesFor(rule: Rule, node: Expr, scene: Scene): [Expr, Move[]][] {
+  const outcome = rule.apply(node, scene);
+  if (outcome === 'leave') return [];
+  if (outcome) return [[node, [outcome].flat()]];
+  // The cases of a line are taken one at a time, by rules of their own.
+  if (!node.args.length || node.op === 'or' || node.op === 'and') return [];
+  const within = { ...scene, parent: node };
+  return node.args.flatMap((arg) => placesFor(rule, arg, within));
+}
+
+const wordingOf = (moves: Move[]): string => moves.map(({ say }) => say('fractions')).join();
+
 /** A rule acts at once in every place where it has the same thing to say. */
 function stepsBy(rule: Rule, line: Expr, scene: Scene): Step[] {
-  const places = new Map<Expr, Move[]>();
-  const wording = (moves: Move[]): string => moves.map(({ say }) => say('fractions')).join();
-  let lead: Move[] = [];
-
-  function visit(node: Expr, parent?: Expr): void {
-    const outcome = rule.apply(node, { ...scene, parent });
-    if (outcome === 'leave') return;
-    const moves = Array.isArray(outcome) ? outcome : outcome ? [outcome] : [];
-    if (!lead.length) lead = moves;
-    if (moves.length && wording(moves) === wording(lead)) places.set(node, moves);
-    // The cases of a line are taken one at a time, by rules of their own.
-    if (moves.length || node.op === 'or' || node.op === 'and') return;
-    for (const arg of node.args) visit(arg, node);
-  }
-  visit(line);
-
+  const found = placesFor(rule, line, scene);
+  const lead = found[0]?.[1] ?? [];
+  const places = new Map(found.filter(([, moves]) => wordingOf(moves) === wordingOf(lead)));
   return lead.map((move, index) => {
     const written = (pick: (move: Move) => Expr): Expr =>
       replace(line, (node) => {

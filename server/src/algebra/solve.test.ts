@@ -81,9 +81,10 @@ test('a step is a sentence that says what and why, and then the math', () => {
       [
         tex`Check by putting \(x=4\) into the original equation. Both sides agree.`,
         tex`\[2(4)+3=11\]`,
+        tex`So \(x=4\).`,
       ],
     ].map((lines) => lines.join('\n')),
-    concise: [tex`Subtract \(3\), then divide by \(2\).`, tex`Answer: \(x=4\).`].join('\n\n'),
+    concise: [tex`Subtract \(3\), then divide by \(2\).`, tex`\[x=4\]`].join('\n'),
     finalAnswer: 'x=4',
   });
 });

@@ -1,7 +1,7 @@
 import { concise } from './concise';
-import { has, isEquation, letter, num, relation, type Expr } from './math/expr';
+import { casesOf, has, isEquation, letter, num, relation, type Expr } from './math/expr';
 import { alike, distinct, tex, type Notation } from './math/tex';
-import { listed, say } from './math/text';
+import { displayed, listed, say } from './math/text';
 import type { Step, Working } from './rule';
 import type { Task } from './task';
 
@@ -39,7 +39,15 @@ export function writeUp(task: Task, working: Working): WorkedSolution {
       !at && assumed.length ? say`As is usual with roots, assume ${listed(assumed)}. ` : '';
     const sentence = say`${opening}${step.say}${needs.length ? say` This needs ${listed(needs)}.` : ''}`;
     const displays = displaysOf(step, steps[at - 1], task);
-    return [sentence(notation), ...displays.map((line) => `\\[${line}\\]`)].join('\n');
+    // The working ends on its answer, and not on the sums of a check.
+    const closing =
+      at === steps.length - 1 && step.quiet && step.aside?.length && end.op !== 'verdict';
+    const answer = end.op === 'and' ? listed(end.args) : listed(casesOf(end), ' or ');
+    return [
+      sentence(notation),
+      ...displays.map(displayed),
+      ...(closing ? [say`So ${answer}.`(notation)] : []),
+    ].join('\n');
   });
   return {
     readAs: task.reading(notation),

@@ -14,7 +14,16 @@ export function decimalTex(value: Fraction): string {
   return value.toString(MOST_PLACES).replace(/\((\d+)\)/, '\\overline{$1}');
 }
 
+// Rules compare math by its TeX, and so ask for the same node many times. Nodes never change.
+const known = { fractions: new WeakMap<Expr, string>(), decimals: new WeakMap<Expr, string>() };
+
 export function tex(expr: Expr, notation: Notation = 'fractions'): string {
+  const written = known[notation].get(expr) ?? write(expr, notation);
+  known[notation].set(expr, written);
+  return written;
+}
+
+function write(expr: Expr, notation: Notation): string {
   const plain = (arg: Expr): string => tex(arg, notation);
   const guarded = (arg: Expr, ...ops: Expr['op'][]): string =>
     ops.includes(arg.op) ? inBrackets(plain(arg)) : plain(arg);

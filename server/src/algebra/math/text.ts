@@ -16,6 +16,8 @@ function write(part: Part, notation: Notation, wrap: (math: string) => string): 
 
 const inline = (math: string): string => `\\(${math}\\)`;
 
+export const displayed = (math: string): string => `\\[${math}\\]`;
+
 /** A sentence. Strings go in as words; expressions and numbers go in as math. */
 export function say(words: TemplateStringsArray, ...parts: Part[]): Text {
   return (notation) => String.raw(words, ...parts.map((part) => write(part, notation, inline)));

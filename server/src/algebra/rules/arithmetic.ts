@@ -202,7 +202,7 @@ export const divideNumbers: Rule = {
   },
 };
 
-export function isWorkable(base: Fraction, exponent: number): boolean {
+function isWorkable(base: Fraction, exponent: number): boolean {
   return Math.abs(exponent) * Math.log10(Number(base.n > base.d ? base.n : base.d)) <= MOST_DIGITS;
 }
 
@@ -223,7 +223,7 @@ export const powerOfNumber: Rule = {
         to,
       };
     }
-    if (parent) return { say: say`Work out each power.`, to, hint: ORDER };
+    if (parent) return { say: say`Work out the power.`, to, hint: ORDER };
     const factor = base.lt(0) ? bracketed(num(base)) : num(base);
     return {
       say: say`The exponent says how many times ${base} is used as a factor.`,

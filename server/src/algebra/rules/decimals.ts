@@ -45,7 +45,7 @@ export const decimalAsFraction: Rule = {
     const longer = shift * 10n ** BigInt(repeating.length);
     const difference = formula`${longer}N-${shift === 1n ? '' : shift}N`;
     return {
-      say: say`Call ${node} by the name ${formula`N`}. In ${difference} the repeating digits cancel, which leaves ${formula`${longer - shift}N=${node.value.mul(longer - shift)}`}.`,
+      say: say`Let ${formula`N=${node}`}. In ${difference} the repeating digits cancel, which leaves ${formula`${longer - shift}N=${node.value.mul(longer - shift)}`}.`,
       hint: 'Multiply by a power of ten that shifts the digits by a whole repeating block, then subtract so that the endless tails cancel.',
       to: over(longer - shift),
     };

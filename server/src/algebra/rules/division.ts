@@ -1,6 +1,5 @@
 import {
   add,
-  bracketed,
   equation,
   frac,
   isSum,
@@ -26,6 +25,7 @@ import {
   type Term,
 } from '../math/terms';
 import { formula, say } from '../math/text';
+import { tidy } from '../math/tidy';
 import type { Move, Rule } from '../rule';
 import { asQuotient } from './monomials';
 
@@ -83,7 +83,7 @@ export const longDivision: Rule = {
       moves.push({
         say: say`Divide the leading terms: ${formula`${frac(fromTerm(first), fromTerm(lead))}=${fromTerm(next)}`}. That is the ${moves.length ? 'next' : 'first'} term of the quotient. Multiply the divisor by it, and subtract.`,
         aside: [
-          equation(mul(bracketed(fromTerm(next)), by), fromTerms(product)),
+          equation(tidy(mul(fromTerm(next), by)), fromTerms(product)),
           equation(minus(fromTerms(before), fromTerms(product)), fromTerms(left)),
         ],
         to: line,

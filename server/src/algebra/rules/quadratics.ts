@@ -12,6 +12,7 @@ import {
   mentions,
   minus,
   mul,
+  neg,
   num,
   or,
   plusMinus,
@@ -66,6 +67,7 @@ export const mayFactor = ({ task }: Scene): boolean =>
 
 export const standardForm: Rule = {
   gist: 'bring every term to one side',
+  routine: true,
   hint: 'Start by bringing every term to the same side, with the highest power first.',
   apply: onEquations((line, unknown) => {
     const terms = polynomialIn(line, unknown);
@@ -180,6 +182,7 @@ export const quadraticFormula: Rule = {
     const [spread, simpler] = [root(num(discriminant)), settle(root(num(discriminant)))];
     moves.push({
       say: say`Put the values into the quadratic formula, ${formula`\frac{-b\pm\sqrt{b^2-4ac}}{2a}`}.`,
+      via: [equation(letter(unknown), frac(add(neg(B), plusMinus(spread)), mul(num(2), A)))],
       to: solution(spread),
     });
     if (discriminant.equals(0)) {

@@ -104,7 +104,7 @@ export const clearSmallFractions: Rule = {
 };
 
 export const addRationals: Rule = {
-  gist: 'combine the numerators',
+  gist: 'combine over a common denominator',
   hint: 'The denominators are the same, so the numerators can go over a single bar.',
   apply(node, { task }) {
     const ratios = node.op === 'add' && !flatTermsOf(node) && simpleRatiosOf(node, task.notation);
@@ -120,6 +120,7 @@ export const addRationals: Rule = {
       return null;
     const combine = (tops: Expr[], bottom: Expr): Move => ({
       say: say`The denominators are the same, so write the numerators over one bar.`,
+      gist: 'combine the numerators',
       to: frac(add(...tops), bottom),
     });
     const bottoms = ratios.map(({ bottom }) => bottom);

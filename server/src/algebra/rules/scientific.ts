@@ -38,7 +38,7 @@ const tenTo = (exponent: number): Expr => pow(num(10), num(exponent));
 const written = ({ front, exponent }: Scientific): Expr =>
   signed(front.lt(0), mul(decimal(front.abs()), tenTo(exponent)));
 
-export function exponentOfTen(expr: Expr): number | null {
+function exponentOfTen(expr: Expr): number | null {
   return expr.op === 'pow' && is(expr.args[0], 10) ? integerOf(expr.args[1]) : null;
 }
 

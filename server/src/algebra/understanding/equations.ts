@@ -31,6 +31,7 @@ const ORDER = [
   `${FIND}(?:all |the )*(?:possible )?(?:(?:values?|value s|numbers?) (?:of |for )?)?${LETTERS}${IN_TERMS}(?:${SUCH_THAT}${THING})?`,
   `${FIND}(?:all |the )*(?:solutions?|roots?|solution set) (?:(?:of|to|for) ${THING})?`,
   `(?:for )?(?:what|which) values? of <L> (?:is|does|satisfies|satisfy|solves) ${THING}`,
+  '<L> = $',
   `(?:rearrange|transpose) ${THING}`,
   `(?:to )?make <L> the subject (?:(?:of|in) ${THING})?`,
   `(?:isolate|express|write) <L> ${IN_TERMS}(?:${SUCH_THAT}${THING})?`,

@@ -43,7 +43,7 @@ const THING = `${THE}(?:(?:${KIND})*(?:expressions?|fractions?|polynomials?|bino
 const FULLY = '(?:(?:fully|completely) )?';
 const VERB = [
   'simplify|evaluate|calculate|compute|work out|solve|find|determine|what is|how much is|reduce|condense',
-  'add|subtract|multiply|divide|expand|multiply out|distribute|foil|combine|write|express|rewrite|convert|change|round',
+  'add|subtract|multiply|divide|expand|multiply out|distribute|(?:using )?foil|combine|write|express|rewrite|convert|change|round',
   '(?:combine|collect|by combining|by collecting) (?:the )?like terms',
   '(?:expand|remove|multiply out) (?:the )?(?:brackets|parentheses)',
   'rationali[sz](?:e|ing)(?: (?:the|each) denominators?(?: of| in)?)?',

@@ -4,7 +4,7 @@ import { typedToTex } from '@sqo/domain/answers/typed';
 import { splitMath } from '@sqo/domain/reading/math';
 import { exerciseIn, nestingOf } from './exercise';
 
-export type Piece = { words: string } | { tex: string };
+type Piece = { words: string } | { tex: string };
 
 const ENVIRONMENT =
   /(?:\\left\s*\\\{\s*)?\\begin\{(?:array\}\{[lcr ]*|(?:cases|aligned|align|gathered|gather|equation|eqnarray)\*?)\}|\\end\{[a-z]+\*?\}(?:\s*\\right\s*\.)?/g;

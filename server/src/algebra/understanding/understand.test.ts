@@ -19,6 +19,7 @@ test.each([
   'If $2x+3=11$, what is the value of $x$?',
   'can you help me solve 2x+3=11 please',
   '2x+3=11\n\nfind x',
+  '2x+3=11 x=?',
 ])('%j is the same equation', (question) => {
   expect(readingOf(question)).toBe('Solve 2x+3=11.');
 });

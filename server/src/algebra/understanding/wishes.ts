@@ -40,7 +40,7 @@ const CLAUSES: [string, Wishes][] = [
     { form: 'decimal' },
   ],
   [`(?:${IN}|(?:and )?(?:give|use) )interval notation `, { form: 'interval' }],
-  [`${AS}single logarithm `, {}],
+  [`${AS}(?:single logarithm|(?:simplified )?complex number) `, {}],
   ['^(?:in|for) the following (?:exercises|problems) ', {}],
   [
     `${IN}(?:slope intercept form(?: slope intercept)?|form slope intercept) `,
@@ -78,7 +78,7 @@ const CLAUSES: [string, Wishes][] = [
     {},
   ],
   [
-    `(?:and |then )*(?:check|verify) (?:${ANSWER}|for extraneous (?:solutions|roots) )|and check `,
+    `(?:and |then |remember to |be sure to )*(?:check|verify) (?:${ANSWER}|for extraneous (?:solutions|roots) )|and check `,
     {},
   ],
   [`(?:and )?(?:simplify|reduce) ${ANSWER}|(?:if|where|when|as far as|as much as) possible `, {}],

@@ -63,9 +63,9 @@ export function requestIn(
 }
 
 export const FIND =
-  '(?:find|determine|calculate|compute|work out|state|give|identify|what is|what are) ';
+  '(?:find|determine|calculate|compute|work out|write down|state|give|identify|what is|what are) ';
 export const THE = '(?:(?:the|this|these|each|each of the|an?) )?(?:(?:following|given) )?';
 export const GIVEN =
-  '(?:when|if|for|at|where|with|given|given that|using|let|suppose|suppose that) ';
+  '(?:when|if|for|at|where|with|given|given that|use|using|let|suppose|suppose that) ';
 /** Formulas in a row, with or without "and". */
 export const RELATIONS = '<Q> (?:(?:and )?<Q> )*';
