@@ -72,7 +72,8 @@ async function main(): Promise<void> {
     // A browser keeps spare connections open, which would hold the server up.
     setInterval(() => app.server.closeAllConnections(), 100);
     await app.close();
-    await Promise.all([bundle.close(), mailbox.close(), algebra.close(), recogniser.close()]);
+    // Algebra's child ends with this process. Ctrl-C reaches it too, and closing it then can hang.
+    await Promise.all([bundle.close(), mailbox.close(), recogniser.close()]);
   });
 
   // Listening comes last, so that /health answers only once everything is ready.
