@@ -56,9 +56,9 @@ describe('recognition', () => {
     expect(await recogniser.read(await photographedPage(''))).toBe('');
   });
 
-  test('goes on after a file that it cannot open, and stops once closed', async () => {
-    const own = createRecogniser();
-    await expect(own.read(Buffer.from('no photo'))).rejects.toThrow();
+  test('goes on after a photo that took too long, and stops once closed', async () => {
+    const own = createRecogniser(1);
+    await expect(own.read(page)).rejects.toThrow('too long');
     expect(await own.read(await plainJpeg())).toBe('');
     await own.close();
     await expect(own.read(page)).rejects.toThrow('Shutting down');

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Worker } from 'tesseract.js';
 import { oneAtATime } from './oneAtATime';
 import { withMargin } from './page/frame';
@@ -25,31 +26,29 @@ function strokesOf(survey: Survey): Promise<Pixels> {
   return render(survey, { frame, scale, style: 'strokes' });
 }
 
-async function readTurned(worker: Worker, page: Pixels, turn: number): Promise<Reading> {
+function turnedPng(page: Pixels, turn: number): Promise<Buffer> {
   const border = { top: GLYPH, bottom: GLYPH, left: GLYPH, right: GLYPH, background: 'white' };
-  const png = await imageOf(page)
-    .rotate(turn)
-    .extend(border)
-    .png({ compressionLevel: 1 })
-    .toBuffer();
-  const { data } = await worker.recognize(png, {}, { text: false, blocks: true });
-  const paragraphs = (data.blocks ?? []).flatMap((block) => block.paragraphs);
-  return readingOf(paragraphs.flatMap(({ lines }) => lines.map(({ words }) => words)));
+  return imageOf(page).rotate(turn).extend(border).png({ compressionLevel: 1 }).toBuffer();
 }
 
 /** Only reading tells which way up the lines are, so each likely turn is tried until one reads well. */
-async function bestText(worker: Worker, survey: Survey): Promise<string> {
+async function bestText(
+  survey: Survey,
+  recognise: (png: Buffer) => Promise<Reading>,
+): Promise<string> {
+  if (!survey.hasWriting) return '';
   const page = await strokesOf(survey);
-  let best: Reading | undefined;
+  let best = '';
   for (const turn of survey.sideways ? [270, 90, 0] : survey.isPage ? [0, 180] : [0]) {
-    const reading = await readTurned(worker, page, turn);
-    if (reading.isFluent) return reading.text;
-    if (!best || reading.text.length > best.text.length) best = reading;
+    const { text, isFluent } = await recognise(await turnedPng(page, turn));
+    if (isFluent) return text;
+    if (text.length > best.length) best = text;
   }
-  return best?.text ?? '';
+  return best;
 }
 
-export function createRecogniser(): Recogniser {
+/** A full page takes seconds, but a fine pattern could keep tesseract for minutes: hence the limit. */
+export function createRecogniser(timeLimitMs = 60_000): Recogniser {
   const turns = oneAtATime();
   let worker: Worker | undefined;
 
@@ -58,11 +57,17 @@ export function createRecogniser(): Recogniser {
     worker = undefined;
   }
 
-  async function read(jpeg: Buffer): Promise<string> {
-    const survey = await surveyOf(jpeg);
-    if (!survey.hasWriting) return '';
+  async function recognise(png: Buffer): Promise<Reading> {
+    worker ??= await startTesseract();
+    const overdue = setTimeout(timeLimitMs, null, { ref: false });
     try {
-      return await bestText((worker ??= await startTesseract()), survey);
+      const result = await Promise.race([
+        worker.recognize(png, {}, { text: false, blocks: true }),
+        overdue,
+      ]);
+      if (!result) throw new Error('Text recognition took too long');
+      const paragraphs = (result.data.blocks ?? []).flatMap((block) => block.paragraphs);
+      return readingOf(paragraphs.flatMap(({ lines }) => lines.map(({ words }) => words)));
     } catch (error) {
       // Tesseract may now be in any state, so the next photo gets a fresh one.
       await stop();
@@ -71,7 +76,7 @@ export function createRecogniser(): Recogniser {
   }
 
   return {
-    read: (jpeg) => turns.run(() => read(jpeg)),
+    read: (jpeg) => turns.run(async () => bestText(await surveyOf(jpeg), recognise)),
     close: () => turns.close().then(stop),
   };
 }

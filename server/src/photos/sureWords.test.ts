@@ -26,6 +26,11 @@ test('the scraps of a figure are left out', () => {
   );
 });
 
+test('a question beside a large illustration is kept whole', () => {
+  const question = 'Is the lake in the picture a habitat for any of these animals?';
+  expect(read(...Array(30).fill('~Ain, ~eer ~St'), question).text).toBe(question);
+});
+
 test('of a page that is mostly illegible only the sure words are kept', () => {
   expect(read('~outisigarisn ~meti ~spakial', '~ma¥Xcix vector 3a', '~xcansSorg ~LEE')).toEqual({
     text: 'vector',

@@ -41,7 +41,9 @@ function textOf(line: Word[]): string {
 export function readingOf(lines: Word[][]): Reading {
   const readable = lines.filter(isReadable);
   const sure = sureOf(readable.flat());
-  if (lettersIn(sure) > 0.4 * lettersIn(lines.flat())) {
+  // A well-read sentence is print, however much noise an illustration beside it makes.
+  const hasSentence = lettersIn(sure) > Math.max(40, 0.7 * lettersIn(readable.flat()));
+  if (hasSentence || lettersIn(sure) > 0.4 * lettersIn(lines.flat())) {
     return { text: readable.map(textOf).join('\n'), isFluent: true };
   }
   const words = sure

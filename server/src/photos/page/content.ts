@@ -2,7 +2,7 @@ import type { Size } from '../pixels';
 import { type Blob, blobsOf, type Box, liesOn, maskOf, runsAcross } from './blobs';
 import { brightestWithin, forEachInSlices } from './filters';
 import { straightBox } from './frame';
-import { isLetterShaped } from './glyphs';
+import { glyphsAmong, isLetterShaped } from './glyphs';
 import type { Ink } from './ink';
 import type { Sheet } from './sheet';
 
@@ -39,11 +39,10 @@ export async function contentOf(
     (point) => !paper.data[point] && !desk.data[point],
     SMALLEST_FIGURE,
   );
-  const clutter = patches.filter((patch) => runsAcross(patch, paper));
-  const isInClutter = liesOn(
-    await brightestWithin(maskOf(clutter, paper), clutter.length && EDGE / 2),
-    copy,
-  );
+  const offPaper = await blobsOf(paper, (point) => !paper.data[point]);
+  const clutter = offPaper.filter((blob) => runsAcross(blob, paper));
+  const cluttered = await brightestWithin(maskOf(clutter, paper), clutter.length && EDGE / 2);
+  const isInClutter = liesOn(cluttered, copy);
   const isOnDesk = liesOn(maskOf(sheet.desk, paper), copy);
   const isNearDesk = liesOn(desk, copy);
 
@@ -55,7 +54,7 @@ export async function contentOf(
   }
   // What looks like a desk may be paper in a hard shadow, so marks on it count. Its edge does not.
   const isNoEdge = (mark: Blob): boolean => !isNearDesk(mark) || isOnDesk(mark);
-  for (const patch of patches) add(patch, paper, false);
+  for (const patch of patches) add(patch, paper, liesOn(cluttered, paper)(patch));
   await forEachInSlices(ink.marks, (mark) => {
     if (isNoEdge(mark)) add(mark, copy, isInClutter(mark) || isOnDesk(mark));
   });
@@ -63,8 +62,11 @@ export async function contentOf(
   await forEachInSlices(ink.strokes, (stroke) => {
     if (isNoEdge(stroke)) add(stroke, copy, isInClutter(stroke));
   });
+  const letters: Blob[] = [];
   await forEachInSlices(glyphs, (glyph) => {
-    if (!isNoEdge(glyph) && isLetterShaped(glyph, copy)) add(glyph, copy, false);
+    if (isNearDesk(glyph) && isLetterShaped(glyph, copy)) letters.push(glyph);
   });
+  // One such shape is a knot in the wood; two side by side are a word in a shadow.
+  for (const letter of await glyphsAmong(letters, copy)) add(letter, copy, false);
   return content;
 }
