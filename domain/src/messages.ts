@@ -3,6 +3,7 @@ import { id, time, typedText } from './fields';
 import { writeRule } from './writes';
 
 export const MESSAGE_LENGTH = 4000;
+/** By one member in one room. */
 export const MESSAGES_PER_MINUTE = 60;
 /** How many messages one request brings. */
 export const MESSAGE_PAGE = 100;

@@ -1,26 +1,18 @@
 import { z } from 'zod';
+import { typedCode } from './codes';
 import { done, type Endpoint } from './endpoints';
-import { id, time, typedName, typedText } from './fields';
+import { id, time, typedName } from './fields';
 import { messageWrites, roomNumber, sentMessage, type Message, type SentMessage } from './messages';
 import { writeRule, type Collection, type WriteOf } from './writes';
 
 export const ROOM_MEMBERS = 50;
 export const ROOMS_PER_ACCOUNT = 100;
 export const ROOM_NAME_LENGTH = 60;
-export const ROOM_CODE = { alphabet: 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789', length: 6 } as const;
+export const ROOM_CODE_LENGTH = 6;
 
 export const roomName = typedName(ROOM_NAME_LENGTH, 'Enter a name for the room.');
 
-/** A code as somebody typed it. One of the wrong shape is simply not found. */
-export const roomCode = typedText(200, `Enter the ${ROOM_CODE.length}-character code.`).overwrite(
-  (code) =>
-    code
-      .normalize('NFKC')
-      .toUpperCase()
-      .replace(/[^\p{L}\d]/gu, '')
-      .replace(/0/g, 'O')
-      .replace(/1/g, 'I'),
-);
+export const roomCode = typedCode(`Enter the ${ROOM_CODE_LENGTH}-character code.`);
 
 /** A room that the account is in. This much comes through the account's feed. */
 export interface Room {

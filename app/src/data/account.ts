@@ -51,11 +51,14 @@ export async function openAccount({
   const ledger = await openLedger(storage.records, (edits, before) => {
     store.setState(shownState(ledger.contents(), userId));
     upkeep.follow(edits, before);
-    if (edits.some(({ collection }) => collection === 'outbox')) sync.sendWhatIsReady();
+    const touched = new Set(edits.map((edit) => edit.collection));
+    if (touched.has('outbox')) sync.sendWhatIsReady();
+    if (touched.has('messages')) fetchThumbnails();
   });
   store.setState(shownState(ledger.contents(), userId));
   const replica = createReplica(ledger, newId);
   const upkeep = createPhotoUpkeep(photos, () => ledger.contents(), userId);
+  const fetchThumbnails = (): void => void upkeep.fetchThumbnails(() => store.getState().online);
 
   const events = createEvents({
     network,
@@ -69,13 +72,13 @@ export async function openAccount({
       sync.soon();
     },
   });
-  const chat = createChat({ userId, api, store, ledger, events });
+  const chat = createChat({ api, ledger, events });
   const sync = createSync(
     { userId, api, store, replica, photos, beforeSettling: chat.confirm },
     pace,
     () => {
       chat.afterSync();
-      void upkeep.fetchThumbnails(() => store.getState().online);
+      fetchThumbnails();
     },
   );
   events.listen((event) => event.type === 'changed' && sync.soon());

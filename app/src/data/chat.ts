@@ -6,12 +6,9 @@ import { earlierEdits, liveEdits, newsEdits, pruningEdits, readEdits, startOf } 
 import type { Events } from './events';
 import type { Edit, Ledger } from './ledger';
 import type { OutboxEntry } from './outbox';
-import type { AccountStore } from './state';
 
-export interface ChatParts {
-  userId: string;
+interface ChatParts {
   api: Api;
-  store: AccountStore;
   ledger: Ledger;
   events: Events;
 }
@@ -22,7 +19,7 @@ export interface Chat {
   catchUp(): Promise<void>;
   /** Fetches the page before the room's oldest message on this phone. */
   loadEarlier(roomId: string): Promise<void>;
-  /** Keeps all that is fetched of a room, until the returned function is called. */
+  /** Catches up, and keeps all that is fetched of a room, until the returned function is called. */
   open(roomId: string): () => void;
   /** The server, and so the account's other phones, learn of it with the next catch-up. */
   markRead(roomId: string): void;
@@ -100,6 +97,7 @@ export function createChat({ api, ledger, events }: ChatParts): Chat {
       }),
     open(roomId) {
       openRooms.add(roomId);
+      unattended(catchUp());
       return () => {
         openRooms.delete(roomId);
         unattended(catchUp());

@@ -12,6 +12,11 @@ export interface Writer {
 }
 
 interface Handler<Args> {
+  /**
+   * Tried first, with no transaction or receipt, for a write that one statement applies and that
+   * knows a repeat by itself. False leaves the write to `run`.
+   */
+  shortcut?(userId: string, args: Args): Promise<boolean>;
   /** Takes the place of the user's lock, for a write that belongs to a room. */
   lock?(writer: Writer, args: Args): Promise<unknown>;
   /** Throws a `Refusal` to leave nothing behind, not even the receipt. */
@@ -36,22 +41,25 @@ function isTakenId(error: unknown): boolean {
 /** Applies writes in order. Each commits with its receipt, so a repeat does nothing. */
 export function createPush(db: Db, handlers: WriteHandlers, log: FastifyBaseLogger): Push {
   async function applyOnce(
-    writer: Writer,
+    userId: string,
     writeId: string,
     type: WriteType,
     args: unknown,
   ): Promise<void> {
-    const { tx, userId } = writer;
     const handler: Handler<unknown> | undefined = handlers[type];
     if (!handler) throw new Error(`No feature handles ${type}`);
-    await (handler.lock ? handler.lock(writer, args) : lockUser(tx, userId));
-    const isNew = await tx
-      .insertInto('receipts')
-      .values({ userId, writeId })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('writeId')
-      .executeTakeFirst();
-    if (isNew) await handler.run(writer, args);
+    if (await handler.shortcut?.(userId, args)) return;
+    await db.transaction().execute(async (tx) => {
+      const writer = { tx, userId };
+      await (handler.lock ? handler.lock(writer, args) : lockUser(tx, userId));
+      const isNew = await tx
+        .insertInto('receipts')
+        .values({ userId, writeId })
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('writeId')
+        .executeTakeFirst();
+      if (isNew) await handler.run(writer, args);
+    });
   }
 
   return async (userId, writes) => {
@@ -64,7 +72,7 @@ export function createPush(db: Db, handlers: WriteHandlers, log: FastifyBaseLogg
         const args = parseOrRefuse(ruleOf(type).args, write.args);
         lane = ruleOf(type).lane(args);
         if (blocked.has(lane)) continue;
-        await db.transaction().execute((tx) => applyOnce({ tx, userId }, id, type, args));
+        await applyOnce(userId, id, type, args);
         results.push({ id });
       } catch (error) {
         blocked.add(lane);

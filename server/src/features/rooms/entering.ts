@@ -1,5 +1,6 @@
+import { CODE_ALPHABET } from '@sqo/domain/codes';
 import { notAllowed, Refusal } from '@sqo/domain/refusals';
-import { ROOM_CODE, ROOM_MEMBERS, ROOMS_PER_ACCOUNT } from '@sqo/domain/rooms';
+import { ROOM_CODE_LENGTH, ROOM_MEMBERS, ROOMS_PER_ACCOUNT } from '@sqo/domain/rooms';
 import pg from 'pg';
 import { dateOn } from '../../clock';
 import type { Limit } from '../../http/limits';
@@ -21,7 +22,7 @@ function roomNotFound(): Refusal {
 /** Draws codes until `use` stores one that no other room has. */
 async function withNewCode<T>(use: (code: string) => Promise<T>): Promise<T> {
   try {
-    return await use(newCode(ROOM_CODE.alphabet, ROOM_CODE.length));
+    return await use(newCode(CODE_ALPHABET, ROOM_CODE_LENGTH));
   } catch (error) {
     const taken = error instanceof pg.DatabaseError && error.constraint === 'rooms_code_key';
     if (!taken) throw error;
