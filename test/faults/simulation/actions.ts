@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { deleteMessage } from '@sqo/app/data/chatActions';
+import { messagesIn } from '@sqo/app/data/chatViews';
+import { sayOn } from '../../support/rooms';
 
 /** What an account's phones were told is saved, which the server must hold in the end. */
 export function newPromises() {
@@ -69,6 +72,20 @@ export const USES = {
   },
 
   deleteNote: (turn) => remove(turn, 'notes', 'note.delete'),
+
+  async say({ phone, dice, photo, room }) {
+    const text = randomUUID();
+    await sayOn(phone, room, text, dice.below(6) ? undefined : photo);
+    room.said.push({ text, phone, userId: phone.account.userId });
+  },
+
+  async takeBack({ phone: { account, state }, dice, room }) {
+    const sent = messagesIn(state.tables, room.id).filter(({ number }) => number);
+    const message = dice.pick(sent.filter(({ senderId }) => senderId === account.userId));
+    if (!message) return;
+    await deleteMessage(account, message);
+    room.said = room.said.filter(({ text }) => text !== message.text);
+  },
 
   async useWord({ phone, promises }) {
     await phone.account.write({ type: 'word.use', args: { word: COUNTED_WORD } });

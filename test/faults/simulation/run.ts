@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createDice } from '../../support/dice';
 import { startTestPhone } from '../../support/phone';
+import { roomOf } from '../../support/rooms';
 import { COUNTED_WORD, newPromises, USES } from './actions';
 import { badWire } from './badWire';
+import { inspectRoom } from './inspectRoom';
 
-const TURNS = 60;
+const TURNS = 75;
 const PACE = { retryMs: 3, idleMs: 60_000 };
 const FREQUENT = [
   'capture',
@@ -16,6 +18,10 @@ const FREQUENT = [
   'useWord',
   'useWord',
   'addCourse',
+  'say',
+  'say',
+  'say',
+  'say',
 ];
 
 /**
@@ -33,6 +39,8 @@ export async function simulate(server, seed, photo, inspect) {
   });
   for (const user of users)
     await user.write({ type: 'word.add', args: { id: randomUUID(), word: COUNTED_WORD } });
+
+  const room = { ...(await roomOf(users)), said: [] };
 
   const phones = [];
   for (const user of [users[0], ...users])
@@ -74,7 +82,7 @@ export async function simulate(server, seed, photo, inspect) {
       const phone = dice.pick(phones);
       const use = USES[dice.pick([...Object.keys(USES), ...FREQUENT])];
       if (dice.below(5))
-        await use({ phone, dice, photo, promises: promised.get(phone.account.userId) });
+        await use({ phone, dice, photo, room, promises: promised.get(phone.account.userId) });
       else await dice.pick(mishaps)(phone);
       await sleep(dice.below(6));
     }
@@ -86,6 +94,8 @@ export async function simulate(server, seed, photo, inspect) {
       await Promise.all(phones.map(drain));
       await Promise.all(strays);
       await Promise.all(phones.map((phone) => phone.settle()));
+      await Promise.all(phones.map((phone) => phone.account.chat.catchUp()));
+      await inspectRoom(user, room, phones);
       await inspect({
         user,
         promises: promised.get(user.userId),
