@@ -11,13 +11,15 @@ export const STATUS_EVERY_MS = 5 * 60_000;
 const OFFLINE_AFTER_MS = 15 * 60_000;
 export const DEVICE_NAME_LENGTH = 40;
 
-export const deviceName = typedName(DEVICE_NAME_LENGTH, 'Enter a name for the calculator.');
+const deviceName = typedName(DEVICE_NAME_LENGTH, 'Enter a name for the calculator.');
+
+export const PIN_RULE = 'A PIN has 4 to 6 digits.';
 
 /** Text and not a number, since `0042` is a PIN. */
 export const pin = z
   .string()
   .overwrite((digits) => digits.normalize('NFKC').replace(/\s/g, ''))
-  .regex(/^\d{4,6}$/, 'A PIN has 4 to 6 digits.');
+  .regex(/^\d{4,6}$/, PIN_RULE);
 
 export const pinChange = z.enum(['pendingSet', 'pendingChange', 'pendingRemove']);
 export type PinChange = z.infer<typeof pinChange>;

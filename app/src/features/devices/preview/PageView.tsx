@@ -1,0 +1,86 @@
+import type { PageAddress } from '@sqo/domain/devices';
+import { CALCULATOR_SCREEN } from '@sqo/domain/photos';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useAccountState } from '../../../session/contexts';
+import { Banner } from '../../../ui/Banner';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { Loading } from '../../../ui/Loading';
+import { Row } from '../../../ui/Row';
+import { Text } from '../../../ui/Text';
+import { radius, space, useTheme } from '../../../ui/theme';
+import { usePage } from './usePage';
+
+/** The calculator's screen, with a way to turn its pages. */
+export function PageView(address: Omit<PageAddress, 'page'>): ReactElement {
+  const { colors, dark } = useTheme();
+  const online = useAccountState((state) => state.online);
+  const [turnedTo, turnTo] = useState({ size: address.size, page: 1 });
+  const wanted = turnedTo.size === address.size ? turnedTo.page : 1;
+  const { drawn, error, retry } = usePage({ ...address, page: wanted });
+  const { size, page, count } = drawn ?? { ...turnedTo, count: 1 };
+
+  if (error && !online) {
+    return (
+      <Banner title="Offline" message="The server draws these pages. Reading works offline." />
+    );
+  }
+  if (error) {
+    const again = <Button label="Retry" variant="quiet" onPress={retry} />;
+    return <Banner tone="danger" message={error} actions={again} />;
+  }
+  return (
+    <View>
+      <View style={[styles.bezel, { backgroundColor: dark ? colors.line : colors.ink }]}>
+        <View style={[styles.screen, { backgroundColor: colors.ground }]}>
+          {drawn ? (
+            <Image
+              source={{ uri: drawn.uri }}
+              aria-label={`Calculator screen at size ${size}, page ${page} of ${count}`}
+              accessible
+              fadeDuration={0}
+              style={StyleSheet.absoluteFill}
+            />
+          ) : (
+            <Loading label="Drawing" />
+          )}
+        </View>
+      </View>
+      <Row justify="center">
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous page"
+          disabled={page === 1}
+          onPress={() => turnTo({ size, page: page - 1 })}
+        />
+        <Text variant="caption" color="muted" center aria-live="polite">
+          {drawn ? `Page ${page} of ${count}` : 'Page 1'}
+        </Text>
+        <IconButton
+          icon={ChevronRight}
+          label="Next page"
+          disabled={page === count}
+          onPress={() => turnTo({ size, page: page + 1 })}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bezel: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: CALCULATOR_SCREEN.width + 2 * space.md,
+    padding: space.md,
+    borderRadius: radius.panel,
+  },
+  screen: {
+    aspectRatio: CALCULATOR_SCREEN.width / CALCULATOR_SCREEN.height,
+    overflow: 'hidden',
+    borderRadius: radius.cell,
+  },
+});
