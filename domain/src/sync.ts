@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { accountCollections, accountWrites } from './accounts';
 import { cardCollections } from './cards';
 import { courseCollections, courseWrites } from './courses';
-import { deviceCollections, deviceWrites, type DeviceEvent } from './devices';
+import { deviceCollections, type DeviceEvent } from './devices';
 import type { Endpoint } from './endpoints';
 import { explanationCollections, type ExplanationEvent } from './explanations';
 import { id, time } from './fields';
@@ -32,7 +32,6 @@ export const WRITES = {
   ...questionWrites,
   ...wordWrites,
   ...roomWrites,
-  ...deviceWrites,
   ...studyWrites,
 };
 

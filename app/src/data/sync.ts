@@ -1,6 +1,7 @@
 import { Refusal } from '@sqo/domain/refusals';
 import { unreachable } from './api';
 import { createExchange, type ExchangeParts } from './exchange';
+import { sendable } from './outbox';
 import { backoff, type Pace } from './pace';
 import { createRetries } from './retries';
 
@@ -10,8 +11,11 @@ export interface Sync {
   now(): Promise<void>;
   /** Like `now`, for a caller that does not wait. */
   soon(): void;
-  /** Resolves once the server has every write of this lane, and all others that could go. */
-  deliver(lane: string): Promise<void>;
+  /**
+   * Resolves once the server has every write of this lane, and all others that need no upload.
+   * With no lane, it waits for every write that has not failed.
+   */
+  deliver(lane?: string): Promise<void>;
   /** Syncs only if the outbox has something to send. */
   sendWhatIsReady(): void;
   setConnected(connected: boolean): void;
@@ -81,7 +85,9 @@ export function createSync(parts: ExchangeParts, pace: Pace, onSynced: () => voi
       await new Promise<void>((resolve, reject) => {
         const look = (): void => {
           const { outbox, online } = store.getState();
-          const waiting = outbox.find((entry) => entry.lane === lane);
+          const [waiting] = lane
+            ? outbox.filter((entry) => entry.lane === lane)
+            : sendable(outbox, () => true);
           if (waiting && !waiting.failure && online) return;
           unsubscribe();
           if (!waiting) resolve();

@@ -18,7 +18,12 @@ export interface Page {
   restarted: boolean;
 }
 
-export type Pull = (userId: string, cursor: string | null, limit: number) => Promise<Page>;
+export type Pull = (
+  userId: string,
+  cursor: string | null,
+  limit: number,
+  only?: CollectionName,
+) => Promise<Page>;
 
 interface Result {
   epoch: string;
@@ -46,13 +51,14 @@ export function createPull(pool: pg.Pool, feeds: Feeds): Pull {
       from (
         select * from changes
         where user_id = $1 and version > case when valid then $3 else 0 end
+          and collection = coalesce($5, collection)
         order by version limit $4
       ) change
     ) page`;
 
-  return async (userId, cursor, limit) => {
+  return async (userId, cursor, limit, only) => {
     const [knownEpoch = '', version = '0'] = cursor?.split(':') ?? [];
-    const values = [userId, knownEpoch, version, limit];
+    const values = [userId, knownEpoch, version, limit, only];
     const { rows } = await pool.query<Result>({ name: 'pull', text, values });
     const { epoch, latest, valid, reached, changes } = rows[0] as Result;
     return {
