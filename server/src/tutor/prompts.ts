@@ -25,6 +25,8 @@ HINT: one sentence on how to start, with no result`;
 const READ = `Copy the photo's question exactly, with its parts and choices. Don't solve it. If a student's own attempt is there, copy it last, after WORK:
 If there is no question or formula, reply NONE. If there are separate exercises and the student names none, reply SEVERAL.`;
 
+const READING = { sampling: COPYING, maxTokens: 800, stop: ['\nSTEPS:'] };
+
 const EMPHASIS: Record<AnswerStyle, string> = {
   hint: 'The hint matters most: name the key idea.',
   steps: 'The steps matter most: say why each works.',
@@ -38,11 +40,11 @@ function writing(maxTokens: number, ...parts: Prompt['parts']): Prompt {
 export function read(jpeg: Buffer, typedText: string | null): Prompt {
   return {
     parts: [READ, jpeg, typedText && `The student typed: ${typedText}\nCopy only from the photo.`],
-    sampling: COPYING,
-    maxTokens: 800,
-    stop: ['\nSTEPS:'],
+    ...READING,
   };
 }
+
+export const READ_AGAIN: Prompt = { parts: ['Copy only the question, exactly.'], ...READING };
 
 /** `unseen` is the question and its photo, unless the conversation holds them already. */
 export function solve({ style, notes }: ExplanationRequest, unseen: Prompt['parts']): Prompt {

@@ -5,6 +5,9 @@ test.each([
   ['Question: Solve $2x=6$.', 'Solve $2x=6$.', []],
   ['Solve $2x=6$.\n**WORK:**\n$$\nx=6-2\n$$\n$x=4$', 'Solve $2x=6$.', ['$$ x=6-2 $$', '$x=4$']],
   ['Solve $2x=6$.\nWORK: None', 'Solve $2x=6$.', []],
+  ['```latex\nSolve $2x=6$.\n```', 'Solve $2x=6$.', []],
+  ['Solve $2x=6$.\n**STEPS:**\n1. $x=3$', 'Solve $2x=6$.', []],
+  ['(a) $3+4$\nANSWER: 7\n(b) $5+6$', '(a) $3+4$\n(b) $5+6$', []],
   ['NONE.', null, []],
   ['None of 12 pupils is late. Why?', 'None of 12 pupils is late. Why?', []],
   [

@@ -34,6 +34,13 @@ test('labels that come again for each part add up', () => {
   });
 });
 
+test("steps that go on after one part's answer are still steps", () => {
+  expect(sectionsOf('STEPS:\n1. Add.\nANSWER: (a) 3\n(b)\n2. Double.\nANSWER: (b) 6')).toEqual({
+    steps: '1. Add.\n\n(b)\n2. Double.',
+    answer: '(a) 3\n\n(b) 6',
+  });
+});
+
 test('bold that spans a label and its text stays balanced', () => {
   expect(sectionsOf('**Answer: 12 cm**').answer).toBe('**12 cm**');
 });

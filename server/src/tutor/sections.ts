@@ -1,3 +1,5 @@
+import { startsWorking } from './steps';
+
 /** A model that writes in another language often translates the labels too. */
 const LABELS = {
   steps: '(?:numbered |full |solution )?steps|solution|[ée]tapes|pass?os|schritte|步骤',
@@ -33,19 +35,28 @@ function headingOf(line: string): Heading | undefined {
   return undefined;
 }
 
+export function withoutFence(reply: string): string {
+  return reply.replace(/^```(?:text|markdown|latex)?\n(.*)\n```$/s, '$1');
+}
+
 /** The text under each label. One that comes again, as for part (b), adds to its section. */
 export function sectionsOf(reply: string): Sections {
-  const lines = reply.replace(/^```\w*\n(.*)\n```$/s, '$1').split('\n');
+  const lines = withoutFence(reply).split('\n');
   const headings = lines.map(headingOf);
   const capitalised = new Set(headings.map((heading) => heading?.inCapitals && heading.section));
   const runs: { section: keyof Sections; lines: string[] }[] = [
     { section: 'unlabelled', lines: [] },
   ];
+  const working = headings.some((heading) => heading?.section === 'steps') ? 'steps' : 'unlabelled';
+  const lastAnswer = headings.findLastIndex((heading) => heading?.section === 'answer');
   lines.forEach((line, at) => {
     const heading = headings[at];
+    const betweenAnswers = runs.at(-1)?.section === 'answer' && at < lastAnswer;
     // Beside "ANSWER:", a line that starts with "Answer:" is part of a step.
     if (heading && (heading.inCapitals || !capitalised.has(heading.section))) {
       runs.push({ section: heading.section, lines: [heading.rest] });
+    } else if (betweenAnswers && startsWorking(line)) {
+      runs.push({ section: working, lines: [line] });
     } else if (!/^[-*_]{3,}$/.test(line)) runs.at(-1)?.lines.push(line);
   });
 

@@ -19,6 +19,10 @@ function numberOf(line: string): { number: number; rest: string } | null {
   return { number: Number(named ?? bare), rest: stillBold + rest.trim() };
 }
 
+export function startsWorking(line: string): boolean {
+  return NUMBERED.test(line) || PART_TITLE.test(line);
+}
+
 /** Each paragraph or bullet, together with the math that follows it. */
 function paragraphsOf(text: string): string[] {
   const steps: string[] = [];

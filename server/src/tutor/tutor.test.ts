@@ -91,6 +91,18 @@ describe('reading', () => {
     await expect(explain({ image })).rejects.toMatchObject({ reason: 'several_exercises' });
   });
 
+  test('naming an exercise makes no question of a photo that has none', async () => {
+    runner.script('NONE', solution());
+    await expect(explain({ image, typedText: 'number 3' })).rejects.toMatchObject({
+      reason: 'no_question',
+    });
+  });
+
+  test('a model that solves when told to read is asked for the question alone', async () => {
+    runner.script(solution(), QUESTION, solution());
+    expect(await explain({ image })).toMatchObject({ readAs: QUESTION });
+  });
+
   test('a figure alone goes with its typed question', async () => {
     runner.script('NONE', solution());
     expect(await explain({ image, typedText: QUESTION })).toMatchObject({

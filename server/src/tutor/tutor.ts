@@ -5,7 +5,7 @@ import { bestAnswer, exactAnswer, withCaveat } from './exact';
 import { ExplanationFailure } from './failures';
 import * as prompts from './prompts';
 import type { Answer, ExplanationProvider, ExplanationRequest, Watcher } from './provider';
-import { readingOf, wholeQuestion } from './reading';
+import { readPhoto, wholeQuestion } from './reading';
 import type { Runner } from './runner';
 import { solveWithModel } from './solving';
 
@@ -29,10 +29,7 @@ async function converse(
   const { image, typedText, correctedText, notes } = request;
   const conversation = startConversation(runner, watcher.signal);
   const photo = image && (await modelImage(image)).jpeg;
-  const reading =
-    photo && !correctedText
-      ? readingOf(await conversation.ask(prompts.read(photo, typedText)))
-      : null;
+  const reading = photo && !correctedText ? await readPhoto(conversation, photo, typedText) : null;
   const readAs = reading?.question ?? null;
   const question = wholeQuestion(correctedText ?? readAs, typedText);
   if (!question) throw new ExplanationFailure('no_question');
