@@ -5,6 +5,8 @@ import { Divider } from '../../ui/Divider';
 import { Panel } from '../../ui/Panel';
 import { Segmented } from '../../ui/Segmented';
 import { Stack } from '../../ui/Stack';
+import { CalculatorPreview } from '../devices/preview/CalculatorPreview';
+import { ViewToggle, type AnswerView } from '../devices/preview/ViewToggle';
 import { EditButton } from '../questions/EditButton';
 import { Wording } from '../questions/Wording';
 import { Reading } from '../reading/Reading';
@@ -31,13 +33,16 @@ export function Answer({ explanation, outdated }: AnswerProps): ReactElement {
   const { id, readAs, working } = explanation;
   const [tab, setTab] = useState(explanation.style);
   const [stepsShown, setStepsShown] = useState(1);
+  const [view, setView] = useState<AnswerView>('reading');
+  const panel = view === 'calculator' ? view : tab;
+  const part = explanation.caveats.includes('photo_not_read') ? 'typed' : 'reading';
   return (
     <Stack gap="lg">
       {readAs && !outdated ? (
         <Wording
           title="Read as"
           text={readAs}
-          action={<EditButton label="Correct it" id={id} part="reading" />}
+          action={<EditButton label="Correct it" id={id} part={part} />}
         />
       ) : null}
       <AnswerHeading outdated={outdated} />
@@ -45,9 +50,11 @@ export function Answer({ explanation, outdated }: AnswerProps): ReactElement {
         <Wording title="Written before your change, for" text={readAs} />
       ) : null}
       <Caveats explanation={explanation} />
+      <ViewToggle value={view} onChange={setView} />
       <Segmented kind="tabs" label="Explanation" options={TABS} value={tab} onChange={setTab} />
       <Stack role="tabpanel" gap="sm">
-        {tab === 'hint' && (
+        {panel === 'calculator' && <CalculatorPreview questionId={id} section={tab} />}
+        {panel === 'hint' && (
           <>
             <Panel>
               <Reading text={explanation.hint} />
@@ -59,10 +66,10 @@ export function Answer({ explanation, outdated }: AnswerProps): ReactElement {
             />
           </>
         )}
-        {tab === 'steps' && (
+        {panel === 'steps' && (
           <Steps explanation={explanation} shown={stepsShown} onShow={setStepsShown} />
         )}
-        {tab === 'concise' && <Concise explanation={explanation} />}
+        {panel === 'concise' && <Concise explanation={explanation} />}
       </Stack>
       {working.length > 0 && <Working working={working} discreet={tab === 'hint'} />}
       <Divider />
