@@ -41,7 +41,13 @@ article {
   align-items: start;
   padding: 10pt 0;
   border-bottom: 0.5pt solid #b9c7cc;
+}
+article.question,
+.parts > .labelled {
   break-inside: avoid;
+}
+.parts > .labelled {
+  margin-bottom: 4pt;
 }
 article.question {
   padding-bottom: 22mm;

@@ -29,7 +29,7 @@ function numbered(kind: string, index: number, html: string): string {
 
 function origin({ model, checks }: Explanation): string {
   const { verdict, detail } = checks.answer;
-  return `Written by ${model}. ${verdict === 'checked' ? detail : 'The answer was not checked by code'}.`;
+  return `Written by ${model}. ${verdict === 'checked' ? detail : 'The answer was not checked by code.'}`;
 }
 
 /** The page, a question at a time. */
