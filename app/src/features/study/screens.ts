@@ -1,3 +1,17 @@
 import type { Screens } from '../../navigation/routes';
+import { RetiredScreen } from './RetiredScreen';
+import { StudyScreen } from './StudyScreen';
+import { TryFirstScreen } from './TryFirstScreen';
 
-export const studyScreens: Screens = {};
+declare module '../../navigation/routes' {
+  interface Routes {
+    TryFirst: { id: string };
+    Retired: { courseId?: string };
+  }
+}
+
+export const studyScreens: Screens = {
+  Study: StudyScreen,
+  TryFirst: TryFirstScreen,
+  Retired: RetiredScreen,
+};

@@ -1,0 +1,86 @@
+import type { Outcome } from '@sqo/domain/study';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { ScrollViewInstance } from 'react-native';
+import { Button } from '../../ui/Button';
+import { Divider } from '../../ui/Divider';
+import { ErrorText } from '../../ui/ErrorText';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { Concise } from '../explanations/Concise';
+import { QuestionPhoto } from '../questions/QuestionPhoto';
+import { Wording } from '../questions/Wording';
+import { FirstSteps } from './FirstSteps';
+import { TryActions } from './TryActions';
+import { Trying } from './Trying';
+import type { Exercise } from './useSchedule';
+import { useTry, type Try } from './useTry';
+import { VerdictBanner } from './VerdictBanner';
+
+interface ExerciseScreenProps {
+  exercise: Exercise;
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  toolbar?: ReactNode;
+  save?: (outcome: Outcome) => Promise<void>;
+  /** The footer once the question is finished. */
+  onward: (go: Try) => ReactNode;
+}
+
+/** A question with its solution hidden, to answer with as little help as possible. */
+export function ExerciseScreen({
+  exercise: { question, explanation },
+  save,
+  onward,
+  ...header
+}: ExerciseScreenProps): ReactElement {
+  const go = useTry(explanation, save);
+  const [stepsOpen, setStepsOpen] = useState(false);
+  const wording = explanation.readAs || question.typedText;
+  const trying = go.stage === 'trying';
+  const hinted = go.help > 0;
+
+  // Under a long question, the hint and the answer would appear out of sight.
+  const scroller = useRef<ScrollViewInstance>(null);
+  const workTop = useRef(0);
+  useEffect(() => {
+    if (hinted || !trying) scroller.current?.scrollTo({ y: workTop.current });
+  }, [hinted, trying]);
+
+  const footer = (
+    <>
+      {go.verdict && (trying || go.verdict === 'same') && (
+        <VerdictBanner verdict={go.verdict} explanation={explanation} />
+      )}
+      <ErrorText message={go.error} />
+      {go.stage === 'finished' ? (
+        onward(go)
+      ) : (
+        <TryActions go={go} checkable={Boolean(explanation.finalAnswer)} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen {...header} scrollRef={scroller} footer={footer}>
+      {question.imagePath ? <QuestionPhoto imagePath={question.imagePath} small /> : null}
+      {wording ? <Wording title="Question" text={wording} /> : null}
+      <Stack gap="lg" onLayout={({ nativeEvent }) => (workTop.current = nativeEvent.layout.y)}>
+        <Divider />
+        {trying ? (
+          <Trying explanation={explanation} go={go} />
+        ) : (
+          <>
+            {go.typed.trim() ? <Wording title="Your answer" text={go.typed.trim()} /> : null}
+            <Concise explanation={explanation} />
+            {stepsOpen ? (
+              <FirstSteps explanation={explanation} count={explanation.steps.length} />
+            ) : (
+              <Button label="Show the steps" variant="quiet" onPress={() => setStepsOpen(true)} />
+            )}
+          </>
+        )}
+      </Stack>
+    </Screen>
+  );
+}
