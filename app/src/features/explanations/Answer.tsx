@@ -10,6 +10,8 @@ import { ViewToggle, type AnswerView } from '../devices/preview/ViewToggle';
 import { EditButton } from '../questions/EditButton';
 import { Wording } from '../questions/Wording';
 import { Reading } from '../reading/Reading';
+import { ReviewStatus } from '../study/ReviewStatus';
+import { TryFirstButton } from '../study/TryFirstButton';
 import { AnswerHeading } from './AnswerHeading';
 import { Caveats } from './Caveats';
 import { Concise } from './Concise';
@@ -45,6 +47,7 @@ export function Answer({ explanation, outdated }: AnswerProps): ReactElement {
           action={<EditButton label="Correct it" id={id} part={part} />}
         />
       ) : null}
+      <TryFirstButton id={id} />
       <AnswerHeading outdated={outdated} />
       {readAs && outdated ? (
         <Wording title="Written before your change, for" text={readAs} />
@@ -74,6 +77,7 @@ export function Answer({ explanation, outdated }: AnswerProps): ReactElement {
       {working.length > 0 && <Working working={working} discreet={tab === 'hint'} />}
       <Divider />
       <Origin explanation={explanation} />
+      <ReviewStatus id={id} />
     </Stack>
   );
 }

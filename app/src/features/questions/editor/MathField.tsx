@@ -13,12 +13,15 @@ import { MATH_KEYS, pressKey, type MathKey, type Selection } from './mathKeys';
 interface MathFieldProps<Values extends FieldValues, Parsed> extends FieldProps {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
+  /** Leaves the preview out until something is typed. */
+  compact?: boolean;
 }
 
 /** A form's field for a question, with math keys and a typeset preview of what is typed. */
 export function MathField<Values extends FieldValues, Parsed>({
   control,
   name,
+  compact,
   ...props
 }: MathFieldProps<Values, Parsed>): ReactElement {
   const { field, fieldState } = useController({ control, name });
@@ -43,9 +46,9 @@ export function MathField<Values extends FieldValues, Parsed>({
   return (
     <>
       <Field
+        autoFocus
         {...props}
         ref={input}
-        autoFocus
         autoCapitalize="none"
         autoCorrect={false}
         value={text}
@@ -74,16 +77,18 @@ export function MathField<Values extends FieldValues, Parsed>({
           </MaxTextScale>
         }
       />
-      <Panel>
-        <Text variant="label" color="muted">
-          Preview
-        </Text>
-        {previewed ? (
-          <TypedMath text={previewed} />
-        ) : (
-          <Text color="muted">Your math appears here as it would in a book.</Text>
-        )}
-      </Panel>
+      {(previewed !== '' || !compact) && (
+        <Panel>
+          <Text variant="label" color="muted">
+            Preview
+          </Text>
+          {previewed ? (
+            <TypedMath text={previewed} />
+          ) : (
+            <Text color="muted">Your math appears here as it would in a book.</Text>
+          )}
+        </Panel>
+      )}
     </>
   );
 }
