@@ -38,12 +38,16 @@ export interface Note {
   updatedAt: number;
 }
 
+export function latestNoteFirst(a: Note, b: Note): number {
+  return b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1);
+}
+
 /** The notes of one course that go with a request: newest first, each whole, as many as fit. */
 export function notesForExplanation(notes: readonly Note[]): Note[] {
   let room = NOTES_IN_REQUEST_LENGTH;
   return notes
     .filter((note) => note.useForExplanations)
-    .sort((a, b) => b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1))
+    .sort(latestNoteFirst)
     .filter((note) => {
       const fits = note.text.length <= room;
       if (fits) room -= note.text.length;

@@ -33,6 +33,58 @@ export function rankWords(words: Iterable<SuggestionWord>): SuggestionWord[] {
   );
 }
 
+/** Without letter case and accents, for matching what is typed. */
+export function loosely(text: string): string {
+  return wordKey(text.normalize('NFKD'))
+    .replace(/[\u0300-\u036f]/g, '')
+    .replaceAll('ς', 'σ');
+}
+
+export interface Suggestion {
+  word: string;
+  /** What was typed, with its end completed to the word. */
+  completed: string;
+}
+
+const SUGGESTIONS_SHOWN = 8;
+const LETTER = /[\p{L}\p{M}]/u;
+/** Thai, Japanese and Chinese, where a word can start at any character. */
+const UNSPACED = /[\u0e00-\u0e7f\u3040-\u9fff]/;
+
+/** Gives the words that continue a text, most used first. Between two words, any word does. */
+export function createSuggester(words: Iterable<SuggestionWord>): (typed: string) => Suggestion[] {
+  const ranked = rankWords(words).map(({ word }) => ({ word, key: loosely(word) }));
+  return (typed) => {
+    const ends = wordStarts(typed).map((start) => ({ start, key: loosely(typed.slice(start)) }));
+    const suggestions: Suggestion[] = [];
+    for (const { word, key } of ranked) {
+      const end = ends.find((candidate) => key.startsWith(candidate.key));
+      if (!end) continue;
+      const completed = typed.slice(0, end.start) + withCapitalOf(typed.slice(end.start), word);
+      if (completed !== typed) suggestions.push({ word, completed });
+      if (suggestions.length === SUGGESTIONS_SHOWN) break;
+    }
+    return suggestions;
+  };
+}
+
+/** Earliest first, so that "chain r" is completed as a whole. */
+function wordStarts(typed: string): number[] {
+  const starts: number[] = [];
+  for (let at = Math.max(0, typed.length - WORD_LENGTH); at < typed.length; at++) {
+    if (!LETTER.test(typed.charAt(at - 1)) || UNSPACED.test(typed.charAt(at))) starts.push(at);
+  }
+  return /\S/.test(typed.slice(-1)) ? starts : [...starts, typed.length];
+}
+
+/** A sentence keeps its capital, and a word such as "pH" its own spelling. */
+function withCapitalOf(begun: string, word: string): string {
+  const capital = begun.charAt(0) !== begun.charAt(0).toLowerCase();
+  return capital && word === word.toLowerCase()
+    ? word.charAt(0).toUpperCase() + word.slice(1)
+    : word;
+}
+
 interface Tables {
   words: Map<string, SuggestionWord>;
 }

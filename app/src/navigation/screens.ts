@@ -4,6 +4,7 @@ import { courseScreens } from '../features/courses/screens';
 import { deviceScreens } from '../features/devices/screens';
 import { outboxScreens } from '../features/outbox/screens';
 import { profileScreens } from '../features/profile/screens';
+import { questionListScreens } from '../features/questions/list/screens';
 import { questionScreens } from '../features/questions/screens';
 import { roomScreens } from '../features/rooms/screens';
 import { studyScreens } from '../features/study/screens';
@@ -16,6 +17,7 @@ const { Questions, Courses, Messages, Devices, Profile, ...others } = {
   ...deviceScreens,
   ...outboxScreens,
   ...profileScreens,
+  ...questionListScreens,
   ...questionScreens,
   ...roomScreens,
   ...studyScreens,

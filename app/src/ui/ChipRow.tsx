@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLargeText } from './textScale';
-import { space } from './theme';
+import { space, TARGET } from './theme';
 
 interface ChipRowProps {
   /** What a screen reader calls the group. */
@@ -33,7 +33,7 @@ export function ChipRow({ label, wrap, children }: ChipRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', columnGap: space.sm },
+  chips: { flexDirection: 'row', minHeight: TARGET, columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
   edgeToEdge: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.edge },
   inset: { paddingHorizontal: space.edge },

@@ -1,19 +1,22 @@
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { Field, type FieldProps } from './Field';
 
-interface FormFieldProps<Values extends FieldValues, Parsed> extends Omit<
+export interface FormFieldProps<Values extends FieldValues, Parsed> extends Omit<
   FieldProps,
   'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
 > {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
+  /** A component that adds something to `Field`. */
+  as?: ComponentType<FieldProps>;
 }
 
 /** A `Field` whose value and error belong to a form from `useSchemaForm`. */
 export function FormField<Values extends FieldValues, Parsed>({
   control,
   name,
+  as: Shown = Field,
   ...props
 }: FormFieldProps<Values, Parsed>): ReactElement {
   const {
@@ -21,7 +24,7 @@ export function FormField<Values extends FieldValues, Parsed>({
     fieldState,
   } = useController({ control, name });
   return (
-    <Field
+    <Shown
       {...props}
       ref={ref}
       value={value ?? ''}

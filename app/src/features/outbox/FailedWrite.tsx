@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { describeEntry, type OutboxEntry } from '../../data/outbox';
-import { useAccount, useAccountState } from '../../session/contexts';
+import { useAccount } from '../../session/contexts';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { useAction } from '../../ui/useAction';
+import { useUnsent } from './useUnsent';
 
 /** The failed write of one lane, which is mostly a record's id. Nothing if it has none. */
 export function FailedWrite({ lane }: { lane: string }): ReactElement | null {
-  const entry = useAccountState(({ outbox }) =>
-    outbox.find((queued) => queued.lane === lane && queued.failure),
-  );
+  const entry = useUnsent(lane);
   return entry ? <FailureBanner entry={entry} /> : null;
 }
 

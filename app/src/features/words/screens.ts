@@ -1,3 +1,4 @@
 import type { Screens } from '../../navigation/routes';
+import { WordsScreen } from './WordsScreen';
 
-export const wordScreens: Screens = {};
+export const wordScreens: Screens = { Words: WordsScreen };

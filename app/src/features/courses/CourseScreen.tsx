@@ -1,0 +1,127 @@
+import { latestNoteFirst } from '@sqo/domain/courses';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState, type ReactElement } from 'react';
+import { newestFirst } from '../../data/search';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAccountState } from '../../session/contexts';
+import { Button } from '../../ui/Button';
+import { counted } from '../../ui/counted';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { List } from '../../ui/List';
+import { MenuSheet } from '../../ui/MenuSheet';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Stack } from '../../ui/Stack';
+import { FailedWrite } from '../outbox/FailedWrite';
+import { SyncLine } from '../outbox/SyncLine';
+import { QuestionRow } from '../questions/list/QuestionRow';
+import { CourseDialog } from './CourseDialog';
+import { DeleteCourseDialog } from './DeleteCourseDialog';
+import { NotesSection } from './NotesSection';
+import { useCourse } from './useCourses';
+
+export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): ReactElement {
+  const courseId = route.params.id;
+  const course = useCourse(courseId);
+  const questions = useRowsOfCourse(
+    useAccountState((state) => state.tables.questions),
+    courseId,
+    newestFirst,
+  );
+  const notes = useRowsOfCourse(
+    useAccountState((state) => state.tables.notes),
+    courseId,
+    latestNoteFirst,
+  );
+  const [open, setOpen] = useState<'menu' | 'edit' | 'delete'>();
+  const close = (): void => setOpen(undefined);
+
+  if (!course) {
+    return (
+      <Screen title="Course">
+        <EmptyState
+          drawing="gap"
+          title="This course was deleted"
+          message="Go back to see your other courses."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={course.name}
+      subtitle={counted(questions.length, 'question')}
+      scroll={false}
+      toolbar={<SyncLine />}
+      actions={
+        <IconButton icon={Ellipsis} label="Course options" onPress={() => setOpen('menu')} />
+      }
+      footer={
+        <Row>
+          <Button
+            grow
+            label="Add question"
+            variant="secondary"
+            onPress={() => navigation.navigate('Capture', { courseId })}
+          />
+          <Button grow label="Add note" onPress={() => navigation.navigate('Note', { courseId })} />
+        </Row>
+      }
+    >
+      <List
+        data={questions}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <QuestionRow question={item} withinCourse />}
+        ListHeaderComponent={
+          <Stack padded>
+            <FailedWrite lane={courseId} />
+            <NotesSection notes={notes} />
+            <Section
+              title="Questions"
+              note={
+                questions.length === 0
+                  ? 'Add a question here, or move some in from the Questions tab.'
+                  : undefined
+              }
+            />
+          </Stack>
+        }
+      />
+      {open === 'menu' && (
+        <MenuSheet
+          title={course.name}
+          onClose={close}
+          items={[
+            { label: 'Rename or change colour', icon: Pencil, onPress: () => setOpen('edit') },
+            { label: 'Delete course', icon: Trash, danger: true, onPress: () => setOpen('delete') },
+          ]}
+        />
+      )}
+      {open === 'edit' && <CourseDialog course={course} onClose={close} />}
+      {open === 'delete' && (
+        <DeleteCourseDialog
+          course={course}
+          questions={questions}
+          noteCount={notes.length}
+          onDeleted={() => navigation.goBack()}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function useRowsOfCourse<Item extends { courseId: string | null }>(
+  table: ReadonlyMap<string, Item>,
+  courseId: string,
+  order: (a: Item, b: Item) => number,
+): Item[] {
+  return useMemo(
+    () => [...table.values()].filter((row) => row.courseId === courseId).sort(order),
+    [table, courseId, order],
+  );
+}

@@ -1,0 +1,122 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useNavigation } from '@react-navigation/native';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { IconButton } from '../../../ui/IconButton';
+import { List } from '../../../ui/List';
+import { PlusButton } from '../../../ui/PlusButton';
+import { Row } from '../../../ui/Row';
+import { TabScreen } from '../../../ui/TabScreen';
+import { OnceFetched } from '../../outbox/OnceFetched';
+import { OutboxBanner } from '../../outbox/OutboxBanner';
+import { SyncLine } from '../../outbox/SyncLine';
+import { FilterChips } from './FilterChips';
+import { FoundNoteRow } from './FoundNoteRow';
+import { QuestionRow } from './QuestionRow';
+import { SearchBox } from './SearchBox';
+import { SelectionActions } from './SelectionActions';
+import { useSearch } from './useSearch';
+
+export function QuestionsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { query, setQuery, filters, setFilters, narrowed, questions, found } = useSearch();
+  const list = useRef<LegendListRef>(null);
+  useEffect(() => {
+    void list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filters]);
+
+  const [ticked, setTicked] = useState<ReadonlySet<string>>();
+  const toggle = useCallback((id: string) => setTicked((ids) => toggled(ids, id)), []);
+  const stopSelecting = (): void => setTicked(undefined);
+  // What a search hides is never moved or deleted unseen.
+  const selected = ticked && questions.filter(({ id }) => ticked.has(id));
+
+  function showAll(): void {
+    setQuery('');
+    setFilters({});
+  }
+
+  const actions = selected ? (
+    <Row gap="xs">
+      <IconButton
+        icon={CheckCheck}
+        label="Select all"
+        onPress={() => setTicked(new Set(questions.map(({ id }) => id)))}
+      />
+      <IconButton icon={X} label="Stop selecting" onPress={stopSelecting} />
+    </Row>
+  ) : (
+    questions.length > 0 && (
+      <IconButton icon={ListChecks} label="Select" onPress={() => setTicked(new Set())} />
+    )
+  );
+
+  const empty = narrowed ? (
+    <EmptyState
+      drawing="magnifier"
+      title="Nothing matches"
+      message="Try fewer words, or take a filter off."
+    >
+      <Button label="Show all questions" variant="secondary" onPress={showAll} />
+    </EmptyState>
+  ) : (
+    <OnceFetched what="questions">
+      <EmptyState
+        drawing="parabola"
+        title="No questions yet"
+        message="Tap + to photograph a question or type one. Saving is free, and you choose when to ask for help."
+      />
+    </OnceFetched>
+  );
+
+  return (
+    <TabScreen
+      title={selected ? `${selected.length} selected` : 'Questions'}
+      scroll={false}
+      actions={actions}
+      toolbar={
+        <>
+          <SearchBox value={query} onChangeText={setQuery} />
+          <FilterChips filters={filters} onChange={setFilters} />
+          <SyncLine />
+        </>
+      }
+      footer={selected && <SelectionActions questions={selected} onDone={stopSelecting} />}
+    >
+      <List
+        ref={list}
+        data={found}
+        extraData={ticked}
+        recycleItems
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) =>
+          'status' in item ? (
+            <QuestionRow question={item} selected={ticked?.has(item.id)} onToggle={toggle} />
+          ) : (
+            <FoundNoteRow note={item} />
+          )
+        }
+        ListHeaderComponent={<OutboxBanner padded />}
+        ListEmptyComponent={empty}
+      />
+      {!selected && (
+        <PlusButton
+          label="Add question"
+          onPress={() =>
+            navigation.navigate('Capture', { courseId: filters.courseId ?? undefined })
+          }
+        />
+      )}
+    </TabScreen>
+  );
+}
+
+function toggled(ids: ReadonlySet<string> | undefined, id: string): Set<string> {
+  const next = new Set(ids);
+  if (!next.delete(id)) next.add(id);
+  return next;
+}
