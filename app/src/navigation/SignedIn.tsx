@@ -2,6 +2,8 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { AppState } from 'react-native';
+import { usePinNotices } from '../features/devices/usePinNotices';
+import { useExplanationNotices } from '../features/explanations/useExplanationNotices';
 import { useAccount, usePlatform } from '../session/contexts';
 import { Home } from './Home';
 import type { RouteList } from './routes';
@@ -16,6 +18,8 @@ export function SignedIn(): ReactElement {
   const { notifications } = usePlatform();
   const { sync } = useAccount();
   const navigation = useNavigationContainerRef<RouteList>();
+  useExplanationNotices(navigation);
+  usePinNotices();
 
   useEffect(
     () => notifications.onPress(({ kind, id }) => navigation.navigate(NOTICE_ROUTES[kind], { id })),

@@ -4,7 +4,6 @@ import { courseScreens } from '../features/courses/screens';
 import { deviceScreens } from '../features/devices/screens';
 import { outboxScreens } from '../features/outbox/screens';
 import { profileScreens } from '../features/profile/screens';
-import { questionListScreens } from '../features/questions/list/screens';
 import { questionScreens } from '../features/questions/screens';
 import { roomScreens } from '../features/rooms/screens';
 import { studyScreens } from '../features/study/screens';
@@ -17,7 +16,6 @@ const { Questions, Courses, Messages, Devices, Profile, ...others } = {
   ...deviceScreens,
   ...outboxScreens,
   ...profileScreens,
-  ...questionListScreens,
   ...questionScreens,
   ...roomScreens,
   ...studyScreens,

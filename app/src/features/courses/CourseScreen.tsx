@@ -1,6 +1,7 @@
 import { latestNoteFirst } from '@sqo/domain/courses';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactElement } from 'react';
 import { newestFirst } from '../../data/search';
@@ -16,6 +17,7 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
+import { ExportDialog } from '../export/ExportDialog';
 import { FailedWrite } from '../outbox/FailedWrite';
 import { SyncLine } from '../outbox/SyncLine';
 import { QuestionRow } from '../questions/list/QuestionRow';
@@ -37,7 +39,8 @@ export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): Reac
     courseId,
     latestNoteFirst,
   );
-  const [open, setOpen] = useState<'menu' | 'edit' | 'delete'>();
+  const online = useAccountState((state) => state.online);
+  const [open, setOpen] = useState<'menu' | 'edit' | 'export' | 'delete'>();
   const close = (): void => setOpen(undefined);
 
   if (!course) {
@@ -97,11 +100,18 @@ export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): Reac
           onClose={close}
           items={[
             { label: 'Rename or change colour', icon: Pencil, onPress: () => setOpen('edit') },
+            {
+              label: 'Export a printable sheet',
+              icon: Printer,
+              disabled: !online && 'Offline',
+              onPress: () => setOpen('export'),
+            },
             { label: 'Delete course', icon: Trash, danger: true, onPress: () => setOpen('delete') },
           ]}
         />
       )}
       {open === 'edit' && <CourseDialog course={course} onClose={close} />}
+      {open === 'export' && <ExportDialog course={course} onClose={close} />}
       {open === 'delete' && (
         <DeleteCourseDialog
           course={course}

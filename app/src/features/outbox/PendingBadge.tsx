@@ -3,8 +3,13 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../ui/Badge';
 import { useUnsent } from './useUnsent';
 
-/** Marks a record whose latest change is still on its way. */
+/** Marks a record whose latest change the server does not have yet. */
 export function PendingBadge({ lane }: { lane: string }): ReactElement | null {
   const entry = useUnsent(lane);
-  return entry && !entry.failure ? <Badge icon={CloudUpload} label="Pending" /> : null;
+  if (!entry) return null;
+  return entry.failure ? (
+    <Badge tone="danger" label="Not sent" />
+  ) : (
+    <Badge icon={CloudUpload} label="Pending" />
+  );
 }

@@ -6,6 +6,7 @@ import { Meter } from '../../ui/Meter';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { allowanceLeft } from '../explanations/allowanceLeft';
 
 export function AllowancePanel(): ReactElement {
   const allowance = useAllowance();
@@ -25,7 +26,7 @@ export function AllowancePanel(): ReactElement {
         <Text variant="label" color="muted">
           AI allowance
         </Text>
-        <Text variant="heading">{`${left} of ${total} left`}</Text>
+        <Text variant="heading">{allowanceLeft(allowance)}</Text>
       </Row>
       <Meter label="Allowance left" value={left} max={total} />
       <Text variant="caption" color="muted">

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -18,6 +19,7 @@ import { Stack } from '../../ui/Stack';
 import { TabScreen } from '../../ui/TabScreen';
 import { Text } from '../../ui/Text';
 import { shortAddress } from '../accounts/serverAddress';
+import { ExportDialog } from '../export/ExportDialog';
 import { OutboxBanner } from '../outbox/OutboxBanner';
 import { SyncLine } from '../outbox/SyncLine';
 import { AllowancePanel } from './AllowancePanel';
@@ -32,7 +34,7 @@ export function ProfileScreen(): ReactElement {
   const user = useUser();
   const online = useAccountState((state) => state.online);
   const unsent = useAccountState((state) => state.outbox.length);
-  const [dialog, setDialog] = useState<'name' | 'signOut' | 'delete'>();
+  const [dialog, setDialog] = useState<'name' | 'export' | 'signOut' | 'delete'>();
   const close = (): void => setDialog(undefined);
   const name = user?.displayName;
 
@@ -77,6 +79,13 @@ export function ProfileScreen(): ReactElement {
       <Section title="Account" note={`Signed in to ${shortAddress(api.serverUrl)}`}>
         <Rows>
           <ListRow
+            icon={Download}
+            title="Export all your data"
+            kind="button"
+            disabled={!online && 'Offline'}
+            onPress={() => setDialog('export')}
+          />
+          <ListRow
             icon={LogOut}
             title="Sign out"
             kind="button"
@@ -93,6 +102,7 @@ export function ProfileScreen(): ReactElement {
         </Rows>
       </Section>
       {dialog === 'name' && <NameDialog onClose={close} />}
+      {dialog === 'export' && <ExportDialog onClose={close} />}
       {dialog === 'signOut' && <SignOutDialog onClose={close} />}
       {dialog === 'delete' && <DeleteAccountDialog onClose={close} />}
     </TabScreen>

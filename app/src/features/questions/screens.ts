@@ -1,5 +1,6 @@
 import type { Screens } from '../../navigation/routes';
 import { EditQuestionScreen } from './editor/EditQuestionScreen';
+import { QuestionsScreen } from './list/QuestionsScreen';
 import { QuestionScreen } from './QuestionScreen';
 
 declare module '../../navigation/routes' {
@@ -10,6 +11,7 @@ declare module '../../navigation/routes' {
 }
 
 export const questionScreens: Screens = {
+  Questions: QuestionsScreen,
   Question: QuestionScreen,
   EditQuestion: EditQuestionScreen,
 };

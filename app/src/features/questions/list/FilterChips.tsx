@@ -1,10 +1,16 @@
+import type { QuestionSource } from '@sqo/domain/questions';
 import { useState, type ReactElement } from 'react';
 import type { Filters } from '../../../data/search';
 import { Chip } from '../../../ui/Chip';
 import { ChipRow } from '../../../ui/ChipRow';
 import { MenuSheet, type MenuItem } from '../../../ui/MenuSheet';
 import { useCourseItems } from '../../courses/CourseChooser';
-import { SOURCES, STATUSES } from './labels';
+import { STATUS_BADGES } from '../StatusBadge';
+
+const SOURCES: Record<QuestionSource, { label: string }> = {
+  phone: { label: 'Phone' },
+  calculator: { label: 'Calculator' },
+};
 
 interface FilterChipsProps {
   filters: Filters;
@@ -34,7 +40,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
       <FilterMenu name="Course" items={courses} onClear={() => change({ courseId: undefined })} />
       <FilterMenu
         name="Status"
-        items={itemsOf('status', STATUSES)}
+        items={itemsOf('status', STATUS_BADGES)}
         onClear={() => change({ status: undefined })}
       />
       <FilterMenu

@@ -9,6 +9,7 @@ import { usePicture } from '../../../session/usePicture';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { dayName } from '../../../ui/dates';
+import { ErrorText } from '../../../ui/ErrorText';
 import { ListRow } from '../../../ui/ListRow';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
@@ -17,8 +18,8 @@ import { useAction } from '../../../ui/useAction';
 import { CourseLabel } from '../../courses/CourseLabel';
 import { PendingBadge } from '../../outbox/PendingBadge';
 import { useUnsent } from '../../outbox/useUnsent';
-import { MathText } from '../../reading/MathText';
-import { SOURCES, STATUSES } from './labels';
+import { StatusBadge } from '../StatusBadge';
+import { TypedMath } from '../TypedMath';
 
 interface QuestionRowProps {
   question: Question;
@@ -59,7 +60,11 @@ export const QuestionRow = memo(function QuestionRow({
         !choosing && <Button label="Retry" variant="quiet" onPress={() => retry.run(unsent.id)} />
       }
     >
-      {words ? <MathText text={words} maxLength={60} /> : <Text color="muted">Photo question</Text>}
+      {words ? (
+        <TypedMath text={words} maxLength={60} />
+      ) : (
+        <Text color="muted">Photo question</Text>
+      )}
       <Row wrap>
         {withinCourse ? (
           <Text variant="caption" color="muted">
@@ -68,15 +73,11 @@ export const QuestionRow = memo(function QuestionRow({
         ) : (
           <CourseLabel id={question.courseId} detail={date} />
         )}
-        <Badge {...STATUSES[question.status]} />
-        {question.source === 'calculator' && <Badge icon={Calculator} {...SOURCES.calculator} />}
-        {unsent && <PendingBadge lane={id} />}
+        <StatusBadge question={question} />
+        {question.source === 'calculator' && <Badge icon={Calculator} label="Calculator" />}
+        {unsent && unsent.type !== 'question.create' && <PendingBadge lane={id} />}
       </Row>
-      {unsent?.failure && (
-        <Text variant="caption" color="danger" strong>
-          {retry.error ?? unsent.failure}
-        </Text>
-      )}
+      <ErrorText message={retry.error} />
     </ListRow>
   );
 });
