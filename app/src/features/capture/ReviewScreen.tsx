@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
-import { FormField } from '../../ui/FormField';
 import { LeaveGuard } from '../../ui/LeaveGuard';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { CoursePicker } from '../courses/CoursePicker';
 import { textBesidePhoto } from '../questions/editor/inputs';
+import { SuggestingFormField } from '../words/SuggestingFormField';
 import { PhotoEditor } from './PhotoEditor';
 import { useLeaveCapture } from './useLeaveCapture';
 import { useNewQuestion } from './useNewQuestion';
@@ -14,7 +15,7 @@ import { usePhotoEdits } from './usePhotoEdits';
 
 export function ReviewScreen({ route: { params } }: ScreenProps<'Review'>): ReactElement {
   const edits = usePhotoEdits(params.photo);
-  const { form } = useNewQuestion(edits.photo, params.courseId);
+  const { form, courseId, setCourseId } = useNewQuestion(edits.photo, params.courseId);
   const leave = useLeaveCapture();
   return (
     <Screen
@@ -36,7 +37,8 @@ export function ReviewScreen({ route: { params } }: ScreenProps<'Review'>): Reac
       }
     >
       <PhotoEditor edits={edits} locked={form.busy} />
-      <FormField control={form.control} name="typedText" {...textBesidePhoto} />
+      <CoursePicker value={courseId} onChange={setCourseId} />
+      <SuggestingFormField control={form.control} name="typedText" {...textBesidePhoto} />
       <LeaveGuard when={form.formState.isDirty && !form.busy} />
     </Screen>
   );

@@ -4,12 +4,13 @@ import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
 import { LeaveGuard } from '../../ui/LeaveGuard';
 import { Screen } from '../../ui/Screen';
+import { CoursePicker } from '../courses/CoursePicker';
 import { wholeQuestion } from '../questions/editor/inputs';
 import { MathField } from '../questions/editor/MathField';
 import { useNewQuestion } from './useNewQuestion';
 
 export function TypeQuestionScreen({ route }: ScreenProps<'TypeQuestion'>): ReactElement {
-  const { form } = useNewQuestion(null, route.params.courseId);
+  const { form, courseId, setCourseId } = useNewQuestion(null, route.params.courseId);
   return (
     <Screen
       title="Type a question"
@@ -21,6 +22,7 @@ export function TypeQuestionScreen({ route }: ScreenProps<'TypeQuestion'>): Reac
       }
     >
       <MathField control={form.control} name="typedText" {...wholeQuestion} />
+      <CoursePicker value={courseId} onChange={setCourseId} />
       <LeaveGuard when={form.formState.isDirty && !form.busy} />
     </Screen>
   );

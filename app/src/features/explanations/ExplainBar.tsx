@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { dateAndTime } from '../../ui/dates';
 import { ErrorText } from '../../ui/ErrorText';
 import { useAction } from '../../ui/useAction';
+import { useUnsent } from '../outbox/useUnsent';
 import { allowanceLeft } from './allowanceLeft';
 import { requestExplanation } from './requestExplanation';
 
@@ -20,9 +21,7 @@ interface ExplainBarProps {
 export function ExplainBar({ questionId, label, style }: ExplainBarProps): ReactElement {
   const account = useAccount();
   const online = useAccountState((state) => state.online);
-  const stuck = useAccountState(({ outbox }) =>
-    outbox.some(({ lane, failure }) => lane === questionId && failure),
-  );
+  const stuck = Boolean(useUnsent(questionId)?.failure);
   const allowance = useAllowance();
   const explain = useAction(() => requestExplanation(account, questionId, style));
   const spent = allowance !== undefined && unitsLeft(allowance) === 0;

@@ -7,7 +7,6 @@ import { useAccountState } from '../../session/contexts';
 import { useUser } from '../../session/useUser';
 import { dateAndTime } from '../../ui/dates';
 import { ErrorText } from '../../ui/ErrorText';
-import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { useLargeText } from '../../ui/textScale';
 import { space } from '../../ui/theme';
@@ -19,11 +18,11 @@ import { Failure } from '../explanations/Failure';
 import { Progress } from '../explanations/Progress';
 import { StyleSelector } from '../explanations/StyleSelector';
 import { FailedWrite } from '../outbox/FailedWrite';
+import { Filing } from './Filing';
 import { MissingQuestion } from './MissingQuestion';
 import { QuestionMenu } from './QuestionMenu';
 import { QuestionPhoto } from './QuestionPhoto';
 import { QuestionWords } from './QuestionWords';
-import { StatusBadge } from './StatusBadge';
 
 export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement {
   const question = useAccountState((state) => state.tables.questions.get(route.params.id));
@@ -38,7 +37,11 @@ function QuestionDetail({ question }: { question: Question }): ReactElement {
   const [style = defaultStyle, setStyle] = useState<AnswerStyle>();
   const reviewAgain = useReviewAgain(question);
   const explaining = status === 'explaining';
-  const answered = explanation?.revision === question.revision;
+  const answered =
+    explanation?.asked.typedText === question.typedText &&
+    explanation.asked.correctedText === question.correctedText;
+  // A move leaves the answer standing, but the new course's notes may be worth another.
+  const changed = explanation?.revision !== question.revision;
 
   const scroller = useRef<ScrollViewInstance>(null);
   const lastSeen = useRef(explanation?.createdAt);
@@ -52,7 +55,7 @@ function QuestionDetail({ question }: { question: Question }): ReactElement {
   const action = explaining ? (
     <CancelButton questionId={id} />
   ) : (
-    !answered && <ExplainBar questionId={id} label={label} style={style} />
+    changed && <ExplainBar questionId={id} label={label} style={style} />
   );
   // In large text a footer scrolls, and would come only after the whole of an earlier answer.
   const large = useLargeText();
@@ -67,9 +70,7 @@ function QuestionDetail({ question }: { question: Question }): ReactElement {
     >
       <FailedWrite lane={id} />
       {imagePath ? <QuestionPhoto imagePath={imagePath} small={status !== 'saved'} /> : null}
-      <Row justify="space-between" wrap>
-        <StatusBadge question={question} />
-      </Row>
+      <Filing question={question} />
       <ErrorText message={reviewAgain.error} />
       {status === 'failed' && attempt?.failure && (
         <Failure question={question} {...attempt.failure} />

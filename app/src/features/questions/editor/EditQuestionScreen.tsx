@@ -7,10 +7,10 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useAccount, useAccountState } from '../../../session/contexts';
 import { Button } from '../../../ui/Button';
 import { ErrorText } from '../../../ui/ErrorText';
-import { FormField } from '../../../ui/FormField';
 import { LeaveGuard } from '../../../ui/LeaveGuard';
 import { Screen } from '../../../ui/Screen';
 import { useSchemaForm } from '../../../ui/useSchemaForm';
+import { SuggestingFormField } from '../../words/SuggestingFormField';
 import { MissingQuestion } from '../MissingQuestion';
 import { QuestionPhoto } from '../QuestionPhoto';
 import { asTyped } from './asTyped';
@@ -85,7 +85,7 @@ function Editor({ question, correcting }: EditorProps): ReactElement {
         />
       )}
       {correcting && opened.typedText ? (
-        <FormField control={form.control} name="typedText" {...textBesidePhoto} />
+        <SuggestingFormField control={form.control} name="typedText" {...textBesidePhoto} />
       ) : null}
       <LeaveGuard when={form.formState.isDirty && !form.busy} />
     </Screen>

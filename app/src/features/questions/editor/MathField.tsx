@@ -3,10 +3,11 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 import type { TextInputInstance } from 'react-native';
 import { Chip } from '../../../ui/Chip';
 import { ChipRow } from '../../../ui/ChipRow';
-import { Field, type FieldProps } from '../../../ui/Field';
+import type { FieldProps } from '../../../ui/Field';
 import { Panel } from '../../../ui/Panel';
 import { Text } from '../../../ui/Text';
 import { BAR_TEXT_SCALE, MaxTextScale } from '../../../ui/textScale';
+import { SuggestingField } from '../../words/SuggestingField';
 import { TypedMath } from '../TypedMath';
 import { MATH_KEYS, pressKey, type MathKey, type Selection } from './mathKeys';
 
@@ -45,7 +46,7 @@ export function MathField<Values extends FieldValues, Parsed>({
 
   return (
     <>
-      <Field
+      <SuggestingField
         autoFocus
         {...props}
         ref={input}

@@ -1,0 +1,26 @@
+import type { Question } from '@sqo/domain/questions';
+import type { ReactElement } from 'react';
+import { useAccount } from '../../session/contexts';
+import { ErrorText } from '../../ui/ErrorText';
+import { Row } from '../../ui/Row';
+import { useAction } from '../../ui/useAction';
+import { CoursePicker } from '../courses/CoursePicker';
+import { StatusBadge } from './StatusBadge';
+
+/** A question's course, which a tap changes, beside its status. */
+export function Filing({ question }: { question: Question }): ReactElement {
+  const { write } = useAccount();
+  const move = useAction(async (courseId: string | null) => {
+    if (courseId === question.courseId) return;
+    await write({ type: 'question.edit', args: { id: question.id, courseId } });
+  });
+  return (
+    <>
+      <Row justify="space-between" wrap>
+        <CoursePicker value={question.courseId} onChange={move.run} />
+        <StatusBadge question={question} />
+      </Row>
+      <ErrorText message={move.error} />
+    </>
+  );
+}
