@@ -21,6 +21,7 @@ import { ExportDialog } from '../export/ExportDialog';
 import { FailedWrite } from '../outbox/FailedWrite';
 import { SyncLine } from '../outbox/SyncLine';
 import { QuestionRow } from '../questions/list/QuestionRow';
+import { CourseProgress } from '../study/CourseProgress';
 import { CourseDialog } from './CourseDialog';
 import { DeleteCourseDialog } from './DeleteCourseDialog';
 import { NotesSection } from './NotesSection';
@@ -82,6 +83,7 @@ export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): Reac
         ListHeaderComponent={
           <Stack padded>
             <FailedWrite lane={courseId} />
+            <CourseProgress courseId={courseId} />
             <NotesSection notes={notes} />
             <Section
               title="Questions"

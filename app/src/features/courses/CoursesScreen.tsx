@@ -10,6 +10,7 @@ import { Rows } from '../../ui/Rows';
 import { TabScreen } from '../../ui/TabScreen';
 import { OnceFetched } from '../outbox/OnceFetched';
 import { SyncLine } from '../outbox/SyncLine';
+import { CourseBar } from '../study/CourseProgress';
 import { BookCover } from './BookCover';
 import { CourseDialog } from './CourseDialog';
 import { useCourses } from './useCourses';
@@ -43,7 +44,9 @@ export function CoursesScreen(): ReactElement {
               title={name}
               subtitle={`${counted(questions.get(id) ?? 0, 'question')} · ${counted(notes.get(id) ?? 0, 'note')}`}
               onPress={() => navigation.navigate('Course', { id })}
-            />
+            >
+              <CourseBar courseId={id} />
+            </ListRow>
           ))}
         </Rows>
       )}

@@ -14,6 +14,7 @@ import { TabScreen } from '../../../ui/TabScreen';
 import { OnceFetched } from '../../outbox/OnceFetched';
 import { OutboxBanner } from '../../outbox/OutboxBanner';
 import { SyncLine } from '../../outbox/SyncLine';
+import { DueRow } from '../../study/DueRow';
 import { FilterChips } from './FilterChips';
 import { FoundNoteRow } from './FoundNoteRow';
 import { QuestionRow } from './QuestionRow';
@@ -100,7 +101,12 @@ export function QuestionsScreen(): ReactElement {
             <FoundNoteRow note={item} />
           )
         }
-        ListHeaderComponent={<OutboxBanner padded />}
+        ListHeaderComponent={
+          <>
+            <OutboxBanner padded />
+            {!narrowed && !selected && <DueRow />}
+          </>
+        }
         ListEmptyComponent={empty}
       />
       {!selected && (
