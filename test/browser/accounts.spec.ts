@@ -3,10 +3,9 @@ import { keychainSecret } from '@sqo/app/data/remembered';
 import { keychainKey } from '../../dev/phone/keychain';
 import type { TestServer } from '../support/server';
 import { PASSWORD } from '../support/user';
+import { button, field } from './support/controls';
 import { expect, goOffline, goOnline, test } from './support/fixtures';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const openProfile = (page: Page) => page.getByRole('tab', { name: 'Profile' }).click();
 
 async function signIn(page: Page, email: string, password = PASSWORD) {
