@@ -48,12 +48,6 @@ export async function deleteMessage(account: Account, { id, roomId }: Message): 
   await account.write({ type: 'message.delete', args: { id, roomId } });
 }
 
-/** Brings the phone up to date after a call that changed a room. */
-export async function refreshRooms(account: Account): Promise<void> {
-  await account.sync.now();
-  await account.chat.catchUp();
-}
-
 /** Gives up what is still unsent there. */
 export async function leaveRoom(account: Account, roomId: string): Promise<void> {
   await account.api.call(roomEndpoints.leave, { params: { roomId } }).catch((error: unknown) => {
@@ -63,5 +57,5 @@ export async function leaveRoom(account: Account, roomId: string): Promise<void>
   for (const { id, lane } of account.store.getState().outbox) {
     if (lane === roomId) await account.discard(id);
   }
-  await refreshRooms(account);
+  await account.sync.now();
 }

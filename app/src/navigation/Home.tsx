@@ -5,6 +5,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquareRadical from 'lucide-react-native/icons/square-radical';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
+import { useUnreadMessages } from '../features/rooms/useUnreadMessages';
 import { TabBar } from '../ui/TabBar';
 import type { TabName } from './routes';
 import { tabScreens } from './screens';
@@ -34,9 +35,10 @@ export function Home(): ReactElement {
 }
 
 function HomeTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const unread = useUnreadMessages();
   return (
     <TabBar
-      tabs={TABS}
+      tabs={TABS.map((tab) => (tab.name === 'Messages' ? { ...tab, unread } : tab))}
       current={state.routeNames[state.index]}
       onSelect={(name) => navigation.navigate(name)}
     />

@@ -4,6 +4,7 @@ import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { usePinNotices } from '../features/devices/usePinNotices';
 import { useExplanationNotices } from '../features/explanations/useExplanationNotices';
+import { useRoomNotices } from '../features/rooms/useRoomNotices';
 import { useAccount, usePlatform } from '../session/contexts';
 import { Home } from './Home';
 import type { RouteList } from './routes';
@@ -19,6 +20,7 @@ export function SignedIn(): ReactElement {
   const { sync } = useAccount();
   const navigation = useNavigationContainerRef<RouteList>();
   useExplanationNotices(navigation);
+  useRoomNotices(navigation);
   usePinNotices();
 
   useEffect(
