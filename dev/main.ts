@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { createAlgebra } from '@sqo/server/algebra/algebra';
 import { createServer } from '@sqo/server/createServer';
+import { warmPages } from '@sqo/server/features/calculator/answerPages';
 import { createSmtpMailer } from '@sqo/server/mailer';
 import { createRecogniser } from '@sqo/server/photos/recognition';
 import { exitWith, readSettings, SetupError, type Settings } from '@sqo/server/settings';
@@ -63,6 +64,7 @@ async function main(): Promise<void> {
     }),
     bundle.ready,
     algebra.warm(),
+    warmPages(),
   ]);
   await app.register(pageRoutes, { folder: bundle.folder });
   await app.register(devRoutes, { prefix: '/dev/api', services, bundle, mailbox, tutor });

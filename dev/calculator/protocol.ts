@@ -1,7 +1,7 @@
 import { createApi, unreachable, type Api } from '@sqo/app/data/api';
 import type { Network } from '@sqo/app/data/host';
 import { calculatorEndpoints as calls, type Claim } from '@sqo/domain/calculator';
-import type { Readings } from '@sqo/domain/devices';
+import type { PinChange, Readings } from '@sqo/domain/devices';
 import type { InputOf } from '@sqo/domain/endpoints';
 import { Refusal, refusalBody } from '@sqo/domain/refusals';
 
@@ -30,7 +30,7 @@ type Pictured = typeof calls.page | typeof calls.messagePhoto;
 /** The calculator's side of the protocol. Each call rejects only with a `Refusal`. */
 export interface Protocol extends Pick<Api, 'call'> {
   /** Reports the readings, and acknowledges each PIN change that is offered. */
-  sync(readings: Readings): Promise<Claim | null>;
+  sync(readings: Readings, onPinChange?: (change: PinChange) => void): Promise<Claim | null>;
   deliver(queued: Queued): Promise<unknown>;
   picture<E extends Pictured>(endpoint: E, input: InputOf<E>): Promise<Picture>;
 }
@@ -44,11 +44,12 @@ export function speakProtocol(
   return {
     ...api,
 
-    async sync(readings) {
+    async sync(readings, onPinChange) {
       const params = { id: identity.id };
       let { claim, serverTime } = await api.call(calls.status, { params, body: readings });
       while (claim?.pinOffer) {
         const { change: pinAck, number } = claim.pinOffer;
+        onPinChange?.(pinAck);
         const body = { pinAck, number, at: serverTime };
         ({ claim, serverTime } = await api.call(calls.status, { params, body }));
       }

@@ -63,7 +63,7 @@ p {
     display: flex;
     flex-wrap: wrap;
     justify-content: center;
-    column-gap: 32px;
+    column-gap: 24px;
     padding: 0 24px;
   }
 
@@ -71,6 +71,15 @@ p {
     display: flex;
     gap: 20px;
     padding: 20px 0;
+  }
+
+  .desk {
+    display: contents;
+  }
+
+  .desk .calculator {
+    align-self: center;
+    margin: 20px 0;
   }
 
   .tools {
@@ -87,19 +96,29 @@ p {
   }
 }
 
-/* The phone takes the window, and the tools slide over it from a handle at its edge. */
+/* The phone takes the window, and the rest slides over it from a handle at its edge. */
 @media (width < 800px) {
   body::before,
   .tools-open .phones,
-  .page:not(.tools-open) .tools {
+  .page:not(.tools-open) .desk {
     visibility: hidden;
   }
 
-  .tools {
+  .desk {
     position: fixed;
     inset: 0;
+    display: flex;
+    flex-direction: column;
+    overflow: auto;
+  }
+
+  .desk .calculator {
+    order: 1;
+    margin: 0 auto 20px;
+  }
+
+  .tools {
     padding: 20px;
-    overflow-y: auto;
   }
 
   .tools-handle {

@@ -47,7 +47,7 @@
   color: var(--muted);
 }
 
-.panel dd {
+.panel :is(dd, code) {
   user-select: all;
 }
 
@@ -58,6 +58,23 @@
   gap: 12px;
   padding-top: 12px;
   border-top: 1px solid var(--line);
+}
+
+.panel code {
+  font: 600 17px/24px var(--face);
+  letter-spacing: 0.5px;
+}
+
+.slider {
+  display: grid;
+  grid-template-columns: 92px minmax(0, 1fr) 66px;
+  gap: 8px;
+  accent-color: var(--accent);
+}
+
+.slider span {
+  color: var(--muted);
+  text-align: end;
 }
 
 .button,

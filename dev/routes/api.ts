@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { WatchedBundle } from '../bundle';
 import type { Mailbox } from '../mailbox';
 import { allowanceRoutes } from './allowance';
+import { operatorRoutes } from './operator';
 import { sampleAccountRoutes } from './sampleAccounts';
 import { tutorRoutes, type TutorState } from './tutor';
 
@@ -29,5 +30,6 @@ export async function devRoutes(
   api.get('/mailbox', () => mailbox.mails());
   tutorRoutes(api, tutor);
   allowanceRoutes(api, services);
+  operatorRoutes(api, services);
   await sampleAccountRoutes(api, services);
 }

@@ -31,7 +31,7 @@ export function DeviceCard({ device, onPress }: DeviceCardProps): ReactElement {
       <Row gap="md">
         {!large && <Avatar of={Calculator} />}
         <Stack gap="xs" grow>
-          <Text variant="heading">{device.name}</Text>
+          <Text variant={large ? 'label' : 'heading'}>{device.name}</Text>
           <Row wrap>
             <Badge label={offline ? 'Offline' : 'Online'} tone={offline ? 'warning' : 'good'} />
             <Text variant="caption" color="muted">

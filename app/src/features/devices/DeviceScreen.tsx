@@ -80,8 +80,8 @@ function Settings({
       {open === 'unlink' && (
         <ConfirmDialog
           danger
-          title="Unlink this calculator?"
-          message="It loses access to your account, and its PIN is cleared. Your questions stay, but any that it has not sent yet are lost."
+          title="Unlink from your account?"
+          message="The calculator loses its access and its PIN. Your questions stay, but any that it has not sent yet are lost."
           confirmLabel="Unlink"
           disabled={disabled}
           onConfirm={unlink}

@@ -4,9 +4,8 @@ import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Wifi from 'lucide-react-native/icons/wifi';
-import WifiHigh from 'lucide-react-native/icons/wifi-high';
-import WifiLow from 'lucide-react-native/icons/wifi-low';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
@@ -27,11 +26,8 @@ function battery(percent: number): Gauge {
 }
 
 function wifi(rssi: number): Gauge {
-  const label = `Wi-Fi ${rssi} dBm`;
-  if (rssi < -75) return { label, value: 'Weak', icon: WifiLow, poor: true };
-  return rssi < -60
-    ? { label, value: 'Fair', icon: WifiHigh }
-    : { label, value: 'Strong', icon: Wifi };
+  const value = rssi < -75 ? 'Weak' : rssi < -60 ? 'Fair' : 'Strong';
+  return { label: `Wi-Fi ${rssi} dBm`, value, icon: Wifi, poor: value === 'Weak' };
 }
 
 function temperature(degrees: number): Gauge {
@@ -51,7 +47,7 @@ export function Gauges({ readings, stale }: GaugesProps): ReactElement {
   return (
     <Row stacks wrap align="flex-start" gap="md">
       {gauges.map(({ label, value, icon, poor }) => (
-        <Stack key={label} gap="none" grow>
+        <Stack key={label} gap="none" grow style={styles.gauge}>
           <Text variant="caption" color="muted">
             {label}
           </Text>
@@ -66,3 +62,6 @@ export function Gauges({ readings, stale }: GaugesProps): ReactElement {
     </Row>
   );
 }
+
+// Wide enough that the columns of several cards line up.
+const styles = StyleSheet.create({ gauge: { minWidth: 92 } });

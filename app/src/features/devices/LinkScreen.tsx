@@ -23,7 +23,7 @@ export function LinkScreen({ navigation }: ScreenProps<'LinkCalculator'>): React
       footer={<Button label="Link" busy={form.busy} disabled={disabled} onPress={form.submit} />}
     >
       <Text color="muted">
-        Switch the calculator on and connect it to Wi-Fi. It then shows its claim code.
+        Once it is on Wi-Fi, the calculator shows a claim code on its screen.
       </Text>
       <FormField
         control={form.control}

@@ -1,8 +1,8 @@
 import { DEVICE_NAME_LENGTH, deviceEndpoints, type Device } from '@sqo/domain/devices';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../../ui/FormDialog';
-import { FormField } from '../../ui/FormField';
 import { useSchemaForm } from '../../ui/useSchemaForm';
+import { SuggestingFormField } from '../words/SuggestingFormField';
 import { useDeviceAction } from './useDeviceAction';
 
 interface RenameDialogProps {
@@ -18,7 +18,7 @@ export function RenameDialog({ device: { id, name }, onClose }: RenameDialogProp
   });
   return (
     <FormDialog title="Rename" form={form} submitLabel="Save" disabled={disabled} onClose={onClose}>
-      <FormField
+      <SuggestingFormField
         control={form.control}
         name="name"
         label="Name"
