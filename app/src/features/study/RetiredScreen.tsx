@@ -21,7 +21,7 @@ export function RetiredScreen({ navigation, route }: ScreenProps<'Retired'>): Re
       {retired.length === 0 ? (
         <EmptyState
           drawing="tick"
-          title="None is retired"
+          title="No retired questions"
           message="Each explained question comes back when it is due."
         />
       ) : (
