@@ -7,9 +7,9 @@ import { ErrorText } from '../../ui/ErrorText';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Concise } from '../explanations/Concise';
+import { StepList } from '../explanations/StepList';
 import { QuestionPhoto } from '../questions/QuestionPhoto';
 import { Wording } from '../questions/Wording';
-import { FirstSteps } from './FirstSteps';
 import { TryActions } from './TryActions';
 import { Trying } from './Trying';
 import type { Exercise } from './useSchedule';
@@ -74,7 +74,7 @@ export function ExerciseScreen({
             {go.typed.trim() ? <Wording title="Your answer" text={go.typed.trim()} /> : null}
             <Concise explanation={explanation} />
             {stepsOpen ? (
-              <FirstSteps explanation={explanation} count={explanation.steps.length} />
+              <StepList explanation={explanation} shown={explanation.steps.length} />
             ) : (
               <Button label="Show the steps" variant="quiet" onPress={() => setStepsOpen(true)} />
             )}

@@ -3,9 +3,9 @@ import { TRY_LENGTH } from '@sqo/domain/study';
 import type { ReactElement } from 'react';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
+import { StepList } from '../explanations/StepList';
 import { MathField } from '../questions/editor/MathField';
 import { Reading } from '../reading/Reading';
-import { FirstSteps } from './FirstSteps';
 import type { Try } from './useTry';
 
 interface TryingProps {
@@ -15,7 +15,14 @@ interface TryingProps {
 
 /** The help taken so far, and the field for the student's answer. */
 export function Trying({ explanation, go }: TryingProps): ReactElement {
-  const field = { control: go.control, name: 'answer', label: 'Your answer' } as const;
+  const field = {
+    control: go.control,
+    name: 'answer',
+    label: 'Your answer',
+    limit: TRY_LENGTH,
+    autoFocus: false,
+    compact: true,
+  } as const;
   return (
     <>
       {go.help > 0 && (
@@ -26,21 +33,14 @@ export function Trying({ explanation, go }: TryingProps): ReactElement {
           <Reading text={explanation.hint} />
         </Panel>
       )}
-      {go.help > 1 && <FirstSteps explanation={explanation} count={go.help - 1} />}
+      {go.help > 1 && <StepList explanation={explanation} shown={go.help - 1} />}
       {explanation.finalAnswer ? (
-        <MathField
-          {...field}
-          autoFocus={false}
-          limit={TRY_LENGTH}
-          returnKeyType="done"
-          onSubmitEditing={go.check}
-        />
+        <MathField {...field} returnKeyType="done" onSubmitEditing={go.check} />
       ) : (
         <MathField
           {...field}
           multiline
           lines={[3, 8]}
-          limit={TRY_LENGTH}
           hint="Answer here or on paper. Then compare and mark it yourself."
         />
       )}
