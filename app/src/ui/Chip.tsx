@@ -45,6 +45,7 @@ export function Chip({
           selected
             ? { backgroundColor: colors.accentWash, borderColor: colors.accent }
             : { backgroundColor: colors.ground, borderColor: colors.line },
+          kind === 'button' && !selected && { backgroundColor: colors.surface },
         ]}
       >
         {leading}

@@ -15,40 +15,44 @@ export interface DialogProps {
   onClose: () => void;
 }
 
+interface CardProps extends DialogProps {
+  actions: ReactNode;
+}
+
 /** Open for as long as it is rendered. A tap outside does not close it, so no typing is lost. */
-export function Dialog({
-  title,
-  message,
-  children,
-  actions,
-  onClose,
-}: DialogProps & { actions: ReactNode }): ReactElement {
+export function Dialog(props: CardProps): ReactElement {
+  return (
+    <Overlay label={props.title} onClose={props.onClose} onPressOutside={() => Keyboard.dismiss()}>
+      <Card {...props} />
+    </Overlay>
+  );
+}
+
+function Card({ title, message, children, actions }: CardProps): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const padding = useLargeText() ? space.xs : space.edge;
   return (
-    <Overlay label={title} onClose={onClose} onPressOutside={() => Keyboard.dismiss()}>
-      <View style={[styles.center, { padding, marginBottom: bottom }]}>
-        <View style={[styles.dialog, { backgroundColor: colors.raised, borderColor: colors.line }]}>
-          <Scroller contentStyle={styles.content}>
-            <Stack gap="sm">
-              <Text role="heading" aria-level={2} variant="heading">
-                {title}
+    <View style={[styles.center, { padding, marginBottom: bottom }]}>
+      <View style={[styles.dialog, { backgroundColor: colors.raised, borderColor: colors.line }]}>
+        <Scroller contentStyle={styles.content}>
+          <Stack gap="sm">
+            <Text role="heading" aria-level={2} variant="heading">
+              {title}
+            </Text>
+            {message ? (
+              <Text variant="detail" color="muted">
+                {message}
               </Text>
-              {message ? (
-                <Text variant="detail" color="muted">
-                  {message}
-                </Text>
-              ) : null}
-            </Stack>
-            {children}
-            <Stack gap="sm" style={styles.actions}>
-              {actions}
-            </Stack>
-          </Scroller>
-        </View>
+            ) : null}
+          </Stack>
+          {children}
+          <Stack gap="sm" style={styles.actions}>
+            {actions}
+          </Stack>
+        </Scroller>
       </View>
-    </Overlay>
+    </View>
   );
 }
 

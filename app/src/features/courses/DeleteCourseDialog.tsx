@@ -42,7 +42,7 @@ export function DeleteCourseDialog({
       title={`Delete “${course.name}”?`}
       message={
         noteCount > 0
-          ? `This also deletes its ${counted(noteCount, 'note')}, and cannot be undone.`
+          ? `This also deletes ${counted(noteCount, 'note')}, and cannot be undone.`
           : 'This cannot be undone.'
       }
       confirmLabel="Delete course"

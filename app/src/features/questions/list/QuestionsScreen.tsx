@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { IconButton } from '../../../ui/IconButton';
@@ -21,6 +21,7 @@ import { QuestionRow } from './QuestionRow';
 import { SearchBox } from './SearchBox';
 import { SelectionActions } from './SelectionActions';
 import { useSearch } from './useSearch';
+import { useTicked } from './useTicked';
 
 export function QuestionsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -30,8 +31,7 @@ export function QuestionsScreen(): ReactElement {
     void list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, filters]);
 
-  const [ticked, setTicked] = useState<ReadonlySet<string>>();
-  const toggle = useCallback((id: string) => setTicked((ids) => toggled(ids, id)), []);
+  const { ticked, setTicked, toggle } = useTicked();
   const stopSelecting = (): void => setTicked(undefined);
   // What a search hides is never moved or deleted unseen.
   const selected = ticked && questions.filter(({ id }) => ticked.has(id));
@@ -119,10 +119,4 @@ export function QuestionsScreen(): ReactElement {
       )}
     </TabScreen>
   );
-}
-
-function toggled(ids: ReadonlySet<string> | undefined, id: string): Set<string> {
-  const next = new Set(ids);
-  if (!next.delete(id)) next.add(id);
-  return next;
 }
