@@ -47,8 +47,7 @@ export function Answer({ explanation, outdated }: AnswerProps): ReactElement {
           action={<EditButton label="Correct it" id={id} part={part} />}
         />
       ) : null}
-      <TryFirstButton id={id} />
-      <AnswerHeading outdated={outdated} />
+      <AnswerHeading outdated={outdated} action={<TryFirstButton id={id} />} />
       {readAs && outdated ? (
         <Wording title="Written before your change, for" text={readAs} />
       ) : null}
