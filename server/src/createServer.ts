@@ -1,4 +1,4 @@
-import { health, type Endpoint } from '@sqo/domain/endpoints';
+import type { Endpoint } from '@sqo/domain/endpoints';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Clock } from './clock';
 import type { Feature } from './feature';
@@ -14,6 +14,7 @@ import { rooms } from './features/rooms/feature';
 import { study } from './features/study/feature';
 import { uploads } from './features/uploads/feature';
 import { words } from './features/words/feature';
+import { serveHealth } from './http/health';
 import { loggerOptions, type LogStream } from './http/logging';
 import { serveMetrics } from './http/metrics';
 import { registerPlugins } from './http/plugins';
@@ -24,6 +25,7 @@ import { startServices, type Services } from './services';
 import type { Settings } from './settings';
 import { createPull, type Feeds } from './sync/pull';
 import { createPush, type WriteHandlers } from './sync/push';
+import { forgetOldReceipts } from './sync/receipts';
 import { serveSync } from './sync/route';
 import type { ExplanationProvider } from './tutor/provider';
 
@@ -76,9 +78,7 @@ async function serveApi(
       ...features.flatMap((feature) => feature.metrics ?? []),
     ]);
   }
-  router.add(health, () => pool.query('select').then(() => ({ status: 'ok' as const })), {
-    logLevel: 'warn',
-  });
+  serveHealth(router, pool);
   router.add(openApi, () => api.swagger());
 
   const push = createPush(
@@ -102,6 +102,8 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     logger: loggerOptions(settings.LOG_LEVEL, parts.logStream),
     trustProxy: settings.TRUST_PROXY,
     requestTimeout: 300_000,
+    // Sync and uploads have limits of their own.
+    bodyLimit: 64_000,
   });
   const services = await startServices(settings, parts.clock, app.log);
   const explaining = explanations(services, parts.provider);
@@ -129,5 +131,6 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     endpoints = await serveApi(api, services, features);
   });
   for (const feature of features) await feature.start?.();
+  await services.jobs.repeat('forget-receipts', '57 3 * * *', () => forgetOldReceipts(services.db));
   return { app, services, endpoints };
 }

@@ -26,6 +26,8 @@ export interface Limits {
   forget(limit: Limit, who: string, tx?: Db): Promise<void>;
 }
 
+const PERIODS: Record<number, string> = { 1: 'a minute', [24 * 60]: 'a day' };
+
 export function createLimits(db: Db, clock: Clock): Limits {
   const keyOf = (limit: Limit, who: string): Buffer => sha256(`${limit.of}\n${who}`);
 
@@ -50,7 +52,7 @@ export function createLimits(db: Db, clock: Clock): Limits {
       .returning('count')
       .executeTakeFirst();
     if (counted) return;
-    const wait = limit.minutes > 1 ? `${limit.minutes} minutes` : 'a minute';
+    const wait = PERIODS[limit.minutes] ?? `${limit.minutes} minutes`;
     throw new Refusal('too_many', `Too many ${limit.of}. Try again in ${wait}.`);
   };
 

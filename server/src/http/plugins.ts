@@ -53,7 +53,7 @@ export async function registerPlugins(app: FastifyInstance, settings: Settings):
   await app.register(formbody);
   await app.register(multipart, {
     throwFileSizeLimit: false,
-    limits: { files: 1, fields: 10, fileSize: INCOMING_PHOTO.bytes },
+    limits: { files: 1, fields: 10, fieldSize: 1000, fileSize: INCOMING_PHOTO.bytes },
   });
   await app.register(websocket, { options: { maxPayload: 1024 } });
   await app.register(swagger, {

@@ -1,8 +1,10 @@
+import { finished } from 'node:stream/promises';
 import type { Endpoint, ParsedOf, ReplyOf } from '@sqo/domain/endpoints';
 import { refusalBody } from '@sqo/domain/refusals';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import { z } from 'zod';
 import { bearerToken, signedOut, type Sessions } from './sessions';
+import { createTurns } from './turns';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -20,7 +22,7 @@ export type Call<E extends Endpoint> = ParsedOf<E> & {
   reply: FastifyReply;
 };
 
-type Extras = Pick<RouteOptions, 'bodyLimit' | 'wsHandler' | 'logLevel'> & {
+type Extras = Pick<RouteOptions, 'bodyLimit' | 'wsHandler' | 'logLevel' | 'config'> & {
   /** Needed for any access but `public` and `session`. */
   guard?: Guard;
 };
@@ -33,6 +35,24 @@ export interface Router {
   ): void;
   /** Every route that the server has. */
   endpoints: Endpoint[];
+}
+
+const BULKY_AT_ONCE = 8;
+const STALLED_MS = 120_000;
+
+/**
+ * Has a caller's further requests to one route wait, unread, so that nobody fills the server's
+ * memory with bodies half sent or replies never taken. One that stalls is cut off.
+ */
+function queueByCaller(): (caller: string, reply: FastifyReply) => Promise<void> {
+  const inTurn = createTurns(BULKY_AT_ONCE);
+  return (caller, { raw }) =>
+    new Promise((begin) => {
+      void inTurn(caller, () => {
+        begin();
+        return finished(raw.setTimeout(STALLED_MS)).catch(() => {});
+      });
+    });
 }
 
 export function createRouter(app: FastifyInstance, sessions: Sessions): Router {
@@ -54,6 +74,9 @@ export function createRouter(app: FastifyInstance, sessions: Sessions): Router {
     endpoints.push(endpoint);
     const success =
       typeof replied === 'string' ? { content: { [replied]: { schema: z.unknown() } } } : replied;
+    const isBulky =
+      Boolean(options.bodyLimit) || (typeof replied === 'string' && !options.wsHandler);
+    const waitForTurn = isBulky && access !== 'public' && queueByCaller();
     app.route({
       ...options,
       method,
@@ -66,8 +89,9 @@ export function createRouter(app: FastifyInstance, sessions: Sessions): Router {
         ...(body && { body }),
         response: { 200: success, default: refusalBody },
       },
-      async onRequest(request) {
+      async onRequest(request, reply) {
         request.caller = await guard(request);
+        if (waitForTurn) await waitForTurn(request.caller, reply);
       },
       async handler(request, reply) {
         const { params, query, body, caller: userId } = request;

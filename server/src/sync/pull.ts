@@ -33,9 +33,16 @@ interface Result {
   changes: string | null;
 }
 
-function readRecord([name, { from, fields }]: [string, Feed<Record<string, unknown>>]): string {
-  const columns = Object.entries(fields).map(([field, value]) => `${value} as "${field}"`);
-  return `when '${name}' then (select to_json(r)::text from (select ${columns.join()} from ${from}) r)`;
+type AnyFeed = Feed<Record<string, unknown>>;
+
+export function columnsOf({ fields }: Pick<AnyFeed, 'fields'>): string {
+  return Object.entries(fields)
+    .map(([field, value]) => `${value} as "${field}"`)
+    .join();
+}
+
+function readRecord([name, feed]: [string, AnyFeed]): string {
+  return `when '${name}' then (select to_json(r)::text from (select ${columnsOf(feed)} from ${feed.from}) r)`;
 }
 
 /** One statement, so that the cursor and the rows come from one snapshot. */

@@ -3,11 +3,10 @@ import { Refusal } from '@sqo/domain/refusals';
 import { HEARTBEAT_MS, socket as endpoint, type ServerEvent } from '@sqo/domain/sync';
 import type { Db } from '../db/connection';
 import type { Router } from '../http/router';
-import { bearerToken, type Sessions } from '../http/sessions';
+import { bearerToken, SESSIONS_ENDED, SESSIONS_PER_ACCOUNT, type Sessions } from '../http/sessions';
 import { announce, RECONNECTED, type Bus, type Topic } from './bus';
 
 const USER_EVENT: Topic<{ userId: string; event: ServerEvent }> = { name: 'user_event' };
-export const SESSIONS_ENDED: Topic<{ userId: string }> = { name: 'sessions_ended' };
 
 /** A phone this far behind is cut off. It catches up when it reconnects. */
 const BACKLOG_BYTES = 1_000_000;
@@ -56,10 +55,9 @@ export function createSockets(bus: Bus, sessions: Sessions): Sockets {
   function welcome(socket: WebSocket, userId: string, token: string): void {
     const own = phones.get(userId) ?? new Map<WebSocket, string>();
     phones.set(userId, own.set(socket, token));
-    socket.on('close', () => {
-      own.delete(socket);
-      if (!own.size) phones.delete(userId);
-    });
+    socket.on('close', () => own.delete(socket) && !own.size && phones.delete(userId));
+    // Past one for each session, the oldest are those that a phone left behind on another network.
+    for (const oldest of [...own.keys()].slice(0, -SESSIONS_PER_ACCOUNT)) oldest.terminate();
     keepAlive(socket);
     // The session may have ended between the guard and now, unheard by this socket.
     void closeIfEnded([socket, token]);

@@ -1,6 +1,7 @@
 create table receipts (
   user_id uuid not null references users on delete cascade,
   write_id uuid not null,
+  number bigint generated always as identity,
   primary key (user_id, write_id)
 );
 
@@ -55,7 +56,7 @@ create trigger track after insert or update on users for each row execute functi
 -- Restoring a dump makes the table anew, and recovering to a point in time starts a timeline.
 create function sync_epoch() returns text language sql as $$
   select left(md5(concat_ws('/', (pg_control_system()).system_identifier,
-    (pg_control_checkpoint()).timeline_id, 'changes'::regclass::oid)), 12)
+    left(pg_walfile_name(pg_current_wal_lsn()), 8), 'changes'::regclass::oid)), 12)
 $$;
 
 -- Times travel as milliseconds since 1970.

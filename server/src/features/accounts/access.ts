@@ -5,11 +5,11 @@ import { dateOn } from '../../clock';
 import type { Db } from '../../db/connection';
 import type { Tables } from '../../db/tables';
 import { sha256 } from '../../http/secrets';
+import { SESSIONS_ENDED } from '../../http/sessions';
 import type { Services } from '../../services';
 import { announce } from '../../sync/bus';
 import { asUser } from '../../sync/ownership';
 import type { Writer } from '../../sync/push';
-import { SESSIONS_ENDED } from '../../sync/sockets';
 import { WRONG_PASSWORDS } from './passwords';
 
 export type UserRow = Selectable<Tables['users']>;

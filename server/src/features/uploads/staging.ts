@@ -1,8 +1,11 @@
+import { readFile } from 'node:fs/promises';
 import { badPhoto, INCOMING_PHOTO, thumbnailPath } from '@sqo/domain/photos';
 import { Refusal } from '@sqo/domain/refusals';
 import { STAGED_UPLOADS } from '@sqo/domain/uploads';
 import type { FastifyRequest } from 'fastify';
 import { dateOn } from '../../clock';
+import type { Limit } from '../../http/limits';
+import { createTurns } from '../../http/turns';
 import type { Services } from '../../services';
 import { asUser } from '../../sync/ownership';
 import type { Writer } from '../../sync/push';
@@ -19,6 +22,12 @@ declare module '../../db/tables' {
 }
 
 const MULTIPART_OVERHEAD = 100_000;
+export const PHOTOS_PER_DAY: Limit = { of: 'photos', max: 5000, minutes: 24 * 60 };
+
+// These bound the disk and the memory that uploads take, and leave no account all of it.
+const receivingByCaller = createTurns(8);
+const decodingByAccount = createTurns(2);
+const decodingInProcess = createTurns(6);
 
 export function stagingFolder(userId: string): string {
   return `/u/${userId}`;
@@ -28,25 +37,33 @@ export function stagedPath(userId: string, id: string): string {
   return `${stagingFolder(userId)}/${id}.jpg`;
 }
 
-/** The file of a multipart request. One that declares too many bytes is refused unread. */
-export async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
+/**
+ * Saves the file of a multipart request at a temporary path, which lasts until the reply. One that
+ * declares too many bytes is refused unread.
+ */
+export async function receivePhoto(request: FastifyRequest): Promise<string> {
   const declared = Number(request.headers['content-length']);
   if (declared > INCOMING_PHOTO.bytes + MULTIPART_OVERHEAD) throw badPhoto('bytes');
-  const part = await request.file();
+  // Reading a request whose sender has left in the meantime would never end.
+  const [part] = await receivingByCaller(request.caller, async () =>
+    request.raw.destroyed ? [] : (await request.saveRequestFiles()).files,
+  );
   if (!part) throw badPhoto('empty');
-  const bytes = await part.toBuffer();
   if (part.file.truncated) throw badPhoto('bytes');
-  return bytes;
+  return part.filepath;
 }
 
 /** Stores a photo privately, until a write claims it. */
 export async function stagePhoto(
-  { db, clock, media, intake }: Services,
+  { db, clock, media, intake, limits }: Services,
   userId: string,
   id: string,
-  bytes: Buffer,
+  received: string,
 ): Promise<PhotoSize> {
-  const { jpeg, thumbnail, width, height } = await intake.take(bytes);
+  await limits.count(PHOTOS_PER_DAY, userId);
+  const { jpeg, thumbnail, width, height } = await decodingByAccount(userId, () =>
+    decodingInProcess('', async () => intake.take(await readFile(received))),
+  );
   // Under the user's lock, no file can appear after the account's deletion has removed its folder.
   await asUser(db, userId, async (tx) => {
     const others = await tx
