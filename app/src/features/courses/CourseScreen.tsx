@@ -17,6 +17,7 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
+import { usePaged } from '../../ui/usePaged';
 import { ExportDialog } from '../export/ExportDialog';
 import { FailedWrite } from '../outbox/FailedWrite';
 import { SyncLine } from '../outbox/SyncLine';
@@ -40,6 +41,7 @@ export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): Reac
     courseId,
     latestNoteFirst,
   );
+  const paged = usePaged(questions);
   const online = useAccountState((state) => state.online);
   const [open, setOpen] = useState<'menu' | 'edit' | 'export' | 'delete'>();
   const close = (): void => setOpen(undefined);
@@ -77,7 +79,8 @@ export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): Reac
       }
     >
       <List
-        data={questions}
+        {...paged}
+        recycleItems
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <QuestionRow question={item} withinCourse />}
         ListHeaderComponent={

@@ -11,6 +11,7 @@ import { List } from '../../../ui/List';
 import { PlusButton } from '../../../ui/PlusButton';
 import { Row } from '../../../ui/Row';
 import { TabScreen } from '../../../ui/TabScreen';
+import { usePaged } from '../../../ui/usePaged';
 import { OnceFetched } from '../../outbox/OnceFetched';
 import { OutboxBanner } from '../../outbox/OutboxBanner';
 import { SyncLine } from '../../outbox/SyncLine';
@@ -26,6 +27,7 @@ import { useTicked } from './useTicked';
 export function QuestionsScreen(): ReactElement {
   const navigation = useNavigation();
   const { query, setQuery, filters, setFilters, narrowed, questions, found } = useSearch();
+  const paged = usePaged(found);
   const list = useRef<LegendListRef>(null);
   useEffect(() => {
     void list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -90,7 +92,7 @@ export function QuestionsScreen(): ReactElement {
     >
       <List
         ref={list}
-        data={found}
+        {...paged}
         extraData={ticked}
         recycleItems
         keyExtractor={({ id }) => id}
