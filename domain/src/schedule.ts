@@ -75,7 +75,7 @@ export interface StudyTables {
   reviewLogs: ReadonlyMap<string, ReviewLog>;
 }
 
-/** A sample is about another question, and so is an answer to words that have since been changed. */
+/** A sample is about another question, and so is an answer to words that have since changed. */
 export function canPractise(question: Question, { writtenBy, asked }: Explanation): boolean {
   return (
     writtenBy !== 'sample' &&

@@ -1,5 +1,5 @@
 import type { Outcome } from '@sqo/domain/study';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { ScrollViewInstance } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
@@ -38,26 +38,24 @@ export function ExerciseScreen({
   const [stepsOpen, setStepsOpen] = useState(false);
   const wording = explanation.readAs || question.typedText;
   const trying = go.stage === 'trying';
-  const hinted = go.help > 0;
 
-  // Under a long question, the hint and the answer would appear out of sight.
+  // Under a long question, help and the answer would appear out of sight.
   const scroller = useRef<ScrollViewInstance>(null);
   const workTop = useRef(0);
+  const scrollToWork = useCallback((offset: number) => {
+    scroller.current?.scrollTo({ y: workTop.current + offset });
+  }, []);
   useEffect(() => {
-    if (hinted || !trying) scroller.current?.scrollTo({ y: workTop.current });
-  }, [hinted, trying]);
+    if (!trying) scrollToWork(0);
+  }, [trying, scrollToWork]);
 
   const footer = (
     <>
-      {go.verdict && (trying || go.verdict === 'same') && (
-        <VerdictBanner verdict={go.verdict} explanation={explanation} />
+      {!trying && go.verdict === 'same' && (
+        <VerdictBanner verdict="same" explanation={explanation} />
       )}
       <ErrorText message={go.error} />
-      {go.stage === 'finished' ? (
-        onward(go)
-      ) : (
-        <TryActions go={go} checkable={Boolean(explanation.finalAnswer)} />
-      )}
+      {go.stage === 'finished' ? onward(go) : <TryActions go={go} explanation={explanation} />}
     </>
   );
 
@@ -68,7 +66,7 @@ export function ExerciseScreen({
       <Stack gap="lg" onLayout={({ nativeEvent }) => (workTop.current = nativeEvent.layout.y)}>
         <Divider />
         {trying ? (
-          <Trying explanation={explanation} go={go} />
+          <Trying explanation={explanation} go={go} onNewHelp={scrollToWork} />
         ) : (
           <>
             {go.typed.trim() ? <Wording title="Your answer" text={go.typed.trim()} /> : null}

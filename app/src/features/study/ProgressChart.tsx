@@ -12,8 +12,8 @@ import { OUTCOME_LABELS } from './labels';
 /** The less help, the more ink, so that the bar reads without its colours too. */
 const BANDS: readonly { outcome: Outcome | null; color: ColorName; opacity: number }[] = [
   { outcome: 'unaided', color: 'accent', opacity: 1 },
-  { outcome: 'hint', color: 'accent', opacity: 0.62 },
-  { outcome: 'steps', color: 'accent', opacity: 0.32 },
+  { outcome: 'hint', color: 'accent', opacity: 0.68 },
+  { outcome: 'steps', color: 'accent', opacity: 0.4 },
   { outcome: 'unsolved', color: 'dangerWash', opacity: 1 },
   { outcome: null, color: 'ground', opacity: 1 },
 ];
@@ -81,7 +81,7 @@ export function ProgressChart({ standings }: ChartProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 3 },
+  bar: { flexDirection: 'row', gap: 3, marginVertical: space.xs },
   cell: { width: 10, height: 10, borderRadius: radius.cell },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },
 });

@@ -20,8 +20,8 @@ const AGAINST_MODEL: Wordings = {
   same: { tone: 'good', title: "Same as the AI's answer" },
   different: {
     tone: 'warning',
-    title: "Not the same as the AI's answer",
-    message: 'The AI can be wrong too. Try again, or show the answer and mark it yourself.',
+    title: 'Not what the AI got',
+    message: 'The AI can be wrong too. Try again, or compare with its answer.',
   },
 };
 

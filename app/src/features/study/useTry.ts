@@ -1,8 +1,10 @@
-import { compareAnswers, type Agreement } from '@sqo/domain/answers/compare';
+import type { Agreement } from '@sqo/domain/answers/compare';
+import { judgeTry } from '@sqo/domain/answers/judge';
 import type { Explanation } from '@sqo/domain/explanations';
 import { tryText, type Outcome } from '@sqo/domain/study';
 import { useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { useAction } from '../../ui/useAction';
 import { useSchemaForm } from '../../ui/useSchemaForm';
@@ -28,10 +30,7 @@ export interface Try {
 }
 
 /** One go at a question. It finishes only once `save` has kept its outcome. */
-export function useTry(
-  { finalAnswer, readAs, steps }: Explanation,
-  save?: (outcome: Outcome) => Promise<void>,
-): Try {
+export function useTry(explanation: Explanation, save?: (outcome: Outcome) => Promise<void>): Try {
   const [help, setHelp] = useState(0);
   const [checks, setChecks] = useState<{ typed: string; verdict: Agreement }[]>([]);
   const [comparing, setComparing] = useState(false);
@@ -47,7 +46,8 @@ export function useTry(
   }
 
   const form = useSchemaForm(tryForm, { answer: '' }, async ({ answer }, { getValues }) => {
-    const verdict = finalAnswer ? compareAnswers(answer, finalAnswer, readAs) : 'unknown';
+    Keyboard.dismiss();
+    const verdict = judgeTry(answer, explanation);
     setChecks([...checks, { typed: getValues('answer'), verdict }]);
     if (verdict === 'same') await finish(true, getValues('answer'));
   });
@@ -63,7 +63,7 @@ export function useTry(
     outcome,
     error: comparing ? marking.error : form.error,
     check: form.submit,
-    takeHelp: help < Math.max(1, steps.length) ? () => setHelp(help + 1) : undefined,
+    takeHelp: help < Math.max(1, explanation.steps.length) ? () => setHelp(help + 1) : undefined,
     compare: () => setComparing(true),
     mark: marking.run,
   };
