@@ -1,6 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import { createAlgebra } from './algebra/algebra';
 import { createServer } from './createServer';
+import { warmPages } from './features/calculator/answerPages';
 import { createSmtpMailer } from './mailer';
 import { createRecogniser } from './photos/recognition';
 import { exitWith, readSettings } from './settings';
@@ -22,7 +23,7 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(settings),
     clock: Date,
   });
-  const [{ app }] = await Promise.all([starting, algebra.warm()]);
+  const [{ app }] = await Promise.all([starting, algebra.warm(), warmPages()]);
   closeWithGrace({ delay: SHUTDOWN_MS, logger: app.log }, async ({ err, signal }) => {
     if (err) app.log.error({ err }, 'shutting down after an error');
     else app.log.info({ signal }, 'shutting down');

@@ -1,3 +1,6 @@
+import type { ChildProcess } from 'node:child_process';
+import { subscribe } from 'node:diagnostics_channel';
+import { once } from 'node:events';
 import { afterAll, expect, test } from 'vitest';
 import { createAlgebra } from './algebra';
 
@@ -30,4 +33,16 @@ test('work that outlasts the time limit is declined', async () => {
   } finally {
     await hasty.close();
   }
+});
+
+test('it closes even after Ctrl-C has ended its child', async () => {
+  const spawned = new Promise<ChildProcess>((resolve) =>
+    subscribe('child_process', (news: any) => resolve(news.process)),
+  );
+  const interrupted = createAlgebra();
+  await interrupted.warm();
+  const child = await spawned;
+  child.kill('SIGINT');
+  await once(child, 'exit');
+  await expect(interrupted.close()).resolves.toBeUndefined();
 });

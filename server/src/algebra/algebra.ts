@@ -23,6 +23,8 @@ export interface Algebra {
 
 /** A last resort. Limits on size keep real work hundreds of times below it, on a busy machine too. */
 const TIME_LIMIT_MS = 10_000;
+/** Ctrl-C ends the child too, and the pool would wait for ever for it to exit a second time. */
+const EXIT_WAIT_MS = 1500;
 
 /** Does the math in a child process, so that it never holds up the server's other requests. */
 export function createAlgebra(timeLimitMs = TIME_LIMIT_MS): Algebra {
@@ -60,6 +62,6 @@ export function createAlgebra(timeLimitMs = TIME_LIMIT_MS): Algebra {
       }),
     hintSpoils: (hinted) => run('hintSpoils', [hinted], true),
     warm: () => run('ready', [], undefined),
-    close: async () => void (await pool.terminate(true)),
+    close: async () => void (await Promise.allSettled([pool.terminate(true, EXIT_WAIT_MS)])),
   };
 }
