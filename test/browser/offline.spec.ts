@@ -53,9 +53,36 @@ test('the list, search, a question, its photo and the notes open offline', async
   await expect(button(page, /sky blue/)).toBeHidden();
   await expectPictureIn(row);
   await row.click();
-  await expectPictureIn(photo);
+  await photo.click();
+  const viewer = page.getByRole('dialog');
+  await expectPictureIn(viewer);
+  await button(viewer, 'Zoom in').click();
+  await page.mouse.move(100, 300);
+  await page.mouse.down();
+  await page.mouse.move(195, 300, { steps: 5 });
+  await page.mouse.up();
+  await expect
+    .poll(() => viewer.locator('img').boundingBox())
+    .toMatchObject({ x: -100, width: 780 });
+  await button(viewer, 'Close').click();
   await button(page, 'Back').click();
   await openCourse(page, 'Physics');
   await expect(button(page, /^Use metres/)).toBeVisible();
   await expect(page.getByRole('status')).toHaveText('Offline');
+});
+
+test('a failed upload is marked in the list, and retried from its row', async ({ openPhone }) => {
+  const { page } = await openPhone();
+  await page.route('**/uploads/*', (route) => route.abort());
+  await button(page, 'Add question').click();
+  await choosePhoto(button(page, 'Photos'));
+  await button(page, 'Save').click();
+  await expect(button(page, /^Explain/)).toBeVisible();
+  await button(page, 'Back').click();
+  const row = button(page, /^Photo question/);
+  await expect(row).toContainText('Upload failed', { timeout: 60_000 });
+
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(row).toContainText('Saved');
 });
