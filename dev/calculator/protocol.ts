@@ -22,7 +22,7 @@ export type Queued = Errand & { id: string; claimId: string };
 
 export interface Picture {
   png: Blob;
-  pageCount: number;
+  isLast: boolean;
 }
 
 type Pictured = typeof calls.page | typeof calls.messagePhoto;
@@ -86,7 +86,7 @@ export function speakProtocol(
         const refusal = refusalBody.parse(await response.json());
         throw new Refusal(refusal.error, refusal.message, refusal);
       }
-      return { png: await response.blob(), pageCount: Number(response.headers.get('page-count')) };
+      return { png: await response.blob(), isLast: response.headers.get('last-page') !== 'false' };
     },
   };
 }

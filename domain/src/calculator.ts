@@ -146,7 +146,7 @@ export const calculatorEndpoints = {
   page: {
     method: 'GET',
     path: '/claims/:claimId/questions/:id/pages/:section/:size/:page',
-    summary: 'A page of an answer. The header `Page-Count` tells how many its section has',
+    summary: 'A page of an answer. The header `Last-Page` tells whether its section ends there',
     access: 'calculator',
     params: inClaim.extend(pageAddress.shape),
     reply: 'image/png',

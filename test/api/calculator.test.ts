@@ -97,15 +97,17 @@ test('the phone previews the very pages that the calculator gets', async () => {
   const id = await user.saveQuestion();
   await explain(user, id);
   const address = { id, section: 'steps', size: 'L' };
-  const { pageCount } = await calculator.picture('page', { ...address, page: 1 });
-  expect(pageCount).toBeGreaterThan(1);
-  const params = { ...address, page: pageCount };
-  const last = await bytesOf(await calculator.picture('page', params));
-  expect(await sharp(last).metadata()).toMatchObject(SCREEN);
-  const preview = await user.call(deviceEndpoints.preview, { params });
-  expect(preview).toEqual({ count: pageCount, png: last.toString('base64') });
-  const beyond = calculator.picture('page', { ...address, page: pageCount + 1 });
-  await expect(beyond).rejects.toThrow(`The last page is ${pageCount}.`);
+  const preview = (page) => user.call(deviceEndpoints.preview, { params: { ...address, page } });
+  const { count } = await preview(1);
+  expect(count).toBeGreaterThan(1);
+  for (let page = 1; page <= count; page++) {
+    const picture = await calculator.picture('page', { ...address, page });
+    const png = await bytesOf(picture);
+    expect(picture.isLast).toBe(page === count);
+    expect(await sharp(png).metadata()).toMatchObject(SCREEN);
+    expect(await preview(page)).toEqual({ count, png: png.toString('base64') });
+  }
+  await expect(preview(count + 1)).rejects.toThrow(`The last page is ${count}.`);
 });
 
 test('an answer says when its question has changed, and a new one has new pages', async () => {

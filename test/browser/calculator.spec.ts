@@ -58,16 +58,16 @@ test('the simulator types with suggestions, asks for the PIN and pages through t
   await press('Unlock');
   await expect(calculator).toContainText('Wrong PIN.');
   await press('0', '0', '4', '2', 'Enter');
-  await expect(calculator).toContainText('Hint 1/1 · M');
+  await expect(calculator).toContainText('Hint, page 1 · M');
   const [question] = await rowsOf(user, 'questions');
   expect(question).toMatchObject({ typedText: 'derivative x^2', source: 'calculator' });
   expect(await rowsOf(user, 'words')).toMatchObject([{ useCount: 1 }]);
 
   await user.call(deviceEndpoints.chooseSize, { params: question, body: { size: 'L' } });
   await press('Home', 'Questions', /^derivative/, 'Steps');
-  await expect(calculator).toContainText(/Steps 1\/\d · L/);
+  await expect(calculator).toContainText(/Steps, page 1 · L.*Press Down for more/);
   await press('Down');
-  await expect(calculator).toContainText(/Steps 2\/\d · L/);
+  await expect(calculator).toContainText('Steps, page 2 · L');
   const picture = calculator.getByAltText('Page of the answer');
   await expect(picture).toHaveJSProperty('naturalWidth', 320);
   expect(await picture.boundingBox()).toMatchObject({ width: 320, height: 240 });

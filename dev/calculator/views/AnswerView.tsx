@@ -50,14 +50,15 @@ function Pages({ params, answer }: { params: Address; answer: OpenedAnswer }): R
   useKeypad((key) => {
     if (!shown) return;
     if (key === 'Up' && shown.page > 1) turnTo(shown.section, shown.page - 1);
-    if (key === 'Down' && shown.page < shown.pageCount) turnTo(shown.section, shown.page + 1);
+    if (key === 'Down' && !shown.isLast) turnTo(shown.section, shown.page + 1);
   });
 
-  const title = shown && `${SECTIONS[shown.section]} ${shown.page}/${shown.pageCount} · ${size}`;
+  const title = shown && `${SECTIONS[shown.section]}, page ${shown.page} · ${size}`;
+  const notes = [`Written by: ${model}.`, ...caveats.map((caveat) => CAVEATS[caveat])];
   return (
     <Display
       title={title ?? 'Answer'}
-      caption={[`Written by: ${model}.`, ...caveats.map((caveat) => CAVEATS[caveat])].join(' ')}
+      caption={[...(shown?.isLast === false ? ['Press Down for more.'] : []), ...notes].join(' ')}
       softKeys={(Object.keys(SECTIONS) as Section[]).map((section) => ({
         label: SECTIONS[section],
         chosen: section === place.section,

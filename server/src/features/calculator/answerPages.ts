@@ -1,18 +1,19 @@
 import type { PageAddress, TextSize } from '@sqo/domain/devices';
 import { notAllowed, Refusal } from '@sqo/domain/refusals';
 import { LRUCache } from 'lru-cache';
+import { MINUTE } from '../../clock';
 import type { Db } from '../../db/connection';
-import type { Pages } from './pages/pages';
+import type { DrawnPage, Pages } from './pages/pages';
 
 /** Keyed by the text itself, so that a new answer can never get an old one's pages. */
-const laidOut = new LRUCache<string, Pages>({ max: 200 });
+const laidOut = new LRUCache<string, Pages>({ max: 200, ttl: 10 * MINUTE });
 
 async function pagesOf(section: string | string[], size: TextSize): Promise<Pages> {
   // MathJax and the canvas take a second to load, which a process that draws nothing is spared.
   const { layOutPages } = await import('./pages/pages');
   const key = JSON.stringify([size, section]);
-  const pages = laidOut.get(key) ?? layOutPages(section, size);
-  laidOut.set(key, pages);
+  let pages = laidOut.get(key);
+  if (!pages) laidOut.set(key, (pages = layOutPages(section, size)));
   return pages;
 }
 
@@ -26,13 +27,14 @@ export async function answerPage(
   db: Db,
   userId: string,
   { id: questionId, section, size, page }: PageAddress,
-): Promise<{ count: number; png: Buffer }> {
+): Promise<DrawnPage & { pages: Pages }> {
   const answer = await db
     .selectFrom('explanations')
     .select(section)
     .where((where) => where.and({ questionId, userId }))
     .executeTakeFirstOrThrow(() => notAllowed());
   const pages = await pagesOf(answer[section], size);
-  if (page > pages.count) throw new Refusal('not_found', `The last page is ${pages.count}.`);
-  return { count: pages.count, png: await pages.draw(page - 1) };
+  const drawn = await pages.draw(page - 1);
+  if (!drawn) throw new Refusal('not_found', `The last page is ${await pages.count()}.`);
+  return { ...drawn, pages };
 }

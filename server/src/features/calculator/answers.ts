@@ -55,8 +55,8 @@ export function serveAnswers(add: AddRoute<Link>, services: Services, explain: E
   add(calculatorEndpoints.answer, ({ userId }, { params }) => open(userId, params.id));
 
   add(calculatorEndpoints.page, async ({ userId }, { params, reply }) => {
-    const { count, png } = await answerPage(db, userId, params);
-    reply.header('page-count', count);
+    const { isLast, png } = await answerPage(db, userId, params);
+    reply.header('last-page', String(isLast));
     return png;
   });
 

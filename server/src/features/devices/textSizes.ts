@@ -1,6 +1,7 @@
 import type { TextSize } from '@sqo/domain/devices';
 import { sql } from 'kysely';
 import { dateOn, type Clock } from '../../clock';
+import { requireEverOwned } from '../../sync/ownership';
 import type { Writer } from '../../sync/push';
 import { ownQuestion } from '../explanations/reserve';
 
@@ -32,6 +33,7 @@ export async function markApplied(
   questionId: string,
   number: number,
 ): Promise<void> {
+  await requireEverOwned(tx, userId, 'questions', questionId);
   await tx
     .updateTable('answerDisplays')
     .set({ appliedAt: dateOn(clock) })

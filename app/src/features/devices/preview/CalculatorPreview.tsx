@@ -71,8 +71,8 @@ function SizeStatus({ deviceTextSize: size, appliedAt }: AnswerDisplay): ReactEl
   ) : (
     <Banner
       tone="good"
-      title={`Size ${size} is applied`}
-      message={`The calculator took it up on ${dateAndTime(appliedAt)}.`}
+      title={`Size ${size} is applied on the calculator`}
+      message={`Since ${dateAndTime(appliedAt)}.`}
     />
   );
 }

@@ -3,7 +3,7 @@ import { messageOf } from '@sqo/domain/refusals';
 import { useEffect, useState } from 'react';
 import { useAccount, useAccountState } from '../../../session/contexts';
 
-export interface DrawnPage extends Pick<PageAddress, 'size' | 'page'> {
+interface DrawnPage extends Pick<PageAddress, 'size' | 'page'> {
   uri: string;
   count: number;
 }

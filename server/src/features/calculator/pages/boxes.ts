@@ -41,6 +41,21 @@ export function row(boxes: readonly Box[]): Box {
   };
 }
 
+/** One below the other, on the baseline of the first. */
+export function stacked(boxes: readonly Box[]): Box {
+  return {
+    width: Math.max(0, ...boxes.map((box) => box.width)),
+    height: boxes.reduce((sum, box) => sum + box.height, 0),
+    baseline: boxes[0]?.baseline ?? 0,
+    draw(canvas, x, y) {
+      for (const box of boxes) {
+        box.draw(canvas, x, y);
+        y += box.height;
+      }
+    },
+  };
+}
+
 /** Cuts a box into parts of at most this width or height, each time where there is least ink. */
 export function slices(box: Box, side: 'width' | 'height', limit: number): Box[] {
   if (box[side] <= limit + 0.5) return [box];

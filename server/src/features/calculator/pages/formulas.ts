@@ -38,7 +38,10 @@ export function formulaParts(formula: Formula, frame: Frame): FormulaPart[] | nu
   const shrunkEm = fullEm * LEAST_SHRINK;
   const { pieces } =
     (emToFit(whole.pieces) < shrunkEm && engine(formula, frame.width / shrunkEm)) || whole;
-  const em = Math.max(SMALLEST_EM, emToFit(pieces));
+  const lineEm =
+    frame.width / pieces.reduce((sum, piece) => sum + piece.gapBefore + piece.width, 0);
+  const onOneLine = formula.display && lineEm >= shrunkEm;
+  const em = Math.max(SMALLEST_EM, onOneLine ? Math.min(fullEm, lineEm) : emToFit(pieces));
 
   const parts = pieces.flatMap((piece, index) =>
     slices(pieceBox(piece, em), 'width', frame.width).map((box) => ({
@@ -46,8 +49,22 @@ export function formulaParts(formula: Formula, frame: Frame): FormulaPart[] | nu
       gapAfter: (pieces[index + 1]?.gapBefore ?? 0) * em,
     })),
   );
-  const unbroken = row(parts.flatMap((part) => [part.box, blank(part.gapAfter)]));
-  return unbroken.width <= SHORT * frame.width ? [{ box: unbroken, gapAfter: 0 }] : parts;
+  return heldTogether(parts, onOneLine ? frame.width : SHORT * frame.width, frame);
+}
+
+/** Breaks what is wider than `room` where it is loosest: at a space, else at `=`, else at `+`. */
+function heldTogether(parts: FormulaPart[], room: number, frame: Frame): FormulaPart[] {
+  const box = row(parts.flatMap((part) => [part.box, blank(part.gapAfter)]).slice(0, -1));
+  if (box.width <= room + 0.5 || parts.length < 2) {
+    return [{ box, gapAfter: parts.at(-1)?.gapAfter ?? 0 }];
+  }
+  // A written space, such as \quad, is part of the next piece and leaves no gap.
+  const looseness = parts.slice(0, -1).map((part) => part.gapAfter || Infinity);
+  const loosest = Math.max(...looseness);
+  const starts = [0, ...looseness.flatMap((gap, index) => (gap === loosest ? [index + 1] : []))];
+  return starts.flatMap((start, index) =>
+    heldTogether(parts.slice(start, starts[index + 1]), frame.width, frame),
+  );
 }
 
 function pieceBox({ outline, width, height, depth }: OutlinedPiece, em: number): Box {

@@ -7,7 +7,7 @@ import {
   type Table,
 } from '@sqo/domain/reading/blocks';
 import { runsRightToLeft } from '@sqo/domain/reading/direction';
-import { blank, type Box, type Frame, row } from './boxes';
+import { blank, type Box, type Frame, row, stacked } from './boxes';
 import { wrap } from './lines';
 
 /** A line across the frame, or the pixels of space between two. */
@@ -15,22 +15,27 @@ export type Strip = Box | number;
 
 /** Lists within lists stop moving in where less than this many em would be left. */
 const NARROWEST = 8;
+/** A formula of so few lines stays on one page. */
+const LINES_KEPT_TOGETHER = 3;
 const SHARE_BEFORE = { left: 0, center: 0.5, right: 1 };
 
-export function layOutBlocks(blocks: readonly Block[], frame: Frame): Strip[] {
-  return spaced(
-    blocks.map((block) => layOutBlock(block, frame)),
-    frame,
-  );
+/** Each block is laid out only when its strips are asked for. */
+export function layOutBlocks(blocks: readonly Block[], frame: Frame): Iterable<Strip> {
+  return spaced(blocks, layOutBlock, frame);
 }
 
-function spaced(groups: Strip[][], frame: Frame): Strip[] {
-  return groups.flatMap((strips, index) =>
-    index ? [Math.round(frame.fontSize / 3), ...strips] : strips,
-  );
+function* spaced<Part>(
+  parts: readonly Part[],
+  layOut: (part: Part, frame: Frame) => Iterable<Strip>,
+  frame: Frame,
+): Iterable<Strip> {
+  for (const [index, part] of parts.entries()) {
+    if (index) yield Math.round(frame.fontSize / 3);
+    yield* layOut(part, frame);
+  }
 }
 
-function layOutBlock(block: Block, frame: Frame): Strip[] {
+function layOutBlock(block: Block, frame: Frame): Iterable<Strip> {
   switch (block.kind) {
     case 'paragraph':
       return paragraph(block.spans, frame);
@@ -39,15 +44,14 @@ function layOutBlock(block: Block, frame: Frame): Strip[] {
         block.spans.map((span) => ({ ...span, bold: true })),
         frame,
       );
-    case 'math':
-      return wrap([block], frame).map((line) => aligned(line, frame.width, 'center'));
+    case 'math': {
+      const lines = wrap([block], frame).map((line) => aligned(line, frame.width, 'center'));
+      return lines.length <= LINES_KEPT_TOGETHER ? [stacked(lines)] : lines;
+    }
     case 'code':
       return paragraph([{ kind: 'text', text: block.text }], frame);
     case 'list':
-      return spaced(
-        block.items.map((item) => listItem(item, frame)),
-        frame,
-      );
+      return spaced(block.items, listItem, frame);
     case 'quote':
       return listItem({ marker: '“', blocks: block.blocks }, frame);
     case 'table':
@@ -76,22 +80,28 @@ function rule(width: number): Box {
   };
 }
 
-function listItem({ marker, blocks }: ListItem, frame: Frame): Strip[] {
+function* listItem({ marker, blocks }: ListItem, frame: Frame): Iterable<Strip> {
   const rightToLeft = runsRightToLeft(linesOf(blocks).flat());
   const text = rightToLeft ? `\u200f${marker}\u200f` : marker;
   const label = row(wrap([{ kind: 'text', text, bold: true }], frame));
   const margin = Math.ceil(label.width + frame.fontSize / 3);
   const width = frame.width - margin;
   if (width < NARROWEST * frame.fontSize || !blocks.length) {
-    return [label, ...layOutBlocks(blocks, frame)];
+    yield label;
+    yield* layOutBlocks(blocks, frame);
+    return;
   }
-  return layOutBlocks(blocks, { ...frame, width }).map((strip, index) => {
-    if (typeof strip === 'number') return strip;
-    const beside = index ? blank(margin) : aligned(label, margin, rightToLeft ? 'right' : 'left');
+  let beside = aligned(label, margin, rightToLeft ? 'right' : 'left');
+  for (const strip of layOutBlocks(blocks, { ...frame, width })) {
+    if (typeof strip === 'number') {
+      yield strip;
+      continue;
+    }
     // Beside several lines of working, the marker belongs at the top and not on their baseline.
     if (strip.baseline > 2 * frame.fontSize) beside.baseline = strip.baseline;
-    return row(rightToLeft ? [strip, beside] : [beside, strip]);
-  });
+    yield row(rightToLeft ? [strip, beside] : [beside, strip]);
+    beside = blank(margin);
+  }
 }
 
 /** Undefined unless every cell fits on one line, and every row across the frame. */

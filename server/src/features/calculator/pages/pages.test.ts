@@ -6,12 +6,16 @@ import { layOutPages } from './pages';
 const tex = String.raw;
 const SIZES = ['S', 'M', 'L'] as const;
 
+async function firstPage(...section: Parameters<typeof layOutPages>) {
+  return (await layOutPages(...section).draw(0))!.png;
+}
+
 /** How much ink the pages hold, in black pixels, and how far it reaches. */
 async function inkOf(...section: Parameters<typeof layOutPages>) {
   const pages = layOutPages(...section);
   const ink = { amount: 0, left: 320, right: 0, top: 240, bottom: 0 };
-  for (let index = 0; index < pages.count; index++) {
-    const pixels = await sharp(await pages.draw(index))
+  for (let index = 0; index < (await pages.count()); index++) {
+    const pixels = await sharp((await pages.draw(index))!.png)
       .extractChannel(0)
       .raw()
       .toBuffer();
@@ -41,21 +45,34 @@ const AWKWARD = {
 
 describe('calculator pages', () => {
   test('a page is a 320×240 grayscale PNG', async () => {
-    const metadata = await sharp(await layOutPages('Try $x=2$.', 'M').draw(0)).metadata();
+    const metadata = await sharp(await firstPage('Try $x=2$.', 'M')).metadata();
     expect(metadata).toMatchObject({ format: 'png', width: 320, height: 240, channels: 1 });
   });
 
-  test('larger text takes more pages', () => {
+  test('larger text takes more pages', async () => {
     const steps = Array<string>(30).fill('Subtract 3 from both sides: $2x=8$.');
-    const [small, medium, large] = SIZES.map((size) => layOutPages(steps, size).count);
+    const [small, medium, large] = await Promise.all(
+      SIZES.map((size) => layOutPages(steps, size).count()),
+    );
     expect(medium).toBeGreaterThan(small!);
     expect(large).toBeGreaterThan(medium!);
   });
 
   test('an empty section has one page, and no second', async () => {
     const pages = layOutPages([], 'M');
-    expect(pages.count).toBe(1);
-    await expect(pages.draw(1)).rejects.toThrow(RangeError);
+    expect(await pages.count()).toBe(1);
+    expect(await pages.draw(1)).toBeUndefined();
+  });
+
+  test('a formula that nearly fits stays on one line, and a longer one breaks at its equals sign', async () => {
+    expect((await inkOf('$$x^2-5x+6=(x-2)(x-3)$$', 'L')).bottom).toBeLessThan(45);
+    const right = '=(x-200)(x-300)';
+    const [whole, lower] = [
+      await inkOf(`$$x^2-500x+600${right}$$`, 'L'),
+      await inkOf(`$$${right}$$`, 'L'),
+    ];
+    expect(whole.bottom).toBeGreaterThan(45);
+    expect(Math.abs(whole.right - whole.left - (lower.right - lower.left))).toBeLessThan(3);
   });
 
   test.each(Object.entries(AWKWARD))('%s stays clear of every edge', async (_, text) => {
@@ -88,9 +105,7 @@ describe('calculator pages', () => {
         (letter?: string) => `${letter}`,
         (letter?: string) => tex`$\text{${letter}}$`,
       ]) {
-        const [one, other] = [first, second].map((letter) =>
-          layOutPages(write(letter), 'L').draw(0),
-        );
+        const [one, other] = [first, second].map((letter) => firstPage(write(letter), 'L'));
         expect((await one!).equals(await other!)).toBe(false);
       }
     },
@@ -103,7 +118,7 @@ describe('calculator pages', () => {
   });
 
   test('invalid TeX shows its source', async () => {
-    const [invalid, source] = ['$x^$', '`$x^$`'].map((text) => layOutPages(text, 'M').draw(0));
+    const [invalid, source] = ['$x^$', '`$x^$`'].map((text) => firstPage(text, 'M'));
     expect((await invalid!).equals(await source!)).toBe(true);
   });
 });

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { createCanvas } from '@napi-rs/canvas';
 import type { TextSize } from '@sqo/domain/devices';
 import { CALCULATOR_SCREEN } from '@sqo/domain/photos';
@@ -11,26 +12,48 @@ const FONT_SIZES: Record<TextSize, number> = { S: 13, M: 17, L: 22 };
 const MARGIN = 6;
 const { width: WIDTH, height: HEIGHT } = CALCULATOR_SCREEN;
 
-export interface Pages {
-  /** At least 1. */
-  count: number;
-  /** The page as a grayscale PNG the size of the screen. The first is 0. */
-  draw(index: number): Promise<Buffer>;
+export interface DrawnPage {
+  /** Grayscale, and the size of the screen. */
+  png: Buffer;
+  isLast: boolean;
 }
 
-type Page = { line: Box; top: number }[];
+/** Laid out only as far as they are asked for, so a long answer's first page comes as soon as any. */
+export interface Pages {
+  /** At least 1. */
+  count(): Promise<number>;
+  /** The first is 0. Undefined past the last. */
+  draw(index: number): Promise<DrawnPage | undefined>;
+}
+
+interface Page {
+  lines: { line: Box; top: number }[];
+  isLast: boolean;
+  png?: Buffer;
+}
 
 /** Lays out a section of an answer for the calculator: a text, or steps, which it numbers. */
 export function layOutPages(section: string | readonly string[], size: TextSize): Pages {
   const frame = { width: WIDTH - 2 * MARGIN, fontSize: FONT_SIZES[size] };
-  const pages = paginate(layOutBlocks(blocksOf(section), frame), HEIGHT - 2 * MARGIN);
-  const drawn: Buffer[] = [];
+  const coming = paginate(layOutBlocks(blocksOf(section), frame), HEIGHT - 2 * MARGIN);
+  const pages: Page[] = [];
+
+  async function reach(index: number): Promise<void> {
+    while (index >= pages.length && !pages.at(-1)?.isLast) {
+      const next = coming.next();
+      if (next.done) throw new Error('Laying out these pages failed earlier');
+      pages.push(next.value);
+      // Other requests get their turn between two pages.
+      await setImmediate();
+    }
+  }
+
   return {
-    count: pages.length,
+    count: () => reach(Infinity).then(() => pages.length),
     async draw(index) {
+      await reach(index);
       const page = pages[index];
-      if (!page) throw new RangeError(`There is no page ${index} among ${pages.length}`);
-      return (drawn[index] ??= await drawPage(page));
+      return page && { png: (page.png ??= await drawPage(page)), isLast: page.isLast };
     },
   };
 }
@@ -44,8 +67,8 @@ function blocksOf(section: string | readonly string[]): Block[] {
   return [{ kind: 'list', items }];
 }
 
-function paginate(strips: Strip[], height: number): Page[] {
-  const pages: Page[] = [[]];
+function* paginate(strips: Iterable<Strip>, height: number): Generator<Page> {
+  let lines: Page['lines'] = [];
   let top = 0;
   for (const strip of strips) {
     if (typeof strip === 'number') {
@@ -54,14 +77,15 @@ function paginate(strips: Strip[], height: number): Page[] {
     }
     for (const line of slices(strip, 'height', height)) {
       if (top && top + line.height > height) {
-        pages.push([]);
+        yield { lines, isLast: false };
+        lines = [];
         top = 0;
       }
-      pages.at(-1)?.push({ line, top });
+      lines.push({ line, top });
       top += line.height;
     }
   }
-  return pages;
+  yield { lines, isLast: true };
 }
 
 function drawPage(page: Page): Promise<Buffer> {
@@ -69,7 +93,7 @@ function drawPage(page: Page): Promise<Buffer> {
   canvas.fillStyle = 'white';
   canvas.fillRect(0, 0, WIDTH, HEIGHT);
   canvas.fillStyle = 'black';
-  for (const { line, top } of page) line.draw(canvas, MARGIN, MARGIN + top);
+  for (const { line, top } of page.lines) line.draw(canvas, MARGIN, MARGIN + top);
   const { data } = canvas.getImageData(0, 0, WIDTH, HEIGHT);
   return sharp(data, { raw: { width: WIDTH, height: HEIGHT, channels: 4 } })
     .removeAlpha()
