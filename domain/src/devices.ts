@@ -64,8 +64,6 @@ export const deviceCollections = {
   answerDisplays: {} as Collection<AnswerDisplay>,
 };
 
-export const deviceWrites = {};
-
 export interface DeviceEvent {
   type: 'pin_switched';
   deviceId: string;

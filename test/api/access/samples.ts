@@ -12,10 +12,7 @@ export const PUBLIC_ROUTES = [
 ];
 
 /** These answer as if an id had not been given, where all others refuse it. */
-export const PASSING_OVER = [
-  'POST /rooms/catch-up',
-  'POST /claims/:claimId/questions/:id/size-applied',
-];
+export const PASSING_OVER = ['POST /rooms/catch-up'];
 
 const NO_IDS = {};
 const question = { id: '<question>' };

@@ -47,19 +47,31 @@ export function formulaParts(formula: Formula, frame: Frame): FormulaPart[] | nu
     slices(pieceBox(piece, em), 'width', frame.width).map((box) => ({
       box,
       gapAfter: (pieces[index + 1]?.gapBefore ?? 0) * em,
+      looseness: loosenessBefore(pieces[index + 1]),
     })),
   );
   return heldTogether(parts, onOneLine ? frame.width : SHORT * frame.width, frame);
 }
 
+/** A written space, such as \quad, leaves no gap: the piece after it begins blank. */
+function loosenessBefore(piece: OutlinedPiece | undefined): number {
+  if (!piece) return 0;
+  if (piece.gapBefore) return piece.gapBefore;
+  const [left] = new Path2D(piece.outline.glyphs).getBounds();
+  return left > UNITS_PER_EM / 2 ? Infinity : 0;
+}
+
 /** Breaks what is wider than `room` where it is loosest: at a space, else at `=`, else at `+`. */
-function heldTogether(parts: FormulaPart[], room: number, frame: Frame): FormulaPart[] {
+function heldTogether(
+  parts: (FormulaPart & { looseness: number })[],
+  room: number,
+  frame: Frame,
+): FormulaPart[] {
   const box = row(parts.flatMap((part) => [part.box, blank(part.gapAfter)]).slice(0, -1));
   if (box.width <= room + 0.5 || parts.length < 2) {
     return [{ box, gapAfter: parts.at(-1)?.gapAfter ?? 0 }];
   }
-  // A written space, such as \quad, is part of the next piece and leaves no gap.
-  const looseness = parts.slice(0, -1).map((part) => part.gapAfter || Infinity);
+  const looseness = parts.slice(0, -1).map((part) => part.looseness);
   const loosest = Math.max(...looseness);
   const starts = [0, ...looseness.flatMap((gap, index) => (gap === loosest ? [index + 1] : []))];
   return starts.flatMap((start, index) =>
