@@ -51,9 +51,6 @@ export function ExerciseScreen({
 
   const footer = (
     <>
-      {!trying && go.verdict === 'same' && (
-        <VerdictBanner verdict="same" explanation={explanation} />
-      )}
       <ErrorText message={go.error} />
       {go.stage === 'finished' ? onward(go) : <TryActions go={go} explanation={explanation} />}
     </>
@@ -69,6 +66,7 @@ export function ExerciseScreen({
           <Trying explanation={explanation} go={go} onNewHelp={scrollToWork} />
         ) : (
           <>
+            {go.verdict === 'same' && <VerdictBanner verdict="same" explanation={explanation} />}
             {go.typed.trim() ? <Wording title="Your answer" text={go.typed.trim()} /> : null}
             <Concise explanation={explanation} />
             {stepsOpen ? (
