@@ -6,6 +6,7 @@ import { health } from '@sqo/domain/endpoints';
 import { sync } from '@sqo/domain/sync';
 import { DAY } from '@sqo/server/clock';
 import { PHOTOS_PER_DAY } from '@sqo/server/features/uploads/staging';
+import { sweepUploads } from '@sqo/server/features/uploads/feature';
 import { SESSIONS_PER_ACCOUNT } from '@sqo/server/http/sessions';
 import { forgetOldReceipts } from '@sqo/server/sync/receipts';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -110,4 +111,20 @@ test('only the oldest receipts of an account with too many are forgotten', async
     ...writes.slice(0, 2).map(({ id }) => ({ userId: quiet.userId, writeId: id })),
     ...writes.slice(3).map(({ id }) => ({ userId: busy.userId, writeId: id })),
   ]);
+});
+
+test('a sweep works through the files as it lists them, an account at a time', async () => {
+  const users = await times(3, server.addAccount);
+  const steps = [];
+  const media = {
+    async *list() {
+      for (const { userId } of users) {
+        steps.push('list');
+        yield { path: `/u/${userId}/${randomUUID()}.jpg`, modifiedAt: new Date(0) };
+      }
+    },
+    remove: async () => void steps.push('remove'),
+  };
+  await sweepUploads({ ...server.services, media });
+  expect(steps).toEqual(['list', 'list', 'remove', 'list', 'remove', 'remove']);
 });

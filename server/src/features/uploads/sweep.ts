@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { HOUR } from '../../clock';
 import type { Db } from '../../db/connection';
 import type { Tables } from '../../db/tables';
+import type { MediaFile } from '../../photos/mediaFolder';
 import type { Services } from '../../services';
 
 /** Files at `/{folder}/{owner's id}/{record's id}…`, and the tables that those ids belong to. */
@@ -15,6 +16,30 @@ export interface Shelf {
 }
 
 const SHELVED = /^\/\w+\/([\da-f-]{36})\/(?:([\da-f-]{36})\w*\.(?:jpg|png)$)?/;
+
+interface OwnersFiles {
+  ownerId: string;
+  /** Each path, with the id of its record. */
+  files: Map<string, string | undefined>;
+}
+
+/** The files older than `before`, one owner at a time: a school's millions would not fit in memory. */
+async function* byOwner(
+  listed: AsyncIterable<MediaFile>,
+  before: number,
+): AsyncGenerator<OwnersFiles> {
+  let group: OwnersFiles | undefined;
+  for await (const { path, modifiedAt } of listed) {
+    const [, ownerId, recordId] = SHELVED.exec(path) ?? [];
+    if (!ownerId || modifiedAt.getTime() >= before) continue;
+    if (group?.ownerId !== ownerId) {
+      if (group) yield group;
+      group = { ownerId, files: new Map() };
+    }
+    group.files.set(path, recordId);
+  }
+  if (group) yield group;
+}
 
 /**
  * Removes the files that no record names. It keeps those of an owner that the database does not
@@ -31,16 +56,8 @@ export async function sweep(
     return new Set(rows.map((row) => row.id));
   }
 
-  const filesByOwner = new Map<string, Map<string, string | undefined>>();
-  for await (const { path, modifiedAt } of media.list(`/${shelf.folder}`)) {
-    const [, ownerId, recordId] = SHELVED.exec(path) ?? [];
-    const isOld = modifiedAt.getTime() < clock.now() - shelf.graceHours * HOUR;
-    if (!ownerId || !isOld) continue;
-    const files = filesByOwner.get(ownerId) ?? new Map<string, string | undefined>();
-    filesByOwner.set(ownerId, files.set(path, recordId));
-  }
-
-  for (const [ownerId, files] of filesByOwner) {
+  const before = clock.now() - shelf.graceHours * HOUR;
+  for await (const { ownerId, files } of byOwner(media.list(`/${shelf.folder}`), before)) {
     // Records claim their files under the owner's lock, so none does between the look and the removal.
     await db.transaction().execute(async (tx) => {
       const owner =
