@@ -15,7 +15,7 @@ import { study } from './features/study/feature';
 import { uploads } from './features/uploads/feature';
 import { words } from './features/words/feature';
 import { serveHealth } from './http/health';
-import { loggerOptions, type LogStream } from './http/logging';
+import { loggerOptions, RequestLog, type LogStream } from './http/logging';
 import { serveMetrics } from './http/metrics';
 import { registerPlugins } from './http/plugins';
 import { createRouter } from './http/router';
@@ -100,6 +100,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   const { settings } = parts;
   const app = Fastify({
     logger: loggerOptions(settings.LOG_LEVEL, parts.logStream),
+    logController: new RequestLog(),
     trustProxy: settings.TRUST_PROXY,
     requestTimeout: 300_000,
     // Sync and uploads have limits of their own.

@@ -175,6 +175,8 @@ test('with a list of who may sign up, only a listed and confirmed address gets a
   const env = { SIGN_UP_ALLOWED: 'School.example, guest@example.com' };
   const limited = await startTestServer({ site: server.site, env });
   onTestFinished(() => limited.close());
+  // Either server may make the code, and date it by its own clock.
+  limited.clock.set(server.clock.now());
   const signUp = (email) => call('signUp', { email, password: PASSWORD }, limited);
   for (const email of ['a@example.com', 'a@notschool.example', 'school.example@example.com']) {
     await expect(signUp(email)).rejects.toThrow(/listed/);

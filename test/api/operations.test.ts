@@ -15,7 +15,11 @@ const PUBLIC_URL = 'https://study.example.org';
 let site, server;
 beforeAll(async () => {
   site = await openSite();
-  server = await startServerProcess(site, { METRICS_TOKEN, PUBLIC_URL: `${PUBLIC_URL}/` });
+  server = await startServerProcess(site, {
+    METRICS_TOKEN,
+    LOG_LEVEL: 'debug',
+    PUBLIC_URL: `${PUBLIC_URL}/`,
+  });
 });
 afterAll(() => server.kill().then(site.close));
 

@@ -1,7 +1,25 @@
-import type { FastifyServerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+} from 'fastify';
 
 export interface LogStream {
   write(line: string): void;
+}
+
+/** One line for each request, with its outcome, where Fastify would write two. */
+export class RequestLog extends LogController {
+  override incomingRequest(req: FastifyRequest): void {
+    req.log.debug({ req }, 'incoming request');
+  }
+
+  override requestCompleted(err: Error | null, req: FastifyRequest, res: FastifyReply): void {
+    const line = { req, res, responseTime: res.elapsedTime };
+    if (err) req.log.error({ ...line, err }, 'request errored');
+    else req.log.info(line, 'request completed');
+  }
 }
 
 /** JSON lines that hold no secret and nothing that a user wrote. */

@@ -4,7 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import type { Db, Tx } from '../db/connection';
 import { refusalFor } from '../http/errors';
-import { lockUser } from './ownership';
+import { addReceipt } from './receipts';
 
 export interface Writer {
   tx: Tx;
@@ -51,13 +51,8 @@ export function createPush(db: Db, handlers: WriteHandlers, log: FastifyBaseLogg
     if (await handler.shortcut?.(userId, args)) return;
     await db.transaction().execute(async (tx) => {
       const writer = { tx, userId };
-      await (handler.lock ? handler.lock(writer, args) : lockUser(tx, userId));
-      const isNew = await tx
-        .insertInto('receipts')
-        .values({ userId, writeId })
-        .onConflict((conflict) => conflict.doNothing())
-        .returning('writeId')
-        .executeTakeFirst();
+      await handler.lock?.(writer, args);
+      const isNew = await addReceipt(tx, { userId, writeId }, { locksUser: !handler.lock });
       if (isNew) await handler.run(writer, args);
     });
   }

@@ -29,7 +29,8 @@ create table mailed_codes (
   primary key (user_id, purpose)
 );
 
-create table tallies (
+-- Unlogged, so that counting never waits for the disk. A database crash starts the limits afresh.
+create unlogged table tallies (
   key bytea primary key,
   count integer not null,
   expires_at timestamptz not null
