@@ -4,7 +4,7 @@ import { useFlash, useRam } from './memory';
 
 const SOFT_KEYS = 4;
 
-export interface SoftKey {
+interface SoftKey {
   label: string;
   onPress: () => void;
   /** Given where one of the keys stays chosen. */

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useKeypad } from './Keypad';
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   note?: string;
   icon?: LucideIcon;

@@ -47,7 +47,7 @@ window.addEventListener('storage', ({ key }) => {
 interface Ram {
   /** For the line below the screen. */
   notice?: string;
-  /** Counts the syncs, so that a view can load again after each. */
+  /** Counts the times that the queue was sent, so that a view can load again after each. */
   syncs: number;
 }
 

@@ -20,7 +20,7 @@ export type Errand =
 /** An errand keeps the claim under which it was made, and one id however often it is sent. */
 export type Queued = Errand & { id: string; claimId: string };
 
-export interface Picture {
+interface Picture {
   png: Blob;
   isLast: boolean;
 }

@@ -1,11 +1,13 @@
 import { accountEndpoints } from '@sqo/domain/accounts';
 import { deviceEndpoints } from '@sqo/domain/devices';
 import { MINUTE } from '@sqo/server/clock';
+import { handOver } from '@sqo/server/features/accounts/access';
+import { asUser } from '@sqo/server/sync/ownership';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { linkedCalculator, newCalculator, READINGS } from '../support/calculator';
 import { explain } from '../support/explaining';
 import { startTestServer } from '../support/server';
-import { PASSWORD } from '../support/user';
+import { PASSWORD, userAt } from '../support/user';
 
 let server;
 beforeAll(async () => void (server = await startTestServer()));
@@ -77,6 +79,20 @@ describe('linking', () => {
     const next = await server.addAccount();
     await calculator.linkTo(next);
     expect(await devicesOf(next)).toHaveLength(1);
+  });
+
+  test("whoever registered somebody else's address keeps no way in through a calculator", async () => {
+    const { userId, email, ...squatter } = await server.signUp();
+    const calculator = await linkedCalculator(server, squatter);
+    const proveAddress = () =>
+      asUser(server.db, userId, (tx) => handOver(server.services, { tx, userId }, 'a new hash'));
+    await proveAddress();
+    expect(await calculator.sync()).toBeNull();
+
+    const token = await server.services.sessions.start(server.db, userId);
+    await calculator.linkTo(userAt(server.url, { userId, email, token }));
+    await proveAddress();
+    expect(await calculator.sync()).not.toBeNull();
   });
 
   test("another account can touch neither a calculator nor an answer's pages", async () => {

@@ -45,7 +45,7 @@ export function Gauges({ readings, stale }: GaugesProps): ReactElement {
   const { batteryPct, wifiRssi, temperatureC } = readings;
   const gauges = [battery(batteryPct), wifi(wifiRssi), temperature(temperatureC)];
   return (
-    <Row stacks wrap align="flex-start" gap="md">
+    <Row stacks wrap align="flex-start" gap="sm">
       {gauges.map(({ label, value, icon, poor }) => (
         <Stack key={label} gap="none" grow style={styles.gauge}>
           <Text variant="caption" color="muted">
@@ -64,4 +64,4 @@ export function Gauges({ readings, stale }: GaugesProps): ReactElement {
 }
 
 // Wide enough that the columns of several cards line up.
-const styles = StyleSheet.create({ gauge: { minWidth: 92 } });
+const styles = StyleSheet.create({ gauge: { minWidth: 88 } });

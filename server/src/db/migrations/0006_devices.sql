@@ -50,6 +50,15 @@ create index on devices (user_id);
 create trigger track after insert or update or delete on devices
 for each row execute function track_changes('devices', 'id');
 
+-- Whoever registered somebody else's address must not keep a way in through a calculator.
+create function unlink_calculators() returns trigger language plpgsql as $$
+begin
+  delete from devices where user_id = new.id;
+  return null;
+end $$;
+create trigger unlink_calculators after update of email_confirmed_at on users for each row
+when (old.email_confirmed_at is null) execute function unlink_calculators();
+
 create table answer_displays (
   question_id uuid primary key references questions on delete cascade,
   user_id uuid not null references users on delete cascade,
