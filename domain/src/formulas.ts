@@ -13,6 +13,8 @@ export interface FormulaPiece {
   /** How far it reaches below the baseline. */
   depth: number;
   gapBefore: number;
+  /** It begins inside brackets, which is a poor place for a break. */
+  inBrackets: boolean;
 }
 
 export interface TypesetFormula {

@@ -18,6 +18,8 @@ const MAX_SIDE_EM = 200;
 const MAX_AREA_EM = 4000;
 /** With the font's own ratio of ex to em, labels come out at the size of the math. */
 const METRICS = { em: 16, ex: 16 * MathFont.defaultParams.x_height };
+/** Round and square ones, by their code in hexadecimal. */
+const BRACKETS: Record<string, number> = { '28': 1, '29': -1, '5B': 1, '5D': -1 };
 
 export interface OutlinedPiece extends Omit<FormulaPiece, 'svg'> {
   outline: Outline;
@@ -99,6 +101,7 @@ function keepWordsWhole(root: MmlNode): void {
 function piecesOf(container: LiteElement): OutlinedPiece[] {
   const pieces: OutlinedPiece[] = [];
   let gapBefore = 0;
+  let openBrackets = 0;
   for (const element of container.children) {
     if (!(element instanceof LiteElement)) continue;
     if (element.kind !== 'svg') {
@@ -116,8 +119,11 @@ function piecesOf(container: LiteElement): OutlinedPiece[] {
       height,
       depth: top + height,
       gapBefore,
+      inBrackets: openBrackets > 0,
     });
     gapBefore = 0;
+    for (const glyph of adaptor.tags(element, 'path'))
+      openBrackets += BRACKETS[String(adaptor.getAttribute(glyph, 'data-c'))] ?? 0;
   }
   return pieces;
 }

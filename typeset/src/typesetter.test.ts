@@ -38,6 +38,11 @@ describe('the typesetter', () => {
     }
   });
 
+  test('marks the pieces that begin inside brackets', async () => {
+    const { pieces } = (await typeset('2(x-1)+[y-3]=4'))!;
+    expect(pieces.map((piece) => piece.inBrackets)).toEqual([false, true, false, true, false]);
+  });
+
   test('measures how far a formula reaches below the baseline', async () => {
     const depth = async (source: string, display = false) =>
       (await typeset(source, display))!.pieces[0]!.depth;

@@ -5,7 +5,7 @@ import { PieceDrawing } from './PieceDrawing';
 
 /** iOS stands an inline view this far above the foot of its line, and not on the baseline. */
 const IOS_INLINE_FOOT = 3;
-/** In points. A formula within this width is never broken. */
+/** In points. A formula, or a bracket in one, within this width is never broken. */
 const SHORT = 150;
 
 interface InlineFormulaProps {
@@ -30,7 +30,7 @@ export function InlineFormula({
   // A phone reads the label of the whole sentence instead.
   const label = Platform.OS === 'web' && spoken && ({ role: 'img', 'aria-label': spoken } as const);
 
-  const boxes = widthOf(pieces) * em <= SHORT ? [pieces] : pieces.map((piece) => [piece]);
+  const boxes = boxesOf(pieces, SHORT / em);
 
   return boxes.map((box, index) => {
     const width = (widthOf(box) + (boxes[index + 1]?.[0]?.gapBefore ?? 0)) * em;
@@ -54,6 +54,16 @@ export function InlineFormula({
       </View>
     );
   });
+}
+
+function boxesOf(pieces: FormulaPiece[], widest: number): FormulaPiece[][] {
+  if (widthOf(pieces) <= widest) return [pieces];
+  const terms: FormulaPiece[][] = [];
+  for (const piece of pieces) {
+    if (piece.inBrackets) terms.at(-1)?.push(piece);
+    else terms.push([piece]);
+  }
+  return terms.flatMap((term) => (widthOf(term) <= widest ? [term] : term.map((piece) => [piece])));
 }
 
 function widthOf(pieces: FormulaPiece[]): number {
