@@ -96,14 +96,18 @@ export function standingOf(
     : { id, courseId, retired, latest, dueAt: reviewedAt + waitDays * DAY };
 }
 
-/** Every question that can be practised, retired ones too. */
-export function scheduleOf({ questions, explanations, reviewLogs }: StudyTables): Standing[] {
+/** Every question that can be practised, retired ones too. `ids` limits it to those. */
+export function scheduleOf(
+  { questions, explanations, reviewLogs }: StudyTables,
+  ids: Iterable<string> = explanations.keys(),
+): Standing[] {
   const schedule: Standing[] = [];
-  explanations.forEach((explanation, id) => {
+  for (const id of ids) {
     const question = questions.get(id);
-    if (question && canPractise(question, explanation))
+    const explanation = explanations.get(id);
+    if (question && explanation && canPractise(question, explanation))
       schedule.push(standingOf(question, explanation, reviewLogs.get(id)));
-  });
+  }
   return schedule;
 }
 

@@ -65,7 +65,7 @@ test('after a restore, a phone refetches, keeps its outbox, and resends what the
   await phone.settle();
   const fresh = await user.fetchAll();
   expect(phone.state).toMatchObject({ lacking: 0, outbox: [] });
-  expect(phone.state.tables).toEqual(fresh);
+  expect(phone.tables).toEqual(fresh);
   expect([fresh.words.size, fresh.notes.size]).toEqual([20, 1]);
   expect(fresh.questions.get(old).typedText).toBe('Edited later');
   expect(fresh.questions.get(takenHere).courseId).toBe(courseId);

@@ -8,6 +8,7 @@ import type { Pace } from '@sqo/app/data/pace';
 import type { AccountState } from '@sqo/app/data/state';
 import { accountEndpoints, type Session } from '@sqo/domain/accounts';
 import { questionImagePath } from '@sqo/domain/questions';
+import type { Tables } from '@sqo/domain/sync';
 import WebSocket from 'ws';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
 import { PASSWORD } from './user';
@@ -79,6 +80,12 @@ export class TestPhone {
 
   get state(): AccountState {
     return this.account.store.getState();
+  }
+
+  /** What it shows, as plain maps to compare with a fresh fetch. */
+  get tables(): Tables {
+    const tables = Object.entries<Iterable<[string, unknown]>>(this.state.tables);
+    return Object.fromEntries(tables.map(([name, rows]) => [name, new Map(rows)])) as Tables;
   }
 
   /** Starts the app afresh, from what the keychain and the disk hold. */

@@ -3,6 +3,7 @@ import type { FormerRow } from './formerRows';
 import type { RecordStorage } from './host';
 import type { OutboxEntry } from './outbox';
 import type { AnyTables } from './state';
+import { Table } from './table';
 
 export interface Position {
   id: 'position';
@@ -52,7 +53,7 @@ async function readTable(
   const table = new Map<string, unknown>();
   for (const row of JSON.parse(`[${(await records.read(name)).join()}]`) as AnyRow[])
     table.set(row.id, row);
-  return [name, table];
+  return [name, new Table(table)];
 }
 
 /** The local database, mirrored in memory. A table that changes is replaced, never altered. */
@@ -77,7 +78,7 @@ export async function openLedger(
     const before = contents();
     const changed: typeof tables = {};
     for (const { collection, id, row } of edits) {
-      const table = (changed[collection] ??= new Map(tables[collection]));
+      const table = (changed[collection] ??= new Table(tables[collection]));
       if (row) table.set(id, row);
       else table.delete(id);
     }

@@ -24,7 +24,7 @@ export interface PhotoCache {
   forget(imagePath: string): Promise<void>;
 }
 
-function fileName(path: string): string {
+export function fileName(path: string): string {
   return path.slice(1).replace(/[^\w.-]/g, '_');
 }
 

@@ -5,8 +5,9 @@ import {
   type AnyRow,
   type CollectionName,
 } from '@sqo/domain/sync';
+import type { FormerRow } from './formerRows';
 import type { Contents, Edit } from './ledger';
-import { photoOf } from './outbox';
+import { photoOf, type OutboxEntry } from './outbox';
 import type { PhotoCache } from './photoCache';
 
 /** Keeps a thumbnail for every row that has a photo, and no picture that nothing names. */
@@ -17,11 +18,7 @@ export interface PhotoUpkeep {
 }
 
 const PICTURED = COLLECTION_NAMES.filter((name) => 'imagePath' in collectionNamed(name));
-
-function pathInRow(collection: CollectionName, row: AnyRow | undefined): string[] {
-  const path = row && collectionNamed(collection).imagePath?.(row);
-  return path ? [path] : [];
-}
+const NAMING: (keyof Contents)[] = [...PICTURED, 'outbox', 'former'];
 
 export function createPhotoUpkeep(
   photos: PhotoCache,
@@ -33,36 +30,42 @@ export function createPhotoUpkeep(
   let fetching = false;
 
   /** The photo that one record names, if any. */
-  function pathIn(contents: Contents, { collection, id }: Omit<Edit, 'row'>): string[] {
-    const entry = collection === 'outbox' && contents.outbox.get(id);
-    const photo = entry && photoOf(entry, userId);
-    if (photo) return [photo.path];
-    const former = collection === 'former' && contents.former.get(id);
-    if (former) return pathInRow(former.collection, former.row);
-    const name = PICTURED.find((pictured) => pictured === collection);
-    return name ? pathInRow(name, contents[name].get(id)) : [];
+  function pathOf(collection: keyof Contents, record: AnyRow): string | null | undefined {
+    if (collection === 'outbox') return photoOf(record as OutboxEntry, userId)?.path;
+    if (collection !== 'former')
+      return collectionNamed(collection as CollectionName).imagePath?.(record);
+    const former = record as FormerRow;
+    return pathOf(former.collection, former.row);
+  }
+
+  function pathsEdited(contents: Contents, edits: Edit[], collections = NAMING): string[] {
+    return edits.flatMap(({ collection, id }) => {
+      const name = collections.find((naming) => naming === collection);
+      const record = name && contents[name].get(id);
+      return (record && pathOf(name, record)) ?? [];
+    });
   }
 
   function pathsIn(collections: (keyof Contents)[]): string[] {
-    const contents = current();
-    return collections.flatMap((collection) =>
-      [...contents[collection].keys()].flatMap((id) => pathIn(contents, { collection, id })),
-    );
+    const paths: string[] = [];
+    for (const name of collections) {
+      for (const record of current()[name].values()) {
+        const path = pathOf(name, record);
+        if (path) paths.push(path);
+      }
+    }
+    return paths;
   }
 
   return {
     follow(edits, before) {
-      const confirmed = edits.filter(
-        ({ collection }) => collection !== 'outbox' && collection !== 'former',
-      );
-      for (const path of confirmed.flatMap((edit) => pathIn(current(), edit))) wanted.add(path);
+      for (const path of pathsEdited(current(), edits, PICTURED)) wanted.add(path);
 
-      const released = edits.flatMap((edit) =>
-        pathIn(current(), edit).length ? [] : pathIn(before, edit),
-      );
-      if (!released.length) return;
-      const named = new Set(pathsIn([...PICTURED, 'outbox', 'former']));
-      for (const path of released.filter((path) => !named.has(path))) {
+      const released = new Set(pathsEdited(before, edits));
+      // Most often a photo only passes from the outbox to its row, which needs no look at the rest.
+      for (const path of pathsEdited(current(), edits)) released.delete(path);
+      if (released.size) for (const path of pathsIn(NAMING)) released.delete(path);
+      for (const path of released) {
         wanted.delete(path);
         void photos.forget(path);
       }

@@ -8,6 +8,7 @@ import {
 } from '@sqo/domain/sync';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { OutboxEntry } from './outbox';
+import { Table } from './table';
 
 export type ShownTables = { readonly [Name in CollectionName]: ReadonlyMap<string, RowOf<Name>> };
 
@@ -60,7 +61,7 @@ export function replay(
 ): ShownTables {
   const copies: Partial<AnyTables> = {};
   const draft = new Proxy(confirmed, {
-    get: (_, name: CollectionName) => (copies[name] ??= new Map(confirmed[name])),
+    get: (_, name: CollectionName) => (copies[name] ??= new Table(confirmed[name])),
   });
   for (const { type, args } of outbox) ruleOf(type).apply(args, draft as Tables, userId);
   return tablesOf((name) => copies[name] ?? confirmed[name]) as Tables;

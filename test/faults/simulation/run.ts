@@ -99,7 +99,7 @@ export async function simulate(server, seed, photo, inspect) {
       await inspect({
         user,
         promises: promised.get(user.userId),
-        shown: phones.map((phone) => phone.state),
+        shown: phones.map((phone) => ({ ...phone.state, tables: phone.tables })),
       });
     }
   } finally {

@@ -8,24 +8,31 @@ import {
   type StudyTables,
 } from '@sqo/domain/schedule';
 import { useMemo } from 'react';
-import { useAccountState } from '../../session/contexts';
+import type { AccountStore } from '../../data/state';
+import { Table } from '../../data/table';
+import { useAccount, useAccountState } from '../../session/contexts';
 
-/** One pass over the account serves the due count and every course's chart. */
-const latest = new WeakMap<StudyTables['questions'], StudyTables & { schedule: Standing[] }>();
+const STUDIED = ['questions', 'explanations', 'reviewLogs'] as const;
 
-function sharedSchedule({ questions, explanations, reviewLogs }: StudyTables): Standing[] {
-  const known = latest.get(questions);
-  if (known?.explanations === explanations && known.reviewLogs === reviewLogs)
-    return known.schedule;
-  const tables = { questions, explanations, reviewLogs };
-  const schedule = scheduleOf(tables);
-  latest.set(questions, { ...tables, schedule });
+/** One schedule serves the due count and every course's chart, and is redone only where it changes. */
+const latest = new WeakMap<AccountStore, { tables: StudyTables; schedule: Standing[] }>();
+
+function sharedSchedule(store: AccountStore, tables: StudyTables): Standing[] {
+  const known = latest.get(store) ?? { tables, schedule: scheduleOf(tables) };
+  const changed = new Set(
+    STUDIED.flatMap((name) => Table.differences<unknown>(known.tables[name], tables[name])),
+  );
+  const schedule = changed.size
+    ? known.schedule.filter(({ id }) => !changed.has(id)).concat(scheduleOf(tables, changed))
+    : known.schedule;
+  latest.set(store, { tables, schedule });
   return schedule;
 }
 
 /** Of one course, or of the whole account. */
 export function useSchedule(courseId?: string): Standing[] {
-  const schedule = useAccountState((state) => sharedSchedule(state.tables));
+  const { store } = useAccount();
+  const schedule = useAccountState((state) => sharedSchedule(store, state.tables));
   return useMemo(
     () => (courseId ? schedule.filter((standing) => standing.courseId === courseId) : schedule),
     [schedule, courseId],

@@ -43,16 +43,16 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
         items={itemsOf('status', STATUS_BADGES)}
         onClear={() => change({ status: undefined })}
       />
-      <FilterMenu
-        name="Source"
-        items={itemsOf('source', SOURCES)}
-        onClear={() => change({ source: undefined })}
-      />
       <Chip
         kind="checkbox"
         label="Has explanation"
         selected={filters.hasExplanation}
         onPress={() => change({ hasExplanation: filters.hasExplanation ? undefined : true })}
+      />
+      <FilterMenu
+        name="Source"
+        items={itemsOf('source', SOURCES)}
+        onClear={() => change({ source: undefined })}
       />
     </ChipRow>
   );

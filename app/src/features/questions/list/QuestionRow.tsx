@@ -46,6 +46,7 @@ export const QuestionRow = memo(function QuestionRow({
   const words =
     question.correctedText || question.typedText || question.readAs || question.recognisedText;
   const date = dayName(question.createdAt);
+  const fromCalculator = question.source === 'calculator';
   const choosing = selected !== undefined;
   const toggle = onToggle && (() => onToggle(id));
   return (
@@ -54,7 +55,12 @@ export const QuestionRow = memo(function QuestionRow({
       selected={selected}
       onPress={choosing ? toggle : () => navigation.navigate('Question', { id })}
       onLongPress={toggle}
-      leading={<Thumbnail uri={uri ?? undefined} icon={imagePath ? ImageIcon : PencilLine} />}
+      leading={
+        <Thumbnail
+          uri={uri ?? undefined}
+          icon={imagePath ? ImageIcon : fromCalculator ? Calculator : PencilLine}
+        />
+      }
       action={
         unsent?.failure &&
         !choosing && <Button label="Retry" variant="quiet" onPress={() => retry.run(unsent.id)} />
@@ -74,7 +80,7 @@ export const QuestionRow = memo(function QuestionRow({
           <CourseLabel id={question.courseId} detail={date} />
         )}
         <StatusBadge question={question} />
-        {question.source === 'calculator' && <Badge icon={Calculator} label="Calculator" />}
+        {fromCalculator && <Badge icon={Calculator} label="Calculator" />}
         {unsent && unsent.type !== 'question.create' && <PendingBadge lane={id} />}
       </Row>
       <ErrorText message={retry.error} />

@@ -1,9 +1,9 @@
 import type { Note } from '@sqo/domain/courses';
 import type { Question } from '@sqo/domain/questions';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
-import { createSearch, type Filters } from '../../../data/search';
-import { useAccountState } from '../../../session/contexts';
+import { createSearch, type Filters, type Searched } from '../../../data/search';
+import type { AccountState } from '../../../data/state';
+import { useStateInFocus } from './useStateInFocus';
 
 interface Searching {
   query: string;
@@ -12,20 +12,17 @@ interface Searching {
   setFilters: (filters: Filters) => void;
   /** Whether a query or a filter is in force. */
   narrowed: boolean;
-  questions: Question[];
+  questions: readonly Question[];
   /** The questions, and after them the notes that match. */
   found: (Question | Note)[];
 }
 
+function searched({ tables: { questions, explanations, courses, notes } }: AccountState): Searched {
+  return { questions, explanations, courses, notes };
+}
+
 export function useSearch(): Searching {
-  const tables = useAccountState(
-    useShallow(({ tables: { questions, explanations, courses, notes } }) => ({
-      questions,
-      explanations,
-      courses,
-      notes,
-    })),
-  );
+  const tables = useStateInFocus(searched);
   const [search] = useState(createSearch);
   useEffect(() => search.prepare(tables), [search, tables]);
 
