@@ -69,18 +69,22 @@ export async function openAccount({
       if (live === store.getState().live) return;
       store.setState({ live });
       // On opening, to catch up. On closing, to learn whether the server or the session is gone.
-      sync.soon();
+      refresh();
     },
   });
-  const chat = createChat({ api, ledger, events });
+  const chat = createChat({ api, ledger, events, pace });
   const sync = createSync(
     { userId, api, store, replica, photos, beforeSettling: chat.confirm },
     pace,
     () => {
-      chat.afterSync();
+      chat.afterSync(store.getState().live);
       fetchThumbnails();
     },
   );
+  function refresh(): void {
+    chat.doubt();
+    sync.soon();
+  }
   events.listen((event) => event.type === 'changed' && sync.soon());
   const unwatch = network.watch(serverUrl, (connected) => {
     sync.setConnected(connected);
@@ -95,7 +99,7 @@ export async function openAccount({
     api,
     photos,
     chat,
-    sync,
+    sync: { ...sync, soon: refresh },
     newId,
     onEvent: events.listen,
     close(then) {

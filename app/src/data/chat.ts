@@ -6,11 +6,13 @@ import { earlierEdits, liveEdits, newsEdits, pruningEdits, readEdits, startOf } 
 import type { Events } from './events';
 import type { Edit, Ledger } from './ledger';
 import type { OutboxEntry } from './outbox';
+import type { Pace } from './pace';
 
 interface ChatParts {
   api: Api;
   ledger: Ledger;
   events: Events;
+  pace: Pace;
 }
 
 /** Keeps the messages of the account's rooms, which the feed does not carry. */
@@ -25,8 +27,10 @@ export interface Chat {
   markRead(roomId: string): void;
   /** Fetches the messages that these accepted writes made. */
   confirm: (accepted: OutboxEntry[]) => Promise<void>;
-  /** Called after each sync. */
-  afterSync(): void;
+  /** Catches up, unless the socket has brought all the news since the last time. */
+  afterSync(live: boolean): void;
+  /** Says that the socket may have missed something. */
+  doubt(): void;
 }
 
 /** For work that the next sync does again if it fails. */
@@ -34,18 +38,20 @@ function unattended(work: Promise<unknown>): void {
   work.catch(() => {});
 }
 
-export function createChat({ api, ledger, events }: ChatParts): Chat {
+export function createChat({ api, ledger, events, pace }: ChatParts): Chat {
   const stored = (): Tables => ledger.contents() as unknown as Tables;
   const change = (plan: (tables: Tables) => Edit[]): Promise<void> =>
     ledger.change(() => plan(stored()));
   const openRooms = new Set<string>();
   let requests: Promise<unknown> = Promise.resolve();
   let nextCatchUp: Promise<void> | undefined;
+  let caughtUp: { rooms: Tables['rooms']; at: number } | undefined;
+  const doubt = (): void => (caughtUp = undefined);
 
   /** Requests take turns, so no late page can bring back a message that a catch-up has dropped. */
   function inTurn(request: () => Promise<void>): Promise<void> {
     const turn = requests.then(request);
-    requests = turn.catch(() => {});
+    requests = turn.catch(doubt);
     return turn;
   }
 
@@ -53,6 +59,7 @@ export function createChat({ api, ledger, events }: ChatParts): Chat {
     nextCatchUp = undefined;
     await change((tables) => pruningEdits(tables, (id) => openRooms.has(id)));
     const { rooms: joined, channels } = stored();
+    caughtUp = { rooms: joined, at: Date.now() };
     if (!joined.size) return;
     const rooms = [...joined.keys()].map((id) => {
       const { number, read, roster } = channels.get(id) ?? {};
@@ -78,7 +85,7 @@ export function createChat({ api, ledger, events }: ChatParts): Chat {
   }
 
   events.listen((event) => {
-    if (event.type === 'room_message') unattended(hear(event.message));
+    if (event.type === 'room_message') hear(event.message).catch(doubt);
     if (event.type === 'room_changed') unattended(catchUp());
   });
 
@@ -103,8 +110,13 @@ export function createChat({ api, ledger, events }: ChatParts): Chat {
         unattended(catchUp());
       };
     },
-    markRead: (roomId) => unattended(change((tables) => readEdits(tables, roomId))),
+    markRead: (roomId) => unattended(change((tables) => readEdits(tables, roomId)).then(doubt)),
     confirm: (accepted) => (accepted.some(isYetToShow) ? catchUp() : Promise.resolve()),
-    afterSync: () => unattended(catchUp()),
+    afterSync(live) {
+      const isCurrent =
+        caughtUp?.rooms === stored().rooms && Math.abs(Date.now() - caughtUp.at) < pace.idleMs;
+      if (!live || !isCurrent) unattended(catchUp());
+    },
+    doubt,
   };
 }
