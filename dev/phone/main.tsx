@@ -10,21 +10,13 @@ const name = address.get('name') ?? 'a';
 const textScale = Number(address.get('textScale'));
 if (textScale > 0) switches.setState({ textScale });
 
-const phone = {
+window.phone = {
   platform: browserPlatform(name),
   notices,
-  setOffline: (offline: boolean) => setOffline(name, offline),
+  setOffline: (offline) => setOffline(name, offline),
 };
-
-declare global {
-  interface Window {
-    /** For tests and the browser's console. */
-    phone: typeof phone;
-  }
-}
-window.phone = phone;
 
 applyLook();
 createRoot(document.getElementById('root') as HTMLElement).render(
-  <App platform={phone.platform} />,
+  <App platform={window.phone.platform} />,
 );

@@ -1,7 +1,7 @@
 import type { AccountStorage, Network, Storage } from '@sqo/app/data/host';
 import { photoForm } from './user';
 
-interface Kept {
+export interface Kept {
   records: Map<string, Map<string, string>>;
   files: Map<string, Buffer>;
 }
