@@ -91,6 +91,9 @@ export function punctuated(
     if (span.kind === 'text')
       return { ...span, text: span.text.slice(markAfter(index - 1).length) };
     const mark = markAfter(index);
-    return mark ? { ...span, tex: `${span.tex}\\text{${mark}}`, source: span.source + mark } : span;
+    if (!mark) return span;
+    // TeX leaves a thin space after a sized bracket.
+    const closer = /\\right\s*\\?[)\]}|]\s*$/.test(span.tex) ? '\\!' : '';
+    return { ...span, tex: `${span.tex}${closer}\\text{${mark}}`, source: span.source + mark };
   });
 }

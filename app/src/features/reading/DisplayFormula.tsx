@@ -1,7 +1,8 @@
-import type { TypesetFormula } from '@sqo/domain/formulas';
+import type { FormulaPiece, TypesetFormula } from '@sqo/domain/formulas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../ui/theme';
+import { phrasesOf } from './phrases';
 import { PieceDrawing } from './PieceDrawing';
 import { Sideways } from './Sideways';
 
@@ -28,6 +29,18 @@ export function DisplayFormula({
   const scrolls = widest * fullEm * LEAST_SHRINK > room;
   const em = scrolls ? fullEm : Math.min(fullEm, room / widest);
 
+  function draw(piece: FormulaPiece, key: number): ReactElement {
+    // In boxes that are even about the axis, centred pieces share a baseline.
+    const aboveAxis = (piece.height - piece.depth - AXIS) * em;
+    const half = Math.max(aboveAxis, (piece.depth + AXIS) * em);
+    const box = { width: piece.width * em, height: 2 * half, marginLeft: piece.gapBefore * em };
+    return (
+      <View key={key} style={box}>
+        <PieceDrawing piece={piece} em={em} color={color} top={half - aboveAxis} />
+      </View>
+    );
+  }
+
   const lines = (
     <View
       accessible
@@ -35,17 +48,11 @@ export function DisplayFormula({
       aria-label={formula.spoken}
       style={[styles.lines, scrolls ? { width: Math.ceil(widest * em) } : styles.centred]}
     >
-      {formula.pieces.map((piece, index) => {
-        // In boxes that are even about the axis, centred pieces share a baseline.
-        const aboveAxis = (piece.height - piece.depth - AXIS) * em;
-        const half = Math.max(aboveAxis, (piece.depth + AXIS) * em);
-        const box = { width: piece.width * em, height: 2 * half, marginLeft: piece.gapBefore * em };
-        return (
-          <View key={index} style={box}>
-            <PieceDrawing piece={piece} em={em} color={color} top={half - aboveAxis} />
-          </View>
-        );
-      })}
+      {phrasesOf(formula.pieces, room / em).map((phrase, index) => (
+        <View key={index} style={styles.phrase}>
+          {phrase.map(draw)}
+        </View>
+      ))}
     </View>
   );
   return scrolls ? <Sideways>{lines}</Sideways> : lines;
@@ -59,5 +66,6 @@ const styles = StyleSheet.create({
     rowGap: space.sm,
     paddingVertical: space.xs,
   },
+  phrase: { flexDirection: 'row', alignItems: 'center' },
   centred: { justifyContent: 'center' },
 });

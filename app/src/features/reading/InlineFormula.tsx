@@ -1,17 +1,19 @@
-import type { FormulaPiece, TypesetFormula } from '@sqo/domain/formulas';
+import type { TypesetFormula } from '@sqo/domain/formulas';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
+import { phrasesOf, widthOf } from './phrases';
 import { PieceDrawing } from './PieceDrawing';
 
 /** iOS stands an inline view this far above the foot of its line, and not on the baseline. */
 const IOS_INLINE_FOOT = 3;
-/** In points. A formula, or a bracket in one, within this width is never broken. */
+/** In points. A formula within this width is never broken. */
 const SHORT = 150;
 
 interface InlineFormulaProps {
   formula: TypesetFormula;
   em: number;
   color: string;
+  room: number;
   /** From the sentence's baseline to the foot of its line. */
   roomBelow: number;
 }
@@ -24,13 +26,15 @@ export function InlineFormula({
   formula: { pieces, spoken },
   em,
   color,
+  room,
   roomBelow,
 }: InlineFormulaProps): ReactElement[] {
   const top = Platform.OS === 'ios' ? IOS_INLINE_FOOT - roomBelow : 0;
   // A phone reads the label of the whole sentence instead.
   const label = Platform.OS === 'web' && spoken && ({ role: 'img', 'aria-label': spoken } as const);
 
-  const boxes = boxesOf(pieces, SHORT / em);
+  const boxes =
+    widthOf(pieces) * em <= Math.min(SHORT, room) ? [pieces] : phrasesOf(pieces, room / em);
 
   return boxes.map((box, index) => {
     const width = (widthOf(box) + (boxes[index + 1]?.[0]?.gapBefore ?? 0)) * em;
@@ -54,18 +58,4 @@ export function InlineFormula({
       </View>
     );
   });
-}
-
-function boxesOf(pieces: FormulaPiece[], widest: number): FormulaPiece[][] {
-  if (widthOf(pieces) <= widest) return [pieces];
-  const terms: FormulaPiece[][] = [];
-  for (const piece of pieces) {
-    if (piece.inBrackets) terms.at(-1)?.push(piece);
-    else terms.push([piece]);
-  }
-  return terms.flatMap((term) => (widthOf(term) <= widest ? [term] : term.map((piece) => [piece])));
-}
-
-function widthOf(pieces: FormulaPiece[]): number {
-  return pieces.reduce((sum, piece, index) => sum + piece.width + (index && piece.gapBefore), 0);
 }

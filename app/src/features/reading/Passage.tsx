@@ -6,6 +6,7 @@ import { useTextScale } from '../../ui/textScale';
 import { space, typeScale, useTheme } from '../../ui/theme';
 import { DisplayFormula } from './DisplayFormula';
 import { lineFor, MATH_SCALE } from './mathSize';
+import { phrasesOf, roomFor } from './phrases';
 import { Sentence, type SentenceStyle, TALLEST_LINE } from './Sentence';
 import { useFormulas } from './useFormulas';
 
@@ -40,10 +41,10 @@ export function Passage({ spans: written, compact, ...style }: PassageProps): Re
 
   const widest = Math.max(
     ...formulas
-      .flatMap((formula) => typeset(formula)?.pieces ?? [])
-      .map((piece) => piece.width * em),
+      .flatMap((formula) => phrasesOf(typeset(formula)?.pieces ?? []))
+      .map((phrase) => roomFor(phrase) * em),
   );
-  // A chat bubble is only as wide as its content, so a width is a limit only where a piece overflows.
+  // A chat bubble is only as wide as its content, so a width is a limit only where a phrase overflows.
   const measure = (width: number): void => setRoom(width && widest > width + 1 ? width : Infinity);
 
   return (

@@ -77,6 +77,7 @@ export function Sentence({ spans, typeset, room, ...style }: SentenceProps): Rea
               formula={formula}
               em={scaleOf(formula) * drawnSize}
               color={colors[color]}
+              room={room}
               roomBelow={roomBelowBaseline(leading * drawnSize, drawnSize)}
             />
             {after}
