@@ -1,10 +1,19 @@
-import type { Network, PhotoFolder, RecordStorage, Storage } from '@sqo/app/data/host';
-import { deleteDB, openDB, unwrap, type DBSchema, type IDBPDatabase } from 'idb';
+import type {
+  Network,
+  PhotoFolder,
+  RecordStorage,
+  Storage,
+  StoredRecord,
+} from '@sqo/app/data/host';
+import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
 import { download } from './download';
 import { fileAt } from './pictures';
 
+/** JSON by id. Reading an entry costs IndexedDB more than its bytes do, so records share entries. */
+type Bundle = Map<string, string>;
+
 interface Schema extends DBSchema {
-  records: { key: [collection: string, id: string]; value: string };
+  records: { key: [collection: string, idEnding: string]; value: Bundle };
   photos: { key: string; value: Blob };
 }
 type Database = IDBPDatabase<Schema>;
@@ -35,30 +44,33 @@ export function browserStorage(phoneName: string, network: Network): Storage {
   };
 }
 
-/** Resolves once on disk. The bare store spares a promise and two listeners for each record. */
-async function write(
-  database: Database,
-  storeName: 'records' | 'photos',
-  change: (store: IDBObjectStore) => void,
-): Promise<void> {
-  const transaction = database.transaction(storeName, 'readwrite', { durability: 'strict' });
-  change(unwrap(transaction).objectStore(storeName));
-  transaction.commit();
-  await transaction.done;
-}
+const ON_DISK = { durability: 'strict' } as const;
 
 function recordsIn(database: Database): RecordStorage {
   return {
-    // An array sorts after every string, so this range holds all ids.
-    read: (collection) =>
-      database.getAll('records', IDBKeyRange.bound([collection], [collection, []])),
-    commit: (records) =>
-      write(database, 'records', (store) => {
-        for (const { collection, id, json } of records) {
-          if (json === null) store.delete([collection, id]);
-          else store.put(json, [collection, id]);
+    async read(collection) {
+      // An array sorts after every string, so this range holds all endings.
+      const range = IDBKeyRange.bound([collection], [collection, []]);
+      return (await database.getAll('records', range)).flatMap((bundle) => [...bundle.values()]);
+    },
+    async commit(records) {
+      const byBundle = new Map<string, StoredRecord[]>();
+      for (const record of records) {
+        const key = JSON.stringify([record.collection, record.id.slice(-2)]);
+        byBundle.set(key, [...(byBundle.get(key) ?? []), record]);
+      }
+      const { store, done } = database.transaction('records', 'readwrite', ON_DISK);
+      const stored = [...byBundle].map(async ([name, changes]) => {
+        const key = JSON.parse(name) as Schema['records']['key'];
+        const bundle = (await store.get(key)) ?? new Map<string, string>();
+        for (const { id, json } of changes) {
+          if (json === null) bundle.delete(id);
+          else bundle.set(id, json);
         }
-      }),
+        await (bundle.size ? store.put(bundle, key) : store.delete(key));
+      });
+      await Promise.all([...stored, done]);
+    },
   };
 }
 
@@ -67,7 +79,8 @@ function photosIn(database: Database, network: Network): PhotoFolder {
   const addresses = new Map<string, string>();
 
   async function replace(name: string, file: Blob | null): Promise<void> {
-    await write(database, 'photos', (store) => (file ? store.put(file, name) : store.delete(name)));
+    const { store, done } = database.transaction('photos', 'readwrite', ON_DISK);
+    await Promise.all([file ? store.put(file, name) : store.delete(name), done]);
     if (!file) URL.revokeObjectURL(addresses.get(name) ?? '');
     addresses.delete(name);
   }
