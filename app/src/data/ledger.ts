@@ -51,8 +51,10 @@ async function readTable(
   name: string,
 ): Promise<[string, Map<string, unknown>]> {
   const table = new Map<string, unknown>();
-  for (const row of JSON.parse(`[${(await records.read(name)).join()}]`) as AnyRow[])
+  for (const json of await records.read(name)) {
+    const row = JSON.parse(json) as AnyRow;
     table.set(row.id, row);
+  }
   return [name, new Table(table)];
 }
 

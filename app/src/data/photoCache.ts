@@ -3,6 +3,7 @@ import { uploadPhoto } from '@sqo/domain/uploads';
 import type { Api } from './api';
 import type { PhotoFolder } from './host';
 import { notStored } from './replica';
+import { inSlices } from './slices';
 
 const UPLOAD_TIMEOUT_MS = 240_000;
 
@@ -68,7 +69,14 @@ export function createPhotoCache(folder: PhotoFolder, api: Api): PhotoCache {
     },
     async withoutThumbnail(imagePaths) {
       const names = new Set(await folder.list());
-      return imagePaths.filter((path) => !names.has(fileName(thumbnailPath(path))));
+      const unchecked = [...imagePaths];
+      const missing: string[] = [];
+      function checkNext(): boolean {
+        const path = unchecked.pop();
+        if (path && !names.has(fileName(thumbnailPath(path)))) missing.push(path);
+        return unchecked.length > 0;
+      }
+      return new Promise((resolve) => inSlices(checkNext, () => resolve(missing)));
     },
     async forget(imagePath) {
       const paths = [imagePath, thumbnailPath(imagePath), calculatorCopyPath(imagePath)];

@@ -1,9 +1,9 @@
 import { latestNoteFirst, type Note } from '@sqo/domain/courses';
-import type { Explanation } from '@sqo/domain/explanations';
 import type { Question, QuestionSource, QuestionStatus } from '@sqo/domain/questions';
+import { EMPTY_INDEX, textAt, updatedIndex, type SearchIndex } from './searchIndex';
 import { searchTerms, searchText } from './searchText';
+import { inSlices } from './slices';
 import type { ShownTables } from './state';
-import { Table } from './table';
 
 export type Searched = Pick<ShownTables, 'questions' | 'explanations' | 'courses' | 'notes'>;
 
@@ -26,60 +26,18 @@ export interface Search {
   prepare(tables: Searched, onReady?: () => void): () => void;
 }
 
-const SLICE_MS = 5;
-/** Past this many changes, sorting afresh is quicker than moving each question to its place. */
-const MOST_MOVES = 20;
-
-export function newestFirst(a: Question, b: Question): number {
-  return b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1);
-}
-
-function placeOf(question: Question, listed: readonly Question[]): number {
-  let [low, high] = [0, listed.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (newestFirst(listed[middle] as Question, question) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+/** The places in an index that have all these terms. */
+interface Matches {
+  index: SearchIndex;
+  courses: Searched['courses'];
+  terms: string[];
+  places: number[];
 }
 
 export function createSearch(): Search {
-  let indexed: Pick<Searched, 'questions' | 'explanations'> = {
-    questions: new Map(),
-    explanations: new Map(),
-  };
-  let listed: Question[] = [];
-  let unprepared: string[] = [];
-  const texts = new Map<string, string>();
+  let index = EMPTY_INDEX;
+  let last: Matches | undefined;
   const prepared = new WeakMap<object, string>();
-  let last: { courses: Searched['courses']; terms: string[]; found: Question[] } | undefined;
-
-  /** Does work only for the questions that differ from last time. */
-  function follow({ questions, explanations }: Searched): void {
-    const changed = Table.differences(indexed.questions, questions);
-    if (changed.length > MOST_MOVES) listed = [...questions.values()].sort(newestFirst);
-    else if (changed.length) {
-      listed = listed.slice();
-      for (const id of changed) {
-        const [before, now] = [indexed.questions.get(id), questions.get(id)];
-        if (before) listed.splice(placeOf(before, listed), 1);
-        if (now) listed.splice(placeOf(now, listed), 0, now);
-      }
-    }
-    const stale = changed.concat(Table.differences(indexed.explanations, explanations));
-    indexed = { questions, explanations };
-    if (!stale.length) return;
-    if (texts.size) for (const id of stale) texts.delete(id);
-    unprepared = unprepared.concat(stale);
-    last = undefined;
-  }
-
-  function prepareQuestion(question: Question): string {
-    const text = textOf(question, indexed.explanations.get(question.id));
-    texts.set(question.id, text);
-    return text;
-  }
 
   function textOfRow(row: object, source: string): string {
     const text = prepared.get(row) ?? searchText(source);
@@ -87,32 +45,35 @@ export function createSearch(): Search {
     return text;
   }
 
-  function matching(terms: string[], courses: Searched['courses']): Question[] {
+  function matching(terms: string[], courses: Searched['courses']): readonly Question[] {
+    const { listed } = index;
+    if (!terms.length) return listed;
     // Typing on can only narrow what the last keystroke found.
     const start =
-      last?.courses === courses &&
+      last?.index === index &&
+      last.courses === courses &&
       last.terms.every((earlier) => terms.some((term) => term.includes(earlier)))
         ? last
         : undefined;
-    let found = start?.found ?? listed;
+    let places = start?.places ?? listed.map((_, place) => place);
     for (const term of terms.filter((term) => !start?.terms.includes(term))) {
-      const named = new Set<string | null>();
+      const named = new Set<Filters['courseId']>();
       for (const course of courses.values()) {
         if (textOfRow(course, course.name).includes(term)) named.add(course.id);
       }
-      found = found.filter(
-        (question) =>
-          named.has(question.courseId) ||
-          (texts.get(question.id) ?? prepareQuestion(question)).includes(term),
+      places = places.filter(
+        (place) =>
+          (named.size > 0 && named.has(listed[place]?.courseId)) ||
+          textAt(index, place).includes(term),
       );
     }
-    last = { courses, terms, found };
-    return found;
+    last = { index, courses, terms, places };
+    return places.map((place) => listed[place] as Question);
   }
 
   return {
     questions(tables, query, { courseId, status, source, hasExplanation } = {}) {
-      follow(tables);
+      index = updatedIndex(index, tables);
       let found = matching(searchTerms(query), tables.courses);
       if (courseId !== undefined)
         found = found.filter((question) => question.courseId === courseId);
@@ -132,30 +93,16 @@ export function createSearch(): Search {
     },
 
     prepare(tables, onReady) {
-      follow(tables);
+      index = updatedIndex(index, tables);
       const notes = [...tables.notes.values()];
-      let timer = setTimeout(slice, 0);
-      function slice(): void {
-        for (const end = Date.now() + SLICE_MS; Date.now() < end;) {
-          const [id, note] = [unprepared.pop(), notes.pop()];
-          const question = id && !texts.has(id) && indexed.questions.get(id);
-          if (question) prepareQuestion(question);
-          if (note) textOfRow(note, note.text);
-          if (!id && !note) return onReady?.();
-        }
-        timer = setTimeout(slice, 0);
-      }
-      return () => clearTimeout(timer);
+      let place = 0;
+      return inSlices(() => {
+        place = index.texts.indexOf(undefined, place);
+        if (place >= 0) textAt(index, place);
+        const note = notes.pop();
+        if (note) textOfRow(note, note.text);
+        return place >= 0 || notes.length > 0;
+      }, onReady);
     },
   };
-}
-
-function textOf(question: Question, explanation: Explanation | undefined): string {
-  const { typedText, correctedText, readAs, recognisedText } = question;
-  // A sample answer is not about its question.
-  const answer =
-    explanation && explanation.writtenBy !== 'sample'
-      ? [explanation.hint, ...explanation.steps, explanation.concise]
-      : [];
-  return searchText([typedText, correctedText, readAs, recognisedText, ...answer].join('\n'));
 }

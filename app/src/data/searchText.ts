@@ -26,7 +26,7 @@ const POWER = /[⁻⁰¹²³⁴-⁹]+/g;
 const SYMBOL = /\\[a-z]+|\}\{|[⁄÷×·−–≤≥√π’]/g;
 const MARKUP =
   /\\(?:[dt]?frac|left|right|text[a-z]*|math[a-z]+|(?:begin|end)\{\w+\}|[()[\],;!])?|\*\*|[{}$]/g;
-const SPACED_SIGN = /\s+(?=[-+*/=<>^])|(?<=[-+*/=<>^])\s+/g;
+const SIGN = /([-+*/=<>^])/;
 
 /**
  * One spelling for what people write in many ways: `x² − 1`, `$x^{2} - 1$` and `X^2-1` agree.
@@ -36,7 +36,9 @@ export function searchText(text: string): string {
   return loosely(text.replace(POWER, '^$&'))
     .replace(SYMBOL, (symbol) => SAME[symbol] ?? symbol)
     .replace(MARKUP, '')
-    .replace(SPACED_SIGN, '');
+    .split(SIGN)
+    .map((part) => part.trim())
+    .join('');
 }
 
 /** The words of a query, longest first, since that one rules out the most. */

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactElement } from 'react';
-import { newestFirst } from '../../data/search';
+import { newestFirst } from '../../data/searchIndex';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAccountState } from '../../session/contexts';
 import { Button } from '../../ui/Button';
