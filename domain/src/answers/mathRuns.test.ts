@@ -21,6 +21,12 @@ test.each([
   ['the line through (1, 2) and (3,-4)', tex`the line through \((1, 2)\) and \((3,-4)\)`],
   ['-2x<6', tex`\(-2x<6\)`],
   ['|x - 1| >= 3', tex`\(|x - 1| \ge 3\)`],
+  [
+    'Its area is 54 m^2 and it is 6 m long',
+    tex`Its area is \(54\text{ m}^{2}\) and it is 6 m long`,
+  ],
+  ['V = 12 cm³', tex`\(V = 12\text{ cm}^{3}\)`],
+  ['Find 3 m^2 when m = 2', tex`Find \(3 m^{2}\) when \(m = 2\)`],
   ['12 x 4', tex`\(12 \times 4\)`],
   ['Résous 4x − 3 = 9', tex`Résous \(4x - 3 = 9\)`],
   ['解方程2x+3=11', tex`解方程\(2x+3=11\)`],

@@ -44,6 +44,7 @@ const WORTH_TYPESETTING = new RegExp(
   String.raw`[^-+([\s]\s*[-+*/^_=<>]|\\[a-z]|(?:${MATH_NAMES}).|\dpi|\(.+,.+\)|\|.+\||[\w)]\(|\d[xyz]\b|\d x \d`,
   'i',
 );
+const MEASURE = /^((?:[A-Z] ?= ?)?[\d.,]+) ([a-z]{1,2})\^\{?([23])\}?$/;
 
 /** Marks the math in a typed sentence with `\(..\)`. Prose, prices and TeX stay as they are. */
 export function withTypesetMath(text: string): string {
@@ -59,10 +60,18 @@ function withRunsMarked(prose: string): string {
     const start = run[0]?.start ?? 0;
     const typed = prose.slice(start, run[run.length - 1]?.end ?? 0);
     if (!isWithinLimits(typed) || !WORTH_TYPESETTING.test(withPlainSymbols(typed))) continue;
-    marked += `${prose.slice(taken, start)}\\(${typedToTex(typed)}\\)`;
+    marked += `${prose.slice(taken, start)}\\(${measureTex(typed, prose) ?? typedToTex(typed)}\\)`;
     taken = start + typed.length;
   }
   return marked + prose.slice(taken);
+}
+
+/** An area or a volume with its unit upright, unless the sentence also uses `m` as a letter. */
+function measureTex(typed: string, prose: string): string | null {
+  const [, size, unit = '', power] = MEASURE.exec(withPlainSymbols(typed)) ?? [];
+  if (!size || unitOf(unit).measures !== 'length') return null;
+  if (unit === 'm' && /(?<!\d |[a-z'’])m(?![a-z])/.test(prose)) return null;
+  return `${typedToTex(size)}\\text{ ${unit}}^{${power}}`;
 }
 
 function tokensOf(prose: string): Token[] {

@@ -10,7 +10,7 @@ import {
 } from './math/expr';
 import { sizeOf } from './math/numeric';
 import { alike, tex } from './math/tex';
-import { displayed, inTurn, listed, say } from './math/text';
+import { capitalised, displayed, inTurn, listed, say } from './math/text';
 import type { Step, Working } from './rule';
 import { CHECK } from './rules/checking';
 import { approximately } from './rules/decimals';
@@ -27,7 +27,7 @@ export function concise(
   restated?: string,
 ): string {
   const { notation } = task;
-  const way = inTurn(gistsOf(steps, task))(notation).replace(/^./, (first) => first.toUpperCase());
+  const way = capitalised(inTurn(gistsOf(steps, task)))(notation);
   const opening = `${way}. ${remarkOn(end, task)}`.trim();
   if (end.op === 'verdict') return opening;
   const results = restated ? [restated] : casesOf(end).map((each) => withFamiliarForm(each, task));

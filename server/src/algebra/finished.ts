@@ -17,6 +17,7 @@ import { isSolved } from './math/relations';
 import { flatTermsOf, polynomialOf, termOf } from './math/terms';
 import type { Rule, Working } from './rule';
 import { round } from './rules/decimals';
+import { findExcludedValues } from './rules/excludedValues';
 import { isIrreducible } from './rules/factoring';
 import { describeSolutions } from './rules/inequalities';
 import { asPercent } from './rules/percentages';
@@ -28,6 +29,7 @@ export function isFinished(task: Task, working: Working): boolean {
   const { goal, wishes, unknowns, start } = task;
   const { steps, end } = working;
   if (!steps.some(({ hint }) => hint) || !meetsWishes(task, working)) return false;
+  if (wishes.excluded === 'only') return true;
   switch (goal) {
     case 'factor':
       return termOf(end).powers.every(
@@ -44,10 +46,11 @@ export function isFinished(task: Task, working: Working): boolean {
 }
 
 function meetsWishes({ goal, wishes, complex, unknowns }: Task, { steps, end }: Working): boolean {
-  const { method, numbers, positiveLetters, graph, places, form } = wishes;
+  const { method, numbers, positiveLetters, graph, places, form, excluded } = wishes;
   const used = (rule: Rule): boolean => steps.some((step) => step.rule === rule);
   if (method && !steps.some((step) => step.method === method)) return false;
   if (numbers && (goal !== 'solve' || complex !== (numbers === 'complex'))) return false;
+  if (excluded && !used(findExcludedValues)) return false;
   if (positiveLetters && unknowns.length) return false;
   if (end.op === 'verdict') return true;
   if ((graph || form === 'interval') && !used(describeSolutions)) return false;

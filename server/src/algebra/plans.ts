@@ -6,6 +6,7 @@ import * as checking from './rules/checking';
 import * as complex from './rules/complex';
 import * as decimals from './rules/decimals';
 import * as division from './rules/division';
+import * as excludedValues from './rules/excludedValues';
 import * as expanding from './rules/expanding';
 import * as exponentialEquations from './rules/exponentialEquations';
 import * as factoring from './rules/factoring';
@@ -29,6 +30,7 @@ import * as rationals from './rules/rationalExpressions';
 import * as rationalizing from './rules/rationalizing';
 import * as scientific from './rules/scientific';
 import * as substitution from './rules/substitution';
+import { syntheticDivision } from './rules/syntheticDivision';
 import * as systems from './rules/systems';
 import type { Task } from './task';
 
@@ -48,6 +50,7 @@ const NUMBERS = [
   arithmetic.doubleSigns,
   arithmetic.addNumbers,
   fractions.addFractions,
+  ...[arithmetic.divideNumbers, arithmetic.multiplyNumbers].map(arithmetic.withinBrackets),
   arithmetic.absoluteValueOfNumber,
   complex.rootOfNegative,
   logarithms.logOfNumber,
@@ -176,16 +179,22 @@ const SIMPLIFY = [
 export function planFor({ goal, wishes }: Task): Rule[] {
   switch (goal) {
     case 'simplify':
-      return SIMPLIFY;
+      return [excludedValues.findExcludedValues, ...SIMPLIFY];
     case 'divide':
-      return [division.divideByMonomial, division.longDivision, ...SIMPLIFY];
+      return [
+        excludedValues.findExcludedValues,
+        syntheticDivision,
+        division.divideByMonomial,
+        division.longDivision,
+        ...SIMPLIFY,
+      ];
     case 'factor':
       return wishes.commonFactorOnly
         ? [factoring.commonFactor]
         : [factoring.joinBrackets, polynomials.combineLikeTerms, ...FACTORING, factoring.prime];
     case 'solve':
       return [
-        rationalEquations.excludedValues,
+        excludedValues.noteExcludedValues,
         logEquations.logConditions,
         ...SOLVING,
         checking.checkSolutions,

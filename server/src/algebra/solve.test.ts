@@ -28,6 +28,12 @@ describe('the answer', () => {
     ['Write 3.2 x 10^5 in standard notation', '320000'],
     ['12 is what percent of 48?', tex`25\%`],
     ['Round 2.675 to 2 decimal places', '2.68'],
+    ['Round 2548 to 2 significant figures', '2500'],
+    ['Round 9.995 to 3 significant figures', '10.0'],
+    ['Solve 2x^2-7x+4=0 to 3 significant figures', 'x=0.719, x=2.78'],
+    ['Use synthetic division to divide x^3-2x+5 by x-3', tex`x^{2}+3x+7+\frac{26}{x-3}`],
+    [tex`State the excluded values: $\frac{x}{x-1} \div \frac{x+2}{x-3}$`, 'x=-2, x=1, x=3'],
+    ['2^(x+1)=3^x', tex`x=\frac{\ln 2}{\ln\left(\frac{3}{2}\right)}`],
     ['8^(-2/3)', tex`\frac{1}{4}`],
     ['i^23', '-i'],
     ['log(4) + log(25)', '2'],
@@ -53,6 +59,7 @@ describe('the answer', () => {
     ['y=3x+1, y=3x-2', tex`\text{no solution}`],
     ['Find the slope of the line through (-1, 4) and (-1, 7)', tex`\text{undefined}`],
     ['Find the slope and y-intercept of 4x - 2y = 10', 'm=2, b=-5'],
+    ['Find the y-intercept of 2x + 3y = 9', '(0, 3)'],
     ['Find the intercepts of 2x + 3y = 12', '(6, 0), (0, 4)'],
     [
       'Find the equation of the line perpendicular to y = 2x through (4, -1), in standard form',
@@ -89,6 +96,25 @@ test('a step is a sentence that says what and why, and then the math', () => {
   });
 });
 
+test.each([
+  ['finishes a bracket first', '2^3+3(7-3*2)', 'Inside the brackets, multiply first'],
+  ['shows the product of whole numbers', '0.6*0.07', tex`6 \cdot 7=42`],
+  ['groups terms as they were written', 'Factor xy+3y+2x+6', '(xy+3y)+(2x+6)'],
+  ['says when it reorders terms', 'Factor xy+6+3y+2x', 'Reorder the terms'],
+  ['explains a negative divisor', 'Divide 6x^2-3x by -3x', 'each sign changes'],
+  ['names each operation', 'sqrt(x+4)-x+2=0', tex`Add \(x\) and subtract \(2\)`],
+  ['factors a denominator', '1/(x-2)=5/(x^2-4)', 'x^{2}-4=(x-2)(x+2)'],
+  ["quotes Pascal's triangle", 'Expand (a+b)^9', '1, 9, 36, 84, 126'],
+  ['breaks a long line at its equals sign', '6x-3-2x-8', '\\]\n\\[=(6-2)x'],
+])('the first step %s: %s', (_, question, words) => {
+  expect(solved(question).steps[0]).toContain(words);
+});
+
+test('the hint for a perpendicular line points to the slopes', () => {
+  const { hint } = solved('Find the line through (6, 2) perpendicular to y = 3x + 1');
+  expect(hint).toContain('slopes of perpendicular lines');
+});
+
 test('a false solution is tested and rejected in a step of its own', () => {
   const { steps, finalAnswer } = solved(tex`\sqrt{x+2}=x`);
   expect(steps).toContainEqual(expect.stringMatching(/^Test \\\(x=-1\\\).*rejected/));
@@ -109,6 +135,7 @@ test('an equation without real solutions says so, and then gives the complex one
 
 test.each([
   [tex`\frac{x^2-1}{x-1}`, tex`x \ne 1`],
+  ['Simplify 1/x + 1/(x-2) and state the excluded values', tex`x \ne 2`],
   ['ax=b for x', tex`a \ne 0`],
   ['sqrt(18x^3)', tex`x \ge 0`],
   ['Solve v = sqrt(2gh) for h', tex`v \ge 0`],
@@ -131,6 +158,8 @@ test.each([
 test.each([
   'Solve x^2+x-1=0 by factoring',
   'x^2 > 4',
+  'Find the excluded values of 1/(x^2-2)',
+  'Use synthetic division to divide 4x^2-1 by 2x-1',
   '1/x > 2',
   'x = |x|',
   'y = x^2, y = x + 2',

@@ -10,7 +10,8 @@ export type Method =
   | 'square roots'
   | 'elimination'
   | 'substitution'
-  | 'long division';
+  | 'long division'
+  | 'synthetic division';
 
 /** What a question asks beyond its math. */
 export interface Wishes {
@@ -19,6 +20,10 @@ export interface Wishes {
   lineForm?: 'slope-intercept' | 'point-slope' | 'standard';
   /** Round to this many decimal places. */
   places?: number;
+  /** `places` counts significant figures instead. */
+  significant?: boolean;
+  /** The values that make a denominator zero are wanted, with the result or in place of it. */
+  excluded?: 'too' | 'only';
   numbers?: 'real' | 'complex';
   positiveLetters?: boolean;
   commonFactorOnly?: boolean;
@@ -33,7 +38,8 @@ export interface Point {
 
 /** What is known of a straight line, and what is wanted of it. */
 export interface LineQuestion {
-  wanted: 'slope' | 'equation' | 'slope and intercept' | 'intercepts';
+  wanted:
+    'slope' | 'equation' | 'slope and intercept' | 'intercepts' | 'x-intercept' | 'y-intercept';
   points: Point[];
   slope?: Fraction;
   /** How the line stands to the equation that the task starts from, if it starts from one. */

@@ -16,7 +16,7 @@ export interface WorkedSolution {
   finalAnswer: string;
 }
 
-/** About what fits across a phone, in characters. */
+/** About what fits across a phone, in digits. A sign with its spaces is as wide as two. */
 const LINE_WIDTH = 26;
 
 export function writeUp(task: Task, working: Working): WorkedSolution {
@@ -41,7 +41,11 @@ export function writeUp(task: Task, working: Working): WorkedSolution {
     const displays = displaysOf(step, steps[at - 1], task);
     // The working ends on its answer, and not on the sums of a check.
     const closing =
-      at === steps.length - 1 && step.quiet && step.aside?.length && end.op !== 'verdict';
+      at === steps.length - 1 &&
+      step.quiet &&
+      step.aside?.length &&
+      !step.answer &&
+      end.op !== 'verdict';
     const answer = end.op === 'and' ? listed(end.args) : listed(casesOf(end), ' or ');
     return [
       sentence(notation),
@@ -87,7 +91,7 @@ function displaysOf(
 /** Equal expressions, joined by equals signs into lines that fit. */
 function chained([first = '', ...rest]: string[]): string[] {
   const width = (line: string): number =>
-    line.replace(/\\(left|right|frac)|[{}^\s]/g, '').replace(/\\[a-z]+/g, '.').length;
+    line.replace(/\\(left|right|frac)|[{}^\s]/g, '').replace(/\\[a-z]+|[-+=]/g, '..').length;
   const lines = [first];
   for (const next of rest) {
     if (width(`${lines.at(-1)}=${next}`) > LINE_WIDTH) lines.push('');

@@ -29,6 +29,16 @@ export function formula(source: TemplateStringsArray, ...parts: Part[]): Text {
     inline(String.raw(source, ...parts.map((part) => write(part, notation, String))));
 }
 
+/** Ends a sentence with a formula that is too tall or too long to stand within it. */
+export function formulaBelow(source: TemplateStringsArray, ...parts: Part[]): Text {
+  return (notation) =>
+    `\n${displayed(String.raw(source, ...parts.map((part) => write(part, notation, String))))}`;
+}
+
+export function capitalised(text: Text): Text {
+  return (notation) => text(notation).replace(/^./, (first) => first.toUpperCase());
+}
+
 /** "a, b and c" */
 export function listed(parts: Part[], last = ' and '): Text {
   return (notation) => {

@@ -6,6 +6,7 @@ import {
   bracketed,
   contains,
   div,
+  equation,
   every,
   factorsOf,
   integerOf,
@@ -13,6 +14,7 @@ import {
   mul,
   neg,
   num,
+  replace,
   splitSign,
   valueOf,
   verdict,
@@ -20,6 +22,7 @@ import {
 } from '../math/expr';
 import { sizeOf } from '../math/numeric';
 import { plainValueOf } from '../math/ratios';
+import { decimalTex } from '../math/tex';
 import { formula, say, type Text } from '../math/text';
 import type { Move, Rule } from '../rule';
 
@@ -27,8 +30,10 @@ import type { Move, Rule } from '../rule';
 const MOST_DIGITS = 24;
 const ORDER =
   'Follow the order of operations: brackets, then powers, then multiplying and dividing, and last adding and subtracting. Which part comes first here?';
+const GROUPED = 'work out the grouped parts';
 
 const total = (values: Fraction[]): Fraction => values.reduce((sum, value) => sum.add(value));
+const product = (values: Fraction[]): Fraction => values.reduce((all, value) => all.mul(value));
 const hasDecimals = (values: Fraction[]): boolean => values.some(({ d }) => d > 1n);
 
 export const divisionByZero: Rule = {
@@ -93,7 +98,7 @@ export const addNumbers: Rule = {
       return { say: say`Work out the exponent.`, to, gist: 'work out the exponent', hint: ORDER };
     }
     const sentence = GROUPS[parent.op] ?? 'Work out what is inside the brackets.';
-    return { say: say`${sentence}`, to, gist: 'work out the grouped parts', hint: ORDER };
+    return { say: say`${sentence}`, to, gist: GROUPED, hint: ORDER };
   },
 };
 
@@ -134,7 +139,7 @@ function howToAdd(values: Fraction[]): Omit<Move, 'to'> {
   };
 }
 
-function signRule(verb: string, values: Fraction[]): Text {
+function signRule(verb: string | Text, values: Fraction[]): Text {
   const negatives = values.filter((value) => value.lt(0)).length;
   if (!negatives || values.some((value) => value.equals(0))) return say`${verb}.`;
   const result = negatives % 2 ? 'negative' : 'positive';
@@ -159,13 +164,19 @@ export const multiplyNumbers: Rule = {
     const subtracted = parent?.op === 'add' && parent.args[0] !== node;
     if (negative && subtracted && sizes.every((value) => value.gte(0))) return null;
     const values = sizes.map((value, at) => (negative && at === 0 ? value.neg() : value));
-    const to = num(values.reduce((product, value) => product.mul(value)));
+    const to = num(product(values));
     if (!parent && hasDecimals(values)) {
+      const placesOf = (value: Fraction): number =>
+        decimalTex(value.abs()).split('.')[1]?.length ?? 0;
+      const wholes = values.map((value) => value.abs().mul(10n ** BigInt(placesOf(value))));
+      const places = values.reduce((count, value) => count + placesOf(value), 0);
       return {
         say: signRule(
-          'Multiply as if the numbers were whole, then give the product as many decimal places as the factors have together',
+          `Multiply as if the numbers were whole, then count off ${places} decimal place${places > 1 ? 's' : ''}, as many as the factors have together`,
           values,
         ),
+        aside: [equation(mul(...wholes.map(num)), num(product(wholes)))],
+        gist: 'multiply as whole numbers and count the decimal places',
         hint: 'Leave out the decimal points and multiply. Then count how many decimal places the factors have together.',
         to,
       };
@@ -185,7 +196,7 @@ export const divideNumbers: Rule = {
     if (!plainValueOf(to, task.notation)) return null;
     if (bottom.d === 1n)
       return {
-        say: signRule('Divide', [top, bottom]),
+        say: signRule(parent ? 'Divide' : say`Divide ${top} by ${bottom}`, [top, bottom]),
         to,
         hint: parent
           ? ORDER
@@ -201,6 +212,28 @@ export const divideNumbers: Rule = {
     };
   },
 };
+
+/** The same rule for the terms in a bracket, which is finished before anything outside it. */
+export function withinBrackets(rule: Rule): Rule {
+  return {
+    ...rule,
+    apply(node, scene) {
+      if (node.op !== 'add' || !node.bracketed) return null;
+      for (const { size } of node.args.map(splitSign)) {
+        const move = rule.apply(size, { ...scene, parent: node });
+        if (!move || move === 'leave' || Array.isArray(move)) continue;
+        return {
+          say: say`Inside the brackets, ${rule.gist} first: ${equation(bare(size), move.to)}.`,
+          gist: GROUPED,
+          hint: ORDER,
+          to: replace(node, (part) => (part === size ? move.to : null)),
+        };
+      }
+      return null;
+    },
+    itemised: false,
+  };
+}
 
 function isWorkable(base: Fraction, exponent: number): boolean {
   return Math.abs(exponent) * Math.log10(Number(base.n > base.d ? base.n : base.d)) <= MOST_DIGITS;

@@ -33,7 +33,7 @@ import {
   type Term,
 } from '../math/terms';
 import { alike } from '../math/tex';
-import { say, type Text } from '../math/text';
+import { capitalised, listed, say, type Text } from '../math/text';
 import type { Move, Rule, Scene } from '../rule';
 
 /** Offers a rule each equation or inequality, with the letter that is being solved for. */
@@ -63,20 +63,27 @@ function withTerms(side: Expr, added: Term[]): Expr {
   const terms = likeGroups([...own, ...added]).flatMap(collected);
   const written = (each: Term): Expr => addendsOf(side)[own.indexOf(each)] ?? fromTerm(each);
   return add(
-    ...(has(fromTerms(terms), 'letter') ? positiveFirst(terms) : ordered(terms)).map(written),
+    ...(has(fromTerms(terms), 'letter', 'log') ? positiveFirst(terms) : ordered(terms)).map(
+      written,
+    ),
   );
 }
 
 /** Takes the same terms away from every side. */
 export function takeAway(line: Expr, terms: Term[], why: Text): Move {
-  const adds = terms.every(({ coefficient }) => coefficient.lt(0));
-  const what = fromTerms(adds ? negated(terms) : positiveFirst(terms));
   const opposites = negated(terms);
+  const [added, taken] = [opposites, terms].map((all) => {
+    const positive = all.filter(({ coefficient }) => coefficient.gt(0));
+    return positive.length ? fromTerms(positive) : null;
+  });
+  const gist = listed([
+    ...(added ? [say`add ${added}`] : []),
+    ...(taken ? [say`subtract ${taken}`] : []),
+  ]);
+  const preposition = added && taken ? 'on' : added ? 'to' : 'from';
   return {
-    say: adds
-      ? say`Add ${what} to ${sidesOf(line)}, ${why}.`
-      : say`Subtract ${what} from ${sidesOf(line)}, ${why}.`,
-    gist: say`${adds ? 'add' : 'subtract'} ${what}`,
+    say: say`${capitalised(gist)} ${preposition} ${sidesOf(line)}, ${why}.`,
+    gist,
     via: [mapArgs(line, (side) => add(...addendsOf(side), ...opposites.map(fromTerm)))],
     to: mapArgs(line, (side) => withTerms(side, opposites)),
   };
@@ -146,7 +153,9 @@ export function isolate(line: Expr, target: Expr, unknown: string, scene: Scene)
   const sides = line.args.map(termsOf);
   const [left = [], right = []] = sides.map((terms) => terms.filter(isTarget));
   if (line.op === 'relation' && left[0] && right[0]) {
-    const keepsPositive = line.sign === '=' && right[0].coefficient.gt(left[0].coefficient);
+    const weight = (each: Term): number =>
+      sizeOf(fromTerm(divided(each, termOf(target)))) ?? each.coefficient.valueOf();
+    const keepsPositive = line.sign === '=' && weight(right[0]) > weight(left[0]);
     return {
       ...takeAway(
         line,

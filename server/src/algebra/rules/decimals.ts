@@ -15,6 +15,7 @@ import { sizeOf } from '../math/numeric';
 import { decimalTex, terminates, tex } from '../math/tex';
 import { formula, listed, say } from '../math/text';
 import type { Rule } from '../rule';
+import type { Wishes } from '../task';
 
 /** Beyond this a repeating block is too long to write out. */
 const LARGEST_REPEATING_DENOMINATOR = 999n;
@@ -31,14 +32,14 @@ export const decimalAsFraction: Rule = {
   gist: 'write the decimal as a fraction',
   hint: 'The place value of the last digit tells you the denominator: tenths, hundredths, thousandths.',
   itemised: true,
-  apply(node, { task }) {
+  apply(node, { task, parent }) {
     if (node.op !== 'number' || !node.written || task.notation === 'decimals') return null;
     const [, fixed = '', repeating] = /\.(\d*)(?:\\overline\{(\d+)\})?/.exec(node.written) ?? [];
     const shift = 10n ** BigInt(fixed.length);
     const over = (bottom: bigint): Expr => frac(num(node.value.mul(bottom)), num(bottom));
     if (!repeating) {
       return {
-        say: say`Write each decimal as a fraction, by the place value of its last digit.`,
+        say: say`Write ${parent ? 'each' : 'the'} decimal as a fraction, by the place value of its last digit.`,
         to: over(shift),
       };
     }
@@ -77,20 +78,36 @@ function roundedTex(expr: Expr, places: number): string {
   return value.toFixed(places).replace(/^-(?=[0.]*$)/, '');
 }
 
+function toFigures(expr: Expr, figures: number): string {
+  const size = Math.abs(sizeOf(expr) || decline('nothing to round'));
+  const roundedLike = (value: number): string => {
+    const places = figures - 1 - Math.floor(Math.log10(value));
+    return places >= 0
+      ? roundedTex(expr, places)
+      : roundedTex(frac(expr, num(10n ** BigInt(-places))), 0) + '0'.repeat(-places);
+  };
+  // Rounding 9.995 gains a digit in front, and so loses a place.
+  return roundedLike(Math.abs(Number(roundedLike(size))));
+}
+
+export function precisionInWords({ places, significant }: Wishes): string {
+  const unit = significant ? 'significant figure' : 'decimal place';
+  return places ? `${places} ${unit}${places > 1 ? 's' : ''}` : 'the nearest whole number';
+}
+
 export const round: Rule = {
   gist: 'round',
   hint: 'Find the place that you are rounding to, and look at the digit just after it.',
   apply(line, { task, parent }) {
-    const { places } = task.wishes;
+    const { places, significant } = task.wishes;
     if (places === undefined || parent || line.op === 'verdict') return null;
     const results = casesOf(line).map((each) => {
       const [name, value] = isEquation(each) ? each.args : [null, each];
-      return { name, value, rounded: roundedTex(value, places) };
+      return { name, value, rounded: (significant ? toFigures : roundedTex)(value, places) };
     });
     const shown = results.map(({ value, rounded }) => formula`${value} \approx ${rounded}`);
-    const target = places ? `${places} decimal place${places > 1 ? 's' : ''}` : 'a whole number';
     return {
-      say: say`Round to ${target}, going up if the next digit is ${5} or more: ${listed(shown)}.`,
+      say: say`Round to ${precisionInWords(task.wishes)}, going up if the next digit is ${5} or more: ${listed(shown)}.`,
       to: line,
       quiet: true,
       answer: results

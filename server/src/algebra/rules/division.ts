@@ -29,9 +29,9 @@ import { tidy } from '../math/tidy';
 import type { Move, Rule } from '../rule';
 import { asQuotient } from './monomials';
 
-const LONGEST_QUOTIENT = 10;
+export const LONGEST_QUOTIENT = 10;
 
-function polynomialsIn(line: Expr): [Term[], Term[]] | null {
+export function polynomialsIn(line: Expr): [Term[], Term[]] | null {
   if ((line.op !== 'frac' && line.op !== 'div') || !isSum(line.args[0])) return null;
   const [top, bottom] = line.args.map(polynomialOf);
   return top && bottom ? [collected(top), collected(bottom)] : null;
@@ -44,10 +44,16 @@ export const divideByMonomial: Rule = {
     const [terms, [divisor, ...rest]] = (!parent && polynomialsIn(line)) || [[], []];
     if (!divisor || rest.length) return null;
     const parts = terms.map((each) =>
-      signed(each.coefficient.lt(0), frac(fromTerm(unsigned(each)), fromTerm(divisor))),
+      signed(
+        divided(each, divisor).coefficient.lt(0),
+        frac(fromTerm(unsigned(each)), fromTerm(unsigned(divisor))),
+      ),
     );
+    const signs = divisor.coefficient.lt(0)
+      ? ' The divisor is negative, so each sign changes.'
+      : '';
     return [
-      { say: say`Put each term of the numerator over the divisor.`, to: add(...parts) },
+      { say: say`Put each term of the numerator over the divisor.${signs}`, to: add(...parts) },
       {
         say: say`Reduce each fraction: divide the numbers, and subtract the exponents.`,
         to: add(...terms.map((each) => asQuotient(divided(each, divisor)))),
@@ -57,6 +63,18 @@ export const divideByMonomial: Rule = {
     ];
   },
 };
+
+export function withRemainder(quotient: Term[], left: Term[], by: Expr): Omit<Move, 'say'> {
+  const isNegative = left[0]?.coefficient.lt(0) ?? false;
+  const remainder = left.length
+    ? [signed(isNegative, frac(fromTerms(isNegative ? negated(left) : left), by))]
+    : [];
+  return {
+    to: add(...quotient.map(fromTerm), ...remainder),
+    conditions: left.length ? [] : nonZero(factorize(by)),
+    last: true,
+  };
+}
 
 export const longDivision: Rule = {
   gist: 'use long division',
@@ -95,18 +113,12 @@ export const longDivision: Rule = {
       !task.wishes.method &&
       commonFactorOf([factorize(by), factorize(fromTerms(left))]).powers.length > 0;
     if (left.length && (excess(left) >= 0 || cancels)) return null;
-    const isNegative = left[0]?.coefficient.lt(0) ?? false;
-    const remainder = left.length
-      ? [signed(isNegative, frac(fromTerms(isNegative ? negated(left) : left), by))]
-      : [];
     const result: Move = {
       say: left.length
         ? say`What is left, ${fromTerms(left)}, has a lower degree than the divisor, so it is the remainder. Write it over the divisor, after the quotient.`
         : say`Nothing is left, so the division is exact. Put the terms of the quotient together.`,
-      to: add(...quotient.map(fromTerm), ...remainder),
-      conditions: left.length ? [] : nonZero(factorize(by)),
       method: 'long division',
-      last: true,
+      ...withRemainder(quotient, left, by),
     };
     return [...moves, result];
   },

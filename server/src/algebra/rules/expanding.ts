@@ -37,7 +37,7 @@ import { formula, say } from '../math/text';
 import type { Move, Rule, Scene } from '../rule';
 
 const MOST_PRODUCTS = 24;
-const HIGHEST_POWER = 8;
+const HIGHEST_POWER = 12;
 
 /** A product above or below a bar is left in factors, which may yet cancel. */
 function staysFactored(node: Expr, { parent }: Scene): boolean {
@@ -144,7 +144,7 @@ export const powerOfSum: Rule = {
     const sign = isDifference ? '-' : '+';
     const row = binomialCoefficients(n);
     const part = (of: Expr, exponent: number): Expr =>
-      exponent > 1 ? raised(of, exponent) : exponent ? bracketed(of) : num(1);
+      exponent === 1 && (n === 2 || of.op !== 'letter') ? bracketed(of) : raised(of, exponent);
     const shown = row.map((count, k) => {
       const factors = [part(fromTerm(a), n - k), part(fromTerm(unsigned(b)), k)].filter(
         (_, side) => (side ? k : n - k),
@@ -157,6 +157,7 @@ export const powerOfSum: Rule = {
         n === 2
           ? say`Square the bracket with ${formula`(A${sign}B)^2=A^2${sign}2AB+B^2`}.`
           : say`Use the binomial theorem. The coefficients ${formula`${row.join(', ')}`} come from Pascal's triangle; the powers of the first term fall as those of the second rise.`,
+      gist: n === 2 ? 'square the bracket' : 'use the binomial theorem',
       via: [add(...shown)],
       to: fromTerms(row.map((count, k) => times(term(count), toPower(a, n - k), toPower(b, k)))),
     };

@@ -125,7 +125,7 @@ export const takeLogarithms: Rule = {
       };
     }
     return {
-      say: say`Take the logarithm to the base ${base} of both sides, which undoes the power.`,
+      say: say`Take the ${alike(base, E) ? 'natural logarithm' : say`logarithm to the base ${base}`} of both sides. It undoes the power of ${base}, and leaves the exponent.`,
       to: equation(bare(exponent), log(value, base)),
     };
   }),

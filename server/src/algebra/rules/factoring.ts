@@ -1,6 +1,7 @@
 import type Fraction from 'fraction.js';
 import {
   add,
+  bare,
   bracketed,
   equation,
   has,
@@ -37,7 +38,7 @@ import {
   type Term,
 } from '../math/terms';
 import { alike } from '../math/tex';
-import { formula, say } from '../math/text';
+import { formula, formulaBelow, say } from '../math/text';
 import type { Move, Rule, Scene } from '../rule';
 import { multiplyMonomials } from './monomials';
 import { removeBrackets } from './polynomials';
@@ -56,12 +57,12 @@ export function isIrreducible(sum: Expr): boolean {
 
 /** Offers a rule the terms of each polynomial that still factors, highest power first. */
 function onPolynomials(
-  apply: (terms: Term[], scene: Scene) => Move | Move[] | null,
+  apply: (terms: Term[], scene: Scene, asWritten: Term[]) => Move | Move[] | null,
 ): Rule['apply'] {
   return (node, scene) => {
     const terms = isSum(node) && polynomialOf(node);
     if (!terms) return isSum(node) ? 'leave' : null;
-    return isIrreducible(node) ? null : apply(ordered(terms), scene);
+    return isIrreducible(node) ? null : apply(ordered(terms), scene, terms);
   };
 }
 
@@ -89,8 +90,8 @@ export const commonFactor: Rule = {
             add(
               ...rest.map((each) =>
                 signed(
-                  common.coefficient.lt(0),
-                  mul(fromTerm(unsigned(common)), bracketed(fromTerm(each))),
+                  times(common, each).coefficient.lt(0),
+                  mul(fromTerm(unsigned(common)), bracketed(fromTerm(unsigned(each)))),
                 ),
               ),
             ),
@@ -104,7 +105,7 @@ export const commonFactor: Rule = {
 export const differenceOfSquares: Rule = {
   gist: 'factor the difference of squares',
   hint: 'Both terms are perfect squares, and they are subtracted. Which pattern is that?',
-  apply(node) {
+  apply(node, { parent }) {
     if (!isSum(node)) return null;
     const [first, second, ...rest] = termsOf(node).toSorted((a, b) =>
       b.coefficient.compare(a.coefficient),
@@ -112,7 +113,7 @@ export const differenceOfSquares: Rule = {
     const [a, b] = [first && exactRootOf(first, 2), second && exactRootOf(scaled(second, -1), 2)];
     if (!a || !b || rest.length) return 'leave';
     return {
-      say: say`This is a difference of two squares, so use ${formula`A^2-B^2=(A-B)(A+B)`}.`,
+      say: say`${parent?.op === 'mul' ? say`The factor ${bare(node)}` : 'This'} is a difference of two squares, so use ${formula`A^2-B^2=(A-B)(A+B)`}.`,
       via: [minus(pow(fromTerm(a), num(2)), pow(fromTerm(b), num(2)))],
       to: mul(bracket(a, scaled(b, -1)), bracket(a, b)),
     };
@@ -127,7 +128,7 @@ export const cubes: Rule = {
     if (!a || !b || terms.length > 2) return null;
     const [same, other] = [signOf(b), signOf(scaled(b, -1))];
     return {
-      say: say`This is a ${same === '+' ? 'sum' : 'difference'} of two cubes, so use ${formula`A^3${same}B^3=(A${same}B)(A^2${other}AB+B^2)`}.`,
+      say: say`This is a ${same === '+' ? 'sum' : 'difference'} of two cubes, so use this pattern.${formulaBelow`A^3${same}B^3`}${formulaBelow`=(A${same}B)(A^2${other}AB+B^2)`}`,
       via: [
         add(pow(fromTerm(a), num(3)), signed(same === '-', pow(fromTerm(unsigned(b)), num(3)))),
       ],
@@ -163,7 +164,7 @@ export function pairWith(sum: Fraction, product: Fraction): [Fraction, Fraction]
   return gap ? [sum.add(gap).div(2), sum.sub(gap).div(2)] : null;
 }
 
-function inPairs(terms: Term[]): Move[] | null {
+function inPairs(terms: Term[], opening = 'Group the terms in pairs'): Move[] | null {
   const [left, right] = [
     withoutCommonFactor(terms.slice(0, 2)),
     withoutCommonFactor(terms.slice(2)),
@@ -174,7 +175,7 @@ function inPairs(terms: Term[]): Move[] | null {
     signed(common.coefficient.lt(0), mul(fromTerm(unsigned(common)), shared));
   return [
     {
-      say: say`Group the terms in pairs, and take the common factor out of each pair.`,
+      say: say`${opening}, and take the common factor out of each pair.`,
       via: [add(bracket(...terms.slice(0, 2)), bracket(...terms.slice(2)))],
       to: add(part(left), part(right)),
       gist: 'factor by grouping',
@@ -189,8 +190,8 @@ function inPairs(terms: Term[]): Move[] | null {
 
 export const trinomial: Rule = {
   gist: 'factor',
-  hint: 'Try factoring: look for a pair of numbers whose product is the last coefficient and whose sum is the middle coefficient.',
-  apply: onPolynomials(([first, middle, last, ...rest]) => {
+  hint: 'To factor it, look for a pair of numbers whose product is the number in the last term and whose sum is the middle coefficient.',
+  apply: onPolynomials(([first, middle, last, ...rest], { task }) => {
     if (!first || !middle || !last || rest.length) return null;
     const [u, v] = [exactRootOf(term(1, first.powers), 2), exactRootOf(term(1, last.powers), 2)];
     const product = first.coefficient.mul(last.coefficient);
@@ -200,6 +201,10 @@ export const trinomial: Rule = {
     if (first.coefficient.equals(1)) {
       return {
         say: say`To factor, find two numbers whose product is ${product} and whose sum is ${middle.coefficient}. They are ${p} and ${q}.`,
+        gist:
+          task.goal === 'factor'
+            ? say`find two numbers with product ${product} and sum ${middle.coefficient}`
+            : 'factor',
         to: mul(bracket(u, scaled(v, p)), bracket(u, scaled(v, q))),
       };
     }
@@ -208,7 +213,7 @@ export const trinomial: Rule = {
     const splitting: Move = {
       say: say`To factor, find two numbers whose product is ${outer} and whose sum is ${middle.coefficient}. They are ${p} and ${q}. Use them to split the middle term.`,
       gist: 'split the middle term',
-      hint: 'Try factoring: multiply the first and last coefficients, and look for a pair of numbers with that product whose sum is the middle coefficient.',
+      hint: 'To factor it, multiply the first and last coefficients, and look for a pair of numbers with that product whose sum is the middle coefficient.',
       to: fromTerms(split),
     };
     const pairs = inPairs(split);
@@ -219,9 +224,10 @@ export const trinomial: Rule = {
 export const grouping: Rule = {
   gist: 'factor by grouping',
   hint: 'Group the terms in pairs, and look for a common factor in each pair.',
-  apply: onPolynomials(([a, b, c, d, ...rest]) => {
+  apply: onPolynomials(([a, b, c, d, ...rest], _, asWritten) => {
     if (!a || !b || !c || !d || rest.length) return null;
-    return inPairs([a, b, c, d]) ?? inPairs([a, c, b, d]);
+    const opening = 'Reorder the terms into pairs that share a factor';
+    return inPairs(asWritten) ?? inPairs([a, b, c, d], opening) ?? inPairs([a, c, b, d], opening);
   }),
 };
 

@@ -173,7 +173,7 @@ export const describeSolutions: Rule = {
     if (sample === undefined || has(task.start, 'or', 'and')) return description;
     const filled = substitute(task.start, new Map([...task.given, [unknown, num(sample)]]));
     const check: Move = {
-      say: say`Check with one of these numbers. For ${equation(letter(unknown), num(sample))} the original inequality says ${filled}, that is ${mapArgs(filled, settle)}, which is true.`,
+      say: say`Check with one of the solutions. For ${equation(letter(unknown), num(sample))} the original inequality says ${filled}, that is ${mapArgs(filled, settle)}, which is true.`,
       to: line,
       quiet: true,
     };

@@ -14,7 +14,7 @@ import {
 import { productOf } from '../math/ratios';
 import { commonFactorOf, scaled, term, termOf, ZERO } from '../math/terms';
 import { alike, tex } from '../math/tex';
-import { formula, say, type Text } from '../math/text';
+import { formula, formulaBelow, listed, say, type Text } from '../math/text';
 import { tidy } from '../math/tidy';
 import type { Move, Rule, Scene } from '../rule';
 import type { Point } from '../task';
@@ -58,7 +58,7 @@ function equationThrough(p: Point, m: Fraction | null, { task }: Scene): Move[] 
   }
   const left = sum(termOf(Y), term(p.y.neg()));
   const pointSlope: Move = {
-    say: say`Put the slope and the point ${pointText(p)} into the point-slope form, ${formula`y-y_1=m(x-x_1)`}.`,
+    say: say`Put the slope and the point ${pointText(p)} into the point-slope form.${formulaBelow`y-y_1=m(x-x_1)`}`,
     gist: 'use the point-slope form',
     hint: 'You know a point and the slope, which is just what the point-slope form needs.',
     via: [equation(minus(Y, num(p.y)), mul(num(m), bracketed(minus(X, num(p.x)))))].map(tidy),
@@ -123,20 +123,29 @@ function intercepts(line: Expr, scene: Scene): Move[] {
       via: [start, ...(step.via ?? [])],
       inCase: start,
       to: line,
-      gist: say`set ${equation(letter(other), num(0))}`,
+      gist: say`set ${equation(letter(other), num(0))} for the ${letter(unknown)}-intercept`,
       hint,
     };
   };
-  const [onX, onY] = [
-    { x: c.neg().div(a), y: ZERO },
-    { x: ZERO, y: c.neg().div(b) },
-  ];
-  const answer = [onX, onY].map(({ x, y }) => `(${tex(num(x))}, ${tex(num(y))})`).join(', ');
-  const result = say`So the ${X}-intercept is ${pointText(onX)}, and the ${Y}-intercept is ${pointText(onY)}.`;
+  const crossings = [
+    { axis: 'x', other: 'y', point: { x: c.neg().div(a), y: ZERO } },
+    { axis: 'y', other: 'x', point: { x: ZERO, y: c.neg().div(b) } },
+  ].filter(({ other }) => scene.task.line?.wanted !== `${other}-intercept`);
+  const answer = crossings
+    .map(({ point: { x, y } }) => `(${tex(num(x))}, ${tex(num(y))})`)
+    .join(', ');
+  const results = crossings.map(
+    ({ axis, point }) => say`the ${letter(axis)}-intercept is ${pointText(point)}`,
+  );
   return [
-    crossing('x', 'y'),
-    crossing('y', 'x'),
-    { say: result, gist: 'write the points', to: line, quiet: true, answer },
+    ...crossings.map(({ axis, other }) => crossing(axis, other)),
+    {
+      say: say`So ${listed(results, ', and ')}.`,
+      gist: 'write the coordinates',
+      to: line,
+      quiet: true,
+      answer,
+    },
   ];
 }
 
@@ -151,7 +160,8 @@ export const straightLine: Rule = {
       points: [point],
     } = task.line;
     const isStandard = task.wishes.lineForm === 'standard';
-    if (wanted === 'intercepts') return intercepts(line, scene);
+    if (['intercepts', 'x-intercept', 'y-intercept'].includes(wanted))
+      return intercepts(line, scene);
     if (wanted === 'equation' && !point && isStandard) return standardForm(line, scene);
     const { moves, m } = slopeOf(task.line, line, scene);
     if (wanted === 'equation') {

@@ -6,7 +6,7 @@ import { decimal } from './decimals';
 
 export const wordsAsMath: Rule = {
   gist: 'write the words as a calculation',
-  hint: 'Turn the words into a calculation first. Which number is the whole, and which is the share of it?',
+  hint: 'Turn the words into a calculation first. What is the whole here, and what part of it is meant?',
   apply: (line, { task, steps }) =>
     task.setUp && !steps.length ? { say: say`${task.setUp}`, to: line } : 'leave',
 };

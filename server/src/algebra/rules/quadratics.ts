@@ -38,7 +38,7 @@ import {
   type Term,
 } from '../math/terms';
 import { alike } from '../math/tex';
-import { formula, say } from '../math/text';
+import { formula, formulaBelow, say } from '../math/text';
 import type { Move, Rule, Scene } from '../rule';
 import { onEquations, takeAway } from './balance';
 import { isIrreducible } from './factoring';
@@ -163,6 +163,7 @@ export const quadraticFormula: Rule = {
         letter(unknown),
         frac(add(...(b.equals(0) ? [] : [num(b.neg())]), plusMinus(spread)), num(a.mul(2))),
       );
+    const hasNone = discriminant.lt(0) && !task.complex;
     const count = discriminant.gt(0)
       ? 'It is positive, so there are two real solutions.'
       : discriminant.equals(0)
@@ -170,18 +171,22 @@ export const quadraticFormula: Rule = {
         : `It is negative, so there is no real solution.${task.complex ? ' There are two complex ones.' : ''}`;
     const moves: Move[] = [
       {
-        say: say`Compare with ${formula`a${letter(unknown)}^2+b${letter(unknown)}+c=0`}: here ${formula`a=${a}`}, ${formula`b=${b}`} and ${formula`c=${c}`}. Work out the discriminant, ${formula`b^2-4ac`}. ${count}`,
-        aside: [equation(minus(pow(B, num(2)), mul(num(4), A, C)), num(discriminant))],
+        say: say`Compare with ${formula`a${letter(unknown)}^2+b${letter(unknown)}+c=0`}: here ${formula`a=${a}`}, ${formula`b=${b}`} and ${formula`c=${c}`}.`,
         to: line,
+        quiet: true,
+      },
+      {
+        say: say`Work out the discriminant, ${formula`b^2-4ac`}. ${count}`,
+        aside: [equation(minus(pow(B, num(2)), mul(num(4), A, C)), num(discriminant))],
+        to: hasNone ? verdict('no solution') : line,
         quiet: true,
         method: 'the quadratic formula',
       },
     ];
-    if (discriminant.lt(0) && !task.complex)
-      return moves.map((move) => ({ ...move, to: verdict('no solution') }));
+    if (hasNone) return moves;
     const [spread, simpler] = [root(num(discriminant)), settle(root(num(discriminant)))];
     moves.push({
-      say: say`Put the values into the quadratic formula, ${formula`\frac{-b\pm\sqrt{b^2-4ac}}{2a}`}.`,
+      say: say`Put the values into the quadratic formula.${formulaBelow`${letter(unknown)}=\frac{-b\pm\sqrt{b^2-4ac}}{2a}`}`,
       via: [equation(letter(unknown), frac(add(neg(B), plusMinus(spread)), mul(num(2), A)))],
       to: solution(spread),
     });

@@ -79,10 +79,12 @@ export const quadraticInForm: Rule = {
         quiet: true,
       },
       {
-        say: say`Factor it as ${equation(mul(...factors), num(0))}, which gives ${cases(u)}. Then put ${part} back for ${u}.`,
-        to: cases(part),
+        say: say`Factor it as ${equation(mul(...factors), num(0))}, which gives ${cases(u)}.`,
+        to: line,
+        quiet: true,
         method: 'factoring',
       },
+      { say: say`Put ${part} back for ${u}.`, to: cases(part) },
     ];
   }),
 };

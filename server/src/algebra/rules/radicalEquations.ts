@@ -27,7 +27,7 @@ const RAISE = 'undo the root';
 
 export const undoRoot: Rule = {
   gist: RAISE,
-  hint: 'The root stands alone, so undo it by raising both sides to a power.',
+  hint: 'The unknown is under a root. Which power, taken of both sides, undoes that root?',
   apply: onEquations((line, unknown, scene) => {
     const target = unknownPartsOf(line, unknown).find(({ op }) => op === 'root');
     const raisings = scene.steps.filter(({ rule, effect }) => rule === undoRoot && effect);

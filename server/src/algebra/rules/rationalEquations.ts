@@ -7,39 +7,15 @@ import {
   lettersIn,
   mentions,
   mul,
-  nodesOf,
   signed,
 } from '../math/expr';
 import { factorize, nonZero } from '../math/factors';
 import { productOf } from '../math/ratios';
 import { commonFactorOf } from '../math/terms';
-import { distinct } from '../math/tex';
-import { listed, say } from '../math/text';
+import { say } from '../math/text';
 import type { Rule } from '../rule';
 import { onEquations } from './balance';
 import { simpleRatiosOf } from './rationalExpressions';
-
-export const excludedValues: Rule = {
-  gist: 'note the excluded values',
-  apply: onEquations((line, unknown, { steps }) => {
-    const denominators = steps.length
-      ? []
-      : nodesOf(line).flatMap((node) =>
-          node.op === 'frac' || node.op === 'div' ? [node.args[1]] : [],
-        );
-    const excluded = distinct(
-      denominators
-        .filter((each) => mentions(each, unknown))
-        .flatMap((each) => nonZero(factorize(each))),
-    );
-    if (!excluded.length) return null;
-    return {
-      say: say`A denominator cannot be ${0}, so note first that ${listed(excluded)}.`,
-      to: line,
-      quiet: true,
-    };
-  }),
-};
 
 export const crossMultiply: Rule = {
   gist: 'cross-multiply',

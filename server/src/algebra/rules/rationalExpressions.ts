@@ -3,11 +3,13 @@ import {
   addendsOf,
   bare,
   bracketed,
+  factorsOf,
   frac,
   has,
   is,
   isNumber,
   isSum,
+  mapArgs,
   mul,
   over,
   signed,
@@ -74,9 +76,11 @@ export const multiplyRationals: Rule = {
       return null;
     const [ratio] = simpleRatiosOf(node, task.notation) ?? [];
     if (!ratio) return null;
+    const bracketsLast = (product: Expr): Expr =>
+      mul(...factorsOf(product).toSorted((a, b) => Number(isSum(a)) - Number(isSum(b))));
     return {
       say: say`Multiply the numerators, and multiply the denominators.${has(node, 'add') ? ' Leave them as products, since factors may cancel.' : ''}`,
-      to: signed(ratio.negative, frac(ratio.top, ratio.bottom)),
+      to: signed(ratio.negative, frac(bracketsLast(ratio.top), bracketsLast(ratio.bottom))),
     };
   },
 };
@@ -97,6 +101,7 @@ export const clearSmallFractions: Rule = {
     const side = (ratios: Ratio[]): Expr => add(...ratios.map((ratio) => cleared(ratio, multiple)));
     return {
       say: say`The least common denominator of the small fractions is ${fromTerm(multiple)}. Multiply every term above and below the main bar by it.`,
+      via: [mapArgs(node, (arg) => mul(fromTerm(multiple), bracketed(arg)))],
       to: frac(side(above), side(below)),
       conditions: nonZero(multiple),
     };

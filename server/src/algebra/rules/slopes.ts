@@ -65,11 +65,14 @@ function slopeBetween(p: Point, q: Point, line: Expr): Slope {
   return { m: rise.div(run), moves: [move] };
 }
 
-function slopeOfEquation(line: Expr, scene: Scene): Slope {
+function slopeOfEquation(line: Expr, kinship: LineQuestion['kinship'], scene: Scene): Slope {
+  const isOther = kinship === 'parallel' || kinship === 'perpendicular';
   const { a, b, c } = coefficientsOfLine(line, scene);
   const words = {
     gist: say`write the line as ${formula`y=mx+b`}`,
-    hint: say`In the form ${formula`y=mx+b`}, the slope and the intercept can be read off.`,
+    hint: isOther
+      ? `Find the slope of the given line first. How are the slopes of ${kinship} lines related?`
+      : say`In the form ${formula`y=mx+b`}, the slope and the intercept can be read off.`,
   };
   if (b.equals(0)) {
     return {
@@ -90,8 +93,11 @@ function slopeOfEquation(line: Expr, scene: Scene): Slope {
   const solving = working.steps.length
     ? [{ ...words, ...inOneStep(say`Solve ${line} for ${Y}`, working), to: working.end }]
     : [];
-  const reading = say`Compare with ${formula`y=mx+b`}: the slope is ${m}, and the ${Y}-intercept is ${intercept}.`;
-  return { m, moves: [...solving, { ...words, say: reading, to }] };
+  const found = isOther
+    ? say`the given line has the slope ${m}`
+    : say`the slope is ${m}, and the ${Y}-intercept is ${intercept}`;
+  const reading = say`Compare with ${formula`y=mx+b`}: ${found}.`;
+  return { m, moves: [...solving, { ...words, gist: 'read off the slope', say: reading, to }] };
 }
 
 export function slopeOf(
@@ -101,7 +107,7 @@ export function slopeOf(
 ): Slope {
   if (slope) return { moves: [], m: slope };
   if (p && q) return slopeBetween(p, q, line);
-  const { moves, m } = slopeOfEquation(line, scene);
+  const { moves, m } = slopeOfEquation(line, kinship, scene);
   const remark = (sentence: Text): Move[] => [
     ...moves,
     { say: sentence, gist: `take the ${kinship} slope`, to: moves.at(-1)?.to ?? line, quiet: true },

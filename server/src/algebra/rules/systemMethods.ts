@@ -124,8 +124,12 @@ export function byElimination(equations: Relation[], scene: Scene): Reduction {
       .map(([terms, by]) => say`${arranged(terms)} by ${by}`);
     const gist = say`eliminate ${x}`;
     if (needed.length) {
+      const unchanged = scalings.find(([, by]) => by.equals(1));
+      const aim = unchanged
+        ? say`its ${x}-term has the same size as that of ${arranged(unchanged[0])}`
+        : say`the ${x}-terms have the same size`;
       parts.push({
-        say: say`Multiply ${listed(needed)}, so that the ${x}-terms have the same size.`,
+        say: say`Multiply ${listed(needed)}, so that ${aim}.`,
         gist,
         via: [and(arranged(upper), arranged(lower))],
       });

@@ -27,9 +27,9 @@ const SUCH_THAT =
 /** The ways of saying "solve". Each may name the unknown, and may come before or after the math. */
 const ORDER = [
   `solve ${THING}(?:algebraically |simultaneously )?`,
-  `for (?:${LETTERS}|the (?:unknown|variable) )${IN_TERMS}(?:(?:in|if|when) ${THING})?`,
-  `${FIND}(?:all |the )*(?:possible )?(?:(?:values?|value s|numbers?) (?:of |for )?)?${LETTERS}${IN_TERMS}(?:${SUCH_THAT}${THING})?`,
-  `${FIND}(?:all |the )*(?:solutions?|roots?|solution set) (?:(?:of|to|for) ${THING})?`,
+  `for (?:(?:all values of )?${LETTERS}|(?:both|all three) variables |the (?:unknown|(?:indicated |specified |given )?variable) )${IN_TERMS}(?:(?:in|if|when) ${THING})?`,
+  `${FIND}(?:all |the )*(?:possible )?(?:(?:values?|numbers?) (?:of |for )?)?${LETTERS}${IN_TERMS}(?:${SUCH_THAT}${THING})?`,
+  `${FIND}(?:all |the )*(?:solutions?|roots?|solution set|answer) (?:(?:of|to|for) ${THING})?`,
   `(?:for )?(?:what|which) values? of <L> (?:is|does|satisfies|satisfy|solves) ${THING}`,
   '<L> = $',
   `(?:rearrange|transpose) ${THING}`,
@@ -111,6 +111,10 @@ export const EQUATION_WORDINGS = [
   wording(
     `(?<before>${ORDERS})(?:(?:if|given|given that|suppose|suppose that) (?=(?:<Q> |and )+[a-z]))?(?<math><Q> (?:(?:and |or )?<Q> )*)(?<after>${ORDERS})(?:(?:${GIVEN})?(?<values>${RELATIONS}))?`,
     solving,
+  ),
+  wording(
+    `${FIND}the (?:point of intersection|intersection(?: point)?) of (?:the lines )?(?<math><Q> and <Q> )`,
+    ({ all }) => (all('math').every(isEquation) ? system(all('math'), ['x', 'y']) : null),
   ),
   wording(
     `${FIND}(?:all |the )*(?:roots|zeros|zeroes) of (?:the (?:polynomial|quadratic|function) )?(?<math><EF> )`,

@@ -26,6 +26,7 @@ import { tidy } from '../math/tidy';
 import { scientificOf } from '../rules/scientific';
 import type { Wishes } from '../task';
 import {
+  EXCLUDED,
   FIND,
   GIVEN,
   RELATIONS,
@@ -43,16 +44,21 @@ const THING = `${THE}(?:(?:${KIND})*(?:expressions?|fractions?|polynomials?|bino
 const FULLY = '(?:(?:fully|completely) )?';
 const VERB = [
   'simplify|evaluate|calculate|compute|work out|solve|find|determine|what is|how much is|reduce|condense',
-  'add|subtract|multiply|divide|expand|multiply out|distribute|(?:using )?foil|combine|write|express|rewrite|convert|change|round',
+  'add|subtract|multiply|divide|expand(?:ed)?|multiply out|distribute|(?:(?:use|using) (?:the )?)?foil(?: method)?(?: to)?|combine|write|express|rewrite|convert|change|round',
   '(?:combine|collect|by combining|by collecting) (?:the )?like terms',
   '(?:expand|remove|multiply out) (?:the )?(?:brackets|parentheses)',
   'rationali[sz](?:e|ing)(?: (?:the|each) denominators?(?: of| in)?)?',
   '(?:use|using) the distributive (?:property|law)(?: to)?|(?:use|using) the order of operations(?: to)?',
+  '(?:use|using) the binomial theorem(?: to)?',
+  '(?:express|write) as a (?:trinomial|polynomial)',
   '(?:perform|do) the (?:indicated )?operations?',
-  `(?:${FIND}|evaluate )(?:the |each )?(?:exact )?(?:value|sum|difference|product|quotient|result)(?: of)?`,
+  `(?:${FIND}|evaluate )(?:the |each )?(?:exact )?(?:value|sum(?: or difference)?|difference|product(?: or quotient)?|quotient|result|answer)(?: of)?`,
 ].join('|');
 const ORDERS = `(?:(?:and |or |then )*${FULLY}(?:${VERB}) ${FULLY}${THING})*`;
-const FACTOR = `${FULLY}factor(?:i[sz]e)? ${FULLY}(?<common>(?:out )?the (?:gcf|hcf|(?:greatest |highest )?common factor) (?:from |(?:out )?of |in )?)?${THING}${FULLY}(?:by grouping )?`;
+/** The patterns and methods that the rules take by themselves wherever they apply. */
+const PATTERN =
+  '(?:by grouping |(?:by|using) the ac method |the (?:sum|difference) of (?:two )?(?:squares|cubes) |the perfect square trinomial )?';
+const FACTOR = `${FULLY}factor(?:ed|i[sz]ed?)? ${FULLY}(?<common>(?:out )?the (?:gcf|hcf|(?:greatest |highest )?common factor) (?:from |(?:out )?of |in )?)?${THING}${FULLY}${PATTERN}`;
 const VALUES = '(?:(?:using|for|with) the (?:given )?values? (?:given )?)?';
 
 export const isPercent = (expr: Expr): boolean => expr.op === 'percent';
@@ -79,7 +85,7 @@ function simplifying(written: Expr, wishes: Wishes, orders = ''): Request | null
     /multiply|divide|product|quotient/.test(orders) && !has(start, 'mul', 'div', 'frac', 'pow');
   const lacksPlaces = orders.includes('round') && wishes.places === undefined;
   if (lacksOperation || lacksPlaces || contains(start, addsBarePercent)) return null;
-  if (/expand|distribut|multiply out/.test(orders)) {
+  if (/expand|distribut|multiply out|as a \w+nomial/.test(orders)) {
     return {
       goal: 'simplify',
       start,
@@ -103,6 +109,12 @@ function factoring({ one, words, wishes }: Match): Request | null {
     ? say`Take the greatest common factor out of ${start}`
     : say`Factor ${start}`;
   return { goal: 'factor', start, reading, wishes: { ...wishes, commonFactorOnly } };
+}
+
+function excluding({ one, wishes }: Match): Request {
+  const start = bare(one('math'));
+  const reading = say`Find the excluded values of ${start}`;
+  return { goal: 'simplify', start, reading, wishes: { ...wishes, excluded: 'only' } };
 }
 
 /** `x = 3, y = -2` as values for letters, each given once. */
@@ -168,7 +180,7 @@ export const EXPRESSION_WORDINGS = [
     `(?<before>${ORDERS})(?<math><E> )(?<after>${ORDERS})${FULLY}`,
     ({ one, words, wishes }) => simplifying(one('math'), wishes, `${words.before}${words.after}`),
   ),
-  wording(`${FACTOR}(?<math><E> )${FULLY}(?:by grouping )?`, factoring),
+  wording(`${FACTOR}(?<math><E> )${FULLY}${PATTERN}`, factoring),
   wording(`(?<math><E> )${FACTOR}`, factoring),
   wording(`${FIND}(?:the |each )square (?<math><E> )`, ({ one, wishes }) => {
     const start = one('math');
@@ -180,10 +192,13 @@ export const EXPRESSION_WORDINGS = [
   ),
   wording(`(?:${GIVEN})?(?<values>${RELATIONS})(?=[a-z])${ORDERS}(?<math><E> )`, substituting),
   wording(`(?:${GIVEN})?(?:the function )?(?<rule><F> )${ORDERS}(?<value><V> )`, applying),
+  wording(`${EXCLUDED}(?:(?:of|for|in) ${THING})?(?<math><E> )`, excluding),
+  wording(`${FIND}(?:the|all) values? for which ${THING}is undefined (?<math><E> )`, excluding),
   inWords('(?:add|the sum of) a (?:and|to) b ', add),
   inWords('subtract b from a ', minus),
   inWords('(?:multiply|the product of) a (?:and|by) b ', mul),
   inWords('(?:divide|the quotient of) a (?:and|by) b ', div),
+  inWords('the quotient and (?:the )?remainder when a is divided by b ', div),
   inWords('a divided by b ', ofNumbers(div)),
   inWords('a times b ', ofNumbers(mul)),
   inWords(

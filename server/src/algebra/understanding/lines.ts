@@ -97,6 +97,8 @@ function ofEquation(wanted: LineQuestion['wanted']): (match: Match) => Request {
 
 export const LINE_WORDINGS = [
   wording(`(?:${FIND})?(?:the )?${SLOPE}${OF_EQUATION}`, ofEquation('slope')),
+  wording(`(?:${FIND})?(?:the )?x intercept ${OF_EQUATION}`, ofEquation('x-intercept')),
+  wording(`(?:${FIND})?(?:the )?y intercept ${OF_EQUATION}`, ofEquation('y-intercept')),
   wording(
     `(?:${FIND})?(?:the )?${SLOPE}and (?:the )?y intercept ${OF_EQUATION}`,
     ofEquation('slope and intercept'),
@@ -116,7 +118,8 @@ export const LINE_WORDINGS = [
     described('slope', match),
   ),
   wording(
-    `(?:${FIND}|write )?(?:the |an? )?(?:(?<form>slope intercept|point slope|standard) form (?:of |for )?(?:the |an )?)?equation (?:of |for )?(?:${LINE}|line )?${DESCRIPTION}`,
+    `(?:${FIND}|write )?(?:the |an? )?(?:(?<form>slope intercept|point slope|standard) form (?:of |for )?(?:the |an )?)?equation (?:of |for )?(?:${LINE}|line )?${DESCRIPTION}(?:write the equation )?`,
     (match) => described('equation', match),
   ),
+  wording(`(?:${FIND})?(?:${LINE}|line )${DESCRIPTION}`, (match) => described('equation', match)),
 ];

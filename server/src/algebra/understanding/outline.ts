@@ -56,7 +56,7 @@ function plainWords(prose: string): string {
   return prose
     .toLowerCase()
     .replace(/what['’]?s\b/g, 'what is')
-    .replace(/(?<=[a-z])[-!]|[.,:;?()]/g, ' ');
+    .replace(/(?<=[a-z])[-!]|[.,:;?()]|["'‘“](?=ac\b)|(?<=\bac)["'’”]/g, ' ');
 }
 
 function markFor(source: string, at: number, outline: Outline): string {

@@ -44,13 +44,13 @@ function changed(verb: string, change: (a: Expr, b: Expr) => Expr): (a: Expr, b:
       ? {
           start: change(a, mul(b, a)),
           reading: say`${verb} ${a} by ${b}`,
-          setUp: 'The change is that percent of the starting amount.',
+          setUp: `The change is that percent of the starting amount, and it is ${change === add ? 'added on' : 'taken off'}.`,
         }
       : null;
 }
 
 export const PERCENT_WORDINGS = [
-  ofTwoNumbers(`(?:${FIND}|evaluate |what number is )?a of b `, share),
+  ofTwoNumbers(`(?:${FIND}|evaluate |what number is )?a of b (?:is what (?:number )?)?`, share),
   ofTwoNumbers('a is what (?:percent|percentage|%) of b ', whatPercent),
   ofTwoNumbers('what (?:percent|percentage|%) of b is a ', whatPercent),
   ofTwoNumbers('a is b of (?:what|what number|which number) ', ofWhat),

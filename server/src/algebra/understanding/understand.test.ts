@@ -20,12 +20,23 @@ test.each([
   'can you help me solve 2x+3=11 please',
   '2x+3=11\n\nfind x',
   '2x+3=11 x=?',
+  'Solve each equation.\n\n13) $2x+3=11$',
+  '5 Solve $2x+3=11$\n\n$x =$ ..........\n**(Total for Question 5 is 2 marks)**',
+  'Solve 2x+3=11. You must show all your working. [2]',
+  'Directions: Solve for all values of x. Check your solution(s).\n2x+3=11',
+  'hi, how do i solve 2x+3=11',
 ])('%j is the same equation', (question) => {
   expect(readingOf(question)).toBe('Solve 2x+3=11.');
 });
 
 test.each([
   ['x² − 9 = 0', 'Solve x^{2}-9=0.'],
+  ['x squared - 5x = 0', 'Solve x^{2}-5x=0.'],
+  ['log base 4 of 64', tex`Work out \log_{4} 64.`],
+  ['1-5=', 'Work out 1-5.'],
+  ["Factor using the 'ac' method: 6x^2+7x+2", 'Factor 6x^{2}+7x+2.'],
+  ['Find the $x$- and $y$-intercepts of $x+y=3$', 'Find the intercepts of x+y=3.'],
+  ['Find the point of intersection of y=x and y=2-x', 'Solve the system y=x and y=2-x.'],
   ['sqrt(50)', tex`Simplify \sqrt{50}.`],
   ['3/4 ÷ 1/2', tex`Work out \frac{3}{4} \div \frac{1}{2}.`],
   ['2 1/2 + 1/4', tex`Work out 2\frac{1}{2}+\frac{1}{4}.`],
@@ -57,6 +68,11 @@ test.each([
   ['holds two exercises', '2x+3=11\n3y-1=5'],
   ['holds two exercises', '1. x+y=3\n2. x-y=1'],
   ['holds two exercises', 'Simplify (x+1)(x+2)  (x+3)(x+4)'],
+  ['holds two exercises', 'Solve each equation.\n1) x+y=3\n2) x-y=1'],
+  ['names a range of exercises', '1-5'],
+  ['leaves the end of an exponent open', '2^2x=16'],
+  ['leaves the end of a root open', 'sqrt x+5 = 3'],
+  ['leaves the end of a root open', 'Simplify √18x^3'],
   ['offers choices', 'Solve 2x+3=11\nA) 3 B) 4 C) 5'],
   ['is an answer', 'x=5'],
   ['is an answer', '2/4 = x'],

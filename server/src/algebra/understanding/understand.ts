@@ -44,7 +44,7 @@ const MOST_WORDS = 32;
 export function understand(question: string): Task {
   const outline = withSmallLetters(outlineOf(question));
   const counted = `${outline.text} `.replace(
-    /E\d+(?= (?:decimal place|d ?p))/,
+    /E\d+(?= (?:decimal place|d ?p|sig|s ?f ))/,
     (mark) => `${integerOf(outline.formulas.get(mark) ?? letter(mark))}`,
   );
   const { rest, wishes: stated } = takeWishes(counted);
@@ -55,7 +55,7 @@ export function understand(question: string): Task {
   const start = withImaginaryUnit(request);
   const wishes = fitted(request.wishes ?? stated, request);
   const goal =
-    wishes.method === 'long division' && request.goal === 'simplify' ? 'divide' : request.goal;
+    wishes.method?.endsWith('division') && request.goal === 'simplify' ? 'divide' : request.goal;
   const isExpression = goal === 'simplify' || goal === 'divide';
   return {
     goal,

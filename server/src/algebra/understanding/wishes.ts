@@ -1,6 +1,7 @@
 import { decline } from '../declined';
+import { precisionInWords } from '../rules/decimals';
 import type { Wishes } from '../task';
-import { phrase } from './wording';
+import { EXCLUDED, phrase } from './wording';
 
 const ANSWER =
   '(?:(?:your|the|its|each|all) )?(?:final )?(?:answers?|results?|solutions?|solution set|it) ';
@@ -16,7 +17,7 @@ const PLACES = ['(?:whole number|integer)', 'tenth', 'hundredth', 'thousandth', 
 /** Clauses that may stand anywhere in a question. An empty wish is one that every answer meets. */
 const CLAUSES: [string, Wishes][] = [
   [
-    `${BY}(?:factori[sz]ing|factoring|factori[sz]ation|zero product (?:property|rule)) (?:method )?|factor(?:i[sz]e)? (?:and|to)(?= solve) `,
+    `${BY}(?:factori[sz]ing|factoring|factori[sz]ation|zero (?:product|factor) (?:property|rule)) (?:method )?(?:to(?= solve) )?|factor(?:i[sz]e)? (?:and|to)(?= solve) `,
     { method: 'factoring' },
   ],
   [`${BY}?quadratic formula (?:to(?= solve| find) )?`, { method: 'the quadratic formula' }],
@@ -31,6 +32,7 @@ const CLAUSES: [string, Wishes][] = [
   [`${BY}(?:elimination|addition) (?:method )?(?:to(?= solve) )?`, { method: 'elimination' }],
   [`${BY}substitution (?:method )?(?:to(?= solve) )?`, { method: 'substitution' }],
   [`${BY}(?:polynomial )?long division (?:to(?= divide| find) )?`, { method: 'long division' }],
+  [`${BY}synthetic division (?:to(?= divide| find) )?`, { method: 'synthetic division' }],
   [`${AS}(?:(?:common|simplified|reduced|single|improper) )*fraction `, { form: 'fraction' }],
   [`${AS}mixed (?:number|fraction) `, { form: 'mixed number' }],
   [`${AS}percent(?:age)? `, { form: 'percent' }],
@@ -42,6 +44,9 @@ const CLAUSES: [string, Wishes][] = [
   [`(?:${IN}|(?:and )?(?:give|use) )interval notation `, { form: 'interval' }],
   [`${AS}(?:single logarithm|(?:simplified )?complex number) `, {}],
   ['^(?:in|for) the following (?:exercises|problems) ', {}],
+  [`${ANSWER}should be a polynomial in standard form |to create an equivalent expression `, {}],
+  ['assume (?:that )?no denominator (?:is|equals) zero ', {}],
+  [`${BY}slope formula (?:to(?= find the slope) )`, {}],
   [
     `${IN}(?:slope intercept form(?: slope intercept)?|form slope intercept) `,
     { lineForm: 'slope-intercept' },
@@ -53,6 +58,11 @@ const CLAUSES: [string, Wishes][] = [
     `${ROUND}(?:the nearest ${place}${places ? `|(?:${COUNTS[places]}|${places}) (?:decimal places?|d ?p)` : ''}) `,
     { places },
   ]),
+  ...[1, 2, 3, 4].map((places): [string, Wishes] => [
+    `${ROUND}(?:${COUNTS[places]}|${places}) (?:significant (?:figures?|digits?)|sig figs?|s ?f) `,
+    { places, significant: true },
+  ]),
+  [`(?<!^)(?:and |then )*${EXCLUDED}`, { excluded: 'too' }],
   [
     '(?:over|in|among) the (?:reals|real numbers|set of real numbers) |real (?=solutions?|roots?|zeros|values?|numbers? <L>)',
     { numbers: 'real' },
@@ -70,7 +80,7 @@ const CLAUSES: [string, Wishes][] = [
     { graph: true },
   ],
   [
-    `${IN}(?:lowest terms|simplest (?:radical |surd )?(?:form|terms)|simplified form|exact form) `,
+    `${IN}(?:lowest terms|simplest (?:radical |surd )?(?:form|terms)|(?:simplified|exact|surd) form) `,
     {},
   ],
   [
@@ -83,7 +93,7 @@ const CLAUSES: [string, Wishes][] = [
   ],
   [`(?:and )?(?:simplify|reduce) ${ANSWER}|(?:if|where|when|as far as|as much as) possible `, {}],
   [
-    '(?:and )?show(?:ing)? (?:me )?(?:all )?(?:of )?(?:your |the )?(?:work|working|steps) |step by step |with steps |without (?:using )?a calculator ',
+    '(?:and |you must )?show(?:ing)? (?:me )?(?:all )?(?:of )?(?:your |the )?(?:clear )?(?:algebraic )?(?:work|working|steps) |step by step |with steps |(?:without (?:using )?|do not use )a calculator ',
     {},
   ],
   [
@@ -120,16 +130,15 @@ const FORM_NAMES: Record<NonNullable<Wishes['form']>, string> = {
 };
 
 /** The wishes in our words, to follow the rest of the question. */
-export function wishesInWords({ method, form, lineForm, places, numbers }: Wishes): string {
+export function wishesInWords(wishes: Wishes): string {
+  const { method, form, lineForm, places, numbers, excluded } = wishes;
   return [
     method && ` by ${method}`,
     numbers && ` among the ${numbers} numbers`,
     form && ` ${FORM_NAMES[form]}`,
     lineForm && ` in ${lineForm} form`,
-    places !== undefined &&
-      (places
-        ? ` to ${places} decimal place${places > 1 ? 's' : ''}`
-        : ' to the nearest whole number'),
+    places !== undefined && ` to ${precisionInWords(wishes)}`,
+    excluded === 'too' && ', and state the excluded values',
   ]
     .filter(Boolean)
     .join('');

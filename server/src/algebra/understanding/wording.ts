@@ -69,3 +69,4 @@ export const GIVEN =
   '(?:when|if|for|at|where|with|given|given that|use|using|let|suppose|suppose that) ';
 /** Formulas in a row, with or without "and". */
 export const RELATIONS = '<Q> (?:(?:and )?<Q> )*';
+export const EXCLUDED = `(?:${FIND}|list )(?:the |any |all )*(?:(?:excluded|restricted|non ?permissible) values?|restrictions(?: on the variables?)?) `;
