@@ -9,7 +9,7 @@ const SIGNS = new Map(
     .map((entry) => [entry.slice(0, -1), entry.slice(-1)]),
 );
 const LAYOUT =
-  /\\(?:begin|end)\{[a-zA-Z*]+\}|\\(?:left|right|text[a-z]*|math[a-z]+|operatorname|boxed|ce|displaystyle)(?![a-zA-Z])|\^(?=\{?\\circ)|(?<!\\)&/g;
+  /\\begin\{array\}\{[^{}]*\}|\\(?:begin|end)\{[a-zA-Z*]+\}|\\(?:left|right|text[a-z]*|math[a-z]+|operatorname|boxed|ce|displaystyle|hline)(?![a-zA-Z])|\^(?=\{?\\circ)|(?<!\\)&/g;
 const DEEPEST = 8;
 
 /** A tutor's text without its marks, for search and for places that cannot typeset. */
