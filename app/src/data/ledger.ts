@@ -2,6 +2,7 @@ import { COLLECTION_NAMES, type AnyRow } from '@sqo/domain/sync';
 import type { FormerRow } from './formerRows';
 import type { RecordStorage } from './host';
 import type { OutboxEntry } from './outbox';
+import { inSlices } from './slices';
 import type { AnyTables } from './state';
 import { Table } from './table';
 
@@ -46,16 +47,25 @@ export function drop(collection: keyof Contents, id: string): Edit {
   return { collection, id, row: null };
 }
 
-async function readTable(
-  records: RecordStorage,
-  name: string,
-): Promise<[string, Map<string, unknown>]> {
-  const table = new Map<string, unknown>();
-  for (const json of await records.read(name)) {
-    const row = JSON.parse(json) as AnyRow;
-    table.set(row.id, row);
+/** Rows are parsed at their table's first use or in spare time, so a start waits only for what it shows. */
+async function readTables(records: RecordStorage): Promise<Record<string, Map<string, unknown>>> {
+  const parsers: (() => boolean)[] = [];
+  async function readTable(name: string): Promise<[string, Map<string, unknown>]> {
+    const unparsed = (await records.read(name)).reverse();
+    const rows = new Map<string, unknown>();
+    function parseNext(): boolean {
+      const json = unparsed.pop();
+      if (!json) return false;
+      const row = JSON.parse(json) as AnyRow;
+      rows.set(row.id, row);
+      return true;
+    }
+    parsers.push(parseNext);
+    return [name, Table.filling(rows, unparsed.length, parseNext)];
   }
-  return [name, new Table(table)];
+  const tables = Object.fromEntries(await Promise.all(NAMES.map(readTable)));
+  void inSlices(() => parsers.some((parseNext) => parseNext()));
+  return tables;
 }
 
 /** The local database, mirrored in memory. A table that changes is replaced, never altered. */
@@ -63,7 +73,7 @@ export async function openLedger(
   records: RecordStorage,
   onChange: (edits: Edit[], before: Contents) => void,
 ): Promise<Ledger> {
-  let tables = Object.fromEntries(await Promise.all(NAMES.map((name) => readTable(records, name))));
+  let tables = await readTables(records);
   let queue: Promise<unknown> = Promise.resolve();
   let closed = false;
   const contents = (): Contents => tables as unknown as Contents;

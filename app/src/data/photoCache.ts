@@ -71,12 +71,12 @@ export function createPhotoCache(folder: PhotoFolder, api: Api): PhotoCache {
       const names = new Set(await folder.list());
       const unchecked = [...imagePaths];
       const missing: string[] = [];
-      function checkNext(): boolean {
+      await inSlices(() => {
         const path = unchecked.pop();
         if (path && !names.has(fileName(thumbnailPath(path)))) missing.push(path);
         return unchecked.length > 0;
-      }
-      return new Promise((resolve) => inSlices(checkNext, () => resolve(missing)));
+      });
+      return missing;
     },
     async forget(imagePath) {
       const paths = [imagePath, thumbnailPath(imagePath), calculatorCopyPath(imagePath)];

@@ -88,7 +88,7 @@ test('after any edits, a search that has been in use agrees with a new one', asy
   const property = fc.asyncProperty(fc.array(edit), async (edits) => {
     const search = createSearch();
     let now = tables;
-    await new Promise<void>((ready) => search.prepare(now, ready));
+    await search.prepare(now);
     for (const { name, ids, text, createdAt, queries } of edits) {
       now = { ...now, [name]: new Map(now[name]) };
       for (const id of ids) {

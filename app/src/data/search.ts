@@ -22,8 +22,8 @@ export interface Search {
   questions(tables: Searched, query: string, filters?: Filters): readonly Question[];
   /** None without a query, or with a filter that only questions can pass. */
   notes(tables: Searched, query: string, filters?: Filters): Note[];
-  /** Prepares text in short slices, so that the first keystroke need not. Returns a way to stop. */
-  prepare(tables: Searched, onReady?: () => void): () => void;
+  /** Prepares text in short slices, so that the first keystroke need not. A later call takes over. */
+  prepare(tables: Searched): Promise<void>;
 }
 
 /** The places in an index that have all these terms. */
@@ -37,6 +37,7 @@ interface Matches {
 export function createSearch(): Search {
   let index = EMPTY_INDEX;
   let last: Matches | undefined;
+  let preparing: Searched | undefined;
   const prepared = new WeakMap<object, string>();
 
   function textOfRow(row: object, source: string): string {
@@ -92,17 +93,19 @@ export function createSearch(): Search {
         .sort(latestNoteFirst);
     },
 
-    prepare(tables, onReady) {
+    async prepare(tables) {
       index = updatedIndex(index, tables);
-      const notes = [...tables.notes.values()];
+      preparing = tables;
+      const notes = tables.notes.values();
       let place = 0;
-      return inSlices(() => {
+      await inSlices(() => {
+        if (preparing !== tables) return false;
         place = index.texts.indexOf(undefined, place);
         if (place >= 0) textAt(index, place);
-        const note = notes.pop();
+        const { value: note } = notes.next();
         if (note) textOfRow(note, note.text);
-        return place >= 0 || notes.length > 0;
-      }, onReady);
+        return place >= 0 || note !== undefined;
+      });
     },
   };
 }

@@ -42,7 +42,8 @@ export function updatedIndex(
   { questions, explanations }: Indexed,
 ): SearchIndex {
   const changed = Table.differences(index.questions, questions).concat(
-    Table.differences(index.explanations, explanations),
+    // The first list needs no answer, and so need not wait for them to be parsed.
+    index.listed.length ? Table.differences(index.explanations, explanations) : [],
   );
   if (!changed.length) return index;
 

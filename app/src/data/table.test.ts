@@ -34,3 +34,15 @@ test('copies of copies hold what plain maps would, and know how they differ', ()
   });
   fc.assert(property, { seed: 4, numRuns: 30 });
 });
+
+test.each([
+  ['looked up', (table) => table.get('c'), 3],
+  ['walked', (table) => [...table.values()], [1, 2, 3]],
+  ['copied', (table) => [...new Table(table).set('c', 4).values()], [1, 2, 4]],
+])('a table that is still filling has all its rows when it is %s', (_, use, expected) => {
+  const rows = new Map([['a', 1]]);
+  const addNext = () => rows.size < 3 && Boolean(rows.set('abc'[rows.size], rows.size + 1));
+  const table = Table.filling(rows, 3, addNext);
+  expect([table.size, rows.size]).toEqual([3, 1]);
+  expect(use(table)).toEqual(expected);
+});

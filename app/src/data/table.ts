@@ -12,15 +12,28 @@ export class Table<Row> implements Map<string, Row> {
   /** Undefined is a row that was removed. */
   private recent = new Map<string, Row | undefined>();
 
+  private addNext: (() => boolean) | undefined;
+
   /** A copy of `rows`. A plain map is shared, and must not be altered afterwards. */
   constructor(rows = new Map<string, Row>()) {
     this.size = rows.size;
     this.bulk = rows;
     if (rows instanceof Table) {
       const original = rows as Table<Row>;
-      this.bulk = original.recent.size > MOST_RECENT ? original.merged() : original.bulk;
+      this.bulk = original.recent.size > MOST_RECENT ? original.merged() : original.filled();
       this.recent = new Map(original.recent);
     }
+  }
+
+  /**
+   * A table that will have `size` rows. `addNext` puts one more in `rows`, or returns false. Its
+   * owner may call it in spare time, and the table's first use does the rest.
+   */
+  static filling<Row>(rows: Map<string, Row>, size: number, addNext: () => boolean): Table<Row> {
+    const table = new Table(rows);
+    table.size = size;
+    table.addNext = addNext;
+    return table;
   }
 
   /** The ids whose row differs between two tables. Quick where one is a recent copy of the other. */
@@ -38,7 +51,7 @@ export class Table<Row> implements Map<string, Row> {
   }
 
   get(id: string): Row | undefined {
-    return (this.recent.has(id) ? this.recent : this.bulk).get(id);
+    return (this.recent.has(id) ? this.recent : this.filled()).get(id);
   }
 
   has(id: string): boolean {
@@ -82,10 +95,16 @@ export class Table<Row> implements Map<string, Row> {
     this.merged().forEach(visit);
   }
 
+  private filled(): Map<string, Row> {
+    while (this.addNext?.());
+    this.addNext = undefined;
+    return this.bulk;
+  }
+
   /** Whoever walks every row can afford one native copy, and then walks at a `Map`'s own speed. */
   private merged(): Map<string, Row> {
-    if (!this.recent.size) return this.bulk;
-    const rows = new Map(this.bulk);
+    if (!this.recent.size) return this.filled();
+    const rows = new Map(this.filled());
     this.recent.forEach((row, id) => (row === undefined ? rows.delete(id) : rows.set(id, row)));
     this.recent = new Map();
     return (this.bulk = rows);

@@ -3,6 +3,7 @@ import { dueOn } from '@sqo/domain/schedule';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useEffect, useState, type ReactElement } from 'react';
+import { slicesDone } from '../../data/slices';
 import type { AccountStore } from '../../data/state';
 import { useAccount } from '../../session/contexts';
 import { useServerTime } from '../../session/useServerTime';
@@ -16,22 +17,19 @@ import { useLargeText } from '../../ui/textScale';
 import { useSchedule } from './useSchedule';
 
 const COUNTED_WITHIN_A_FRAME = 1000;
-const LIST_FIRST_MS = 800;
-const listIsUp = new WeakSet<AccountStore>();
+const parsed = new WeakSet<AccountStore>();
 
-/** Heads the Questions list while any are due. A large account is counted once its list is up. */
+/** Heads the Questions list while any are due. A large account is counted once its answers are parsed. */
 export function DueRow(): ReactElement | null {
   const { store } = useAccount();
   const [ready, setReady] = useState(
-    () =>
-      listIsUp.has(store) || store.getState().tables.explanations.size <= COUNTED_WITHIN_A_FRAME,
+    () => parsed.has(store) || store.getState().tables.explanations.size <= COUNTED_WITHIN_A_FRAME,
   );
   useEffect(() => {
-    const timer = setTimeout(() => {
-      listIsUp.add(store);
+    void slicesDone().then(() => {
+      parsed.add(store);
       setReady(true);
-    }, LIST_FIRST_MS);
-    return () => clearTimeout(timer);
+    });
   }, [store]);
   return ready ? <DueCount /> : null;
 }

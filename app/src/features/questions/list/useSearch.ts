@@ -24,7 +24,7 @@ function searched({ tables: { questions, explanations, courses, notes } }: Accou
 export function useSearch(): Searching {
   const tables = useStateInFocus(searched);
   const [search] = useState(createSearch);
-  useEffect(() => search.prepare(tables), [search, tables]);
+  useEffect(() => void search.prepare(tables), [search, tables]);
 
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<Filters>({});

@@ -1,0 +1,21 @@
+import { fillAccount } from '../support/term';
+import { button, openQuestion, questionRows, shown } from './questions/steps';
+import { expect, test } from './support/fixtures';
+
+test('a long list rests while it is covered, and shows what changed on return', async ({
+  openPhone,
+  server,
+}) => {
+  const account = await server.addAccount();
+  const [id] = await fillAccount(server.services, account.userId, 100);
+  const { page } = await openPhone({ account });
+  await openQuestion(page);
+
+  await account.saveQuestion({ typedText: 'Saved on another phone' });
+  await account.write({ type: 'question.edit', args: { id, typedText: 'Edited afterwards' } });
+  await expect(shown(page, 'Edited afterwards')).toBeVisible();
+  expect(await page.getByText(/^(Saved|Explained)$/).count()).toBeLessThan(50);
+
+  await button(page, 'Back').click();
+  await expect(questionRows(page).first()).toContainText('Saved on another phone');
+});
