@@ -5,7 +5,7 @@ import type { Db } from './connection';
 const FOLDER = new URL('migrations/', import.meta.url);
 
 /** Each migration's name and SQL. A released one is never edited. */
-export function readMigrations(): [name: string, text: string][] {
+function readMigrations(): [name: string, text: string][] {
   return readdirSync(FOLDER).map((name) => [name, readFileSync(new URL(name, FOLDER), 'utf8')]);
 }
 
