@@ -1,0 +1,83 @@
+import { button } from '../browser/support/controls';
+import { choosePhoto, goOffline, goOnline } from '../browser/support/fixtures';
+import { photographedPage } from '../support/pictures';
+import { leaveRoom, named, roomOf, say } from '../support/rooms';
+import { LONG, newStudent, refuseWrites } from './support/content';
+import { tour } from './support/tour';
+import { TYPED } from './support/tutor';
+
+tour('starting a room', async ({ server, open }) => {
+  const account = await newStudent(server);
+  await account.saveQuestion({ typedText: TYPED.prose });
+  const { page, see, press, type } = await open({ account });
+  await press('Why does', 'More', 'Share to room');
+  await see('ShareToRoom', 'empty', 'No rooms yet');
+  await press('Go to Messages');
+  await see('Messages', 'empty', 'No rooms yet');
+  await press('Join with code');
+  await type('Room code', 'WWWWWW');
+  await type('Display name', LONG.name);
+  await press('Join');
+  await see('Messages', 'join dialog', 'Room not found');
+  await press('Cancel', 'Create room');
+  await type('Room name', LONG.room);
+  await see('Messages', 'create dialog', 'Room name');
+  await press('Create');
+  await see('Room', 'empty', 'Say hello');
+
+  await press('Add photo');
+  await see('Room', 'photo sheet', 'Files');
+  await choosePhoto(button(page, 'Photos'));
+  await see('NewMessage', 'photo', page.getByLabel('Calculator preview'));
+  await press('Back', 'Back', 'Questions', 'Why does', 'More', 'Share to room');
+  await see('ShareToRoom', 'filled', 'never its answer');
+  await press('Thursday');
+  await see('NewMessage', 'question', 'Send question');
+});
+
+tour('a busy room', async ({ server, open }) => {
+  const account = await named(await newStudent(server), 'Me');
+  const owl = await named(await server.addAccount(), LONG.name);
+  const parent = await named(await server.addAccount(), 'Dad');
+  await say(parent, await roomOf([parent, account], 'Family'), 'How did the test go?');
+  const room = await roomOf([account, owl, parent], LONG.room);
+  await say(account, room, 'Stuck on this one', await photographedPage(TYPED.exact));
+  await say(owl, room, 'Try (a+b)^6 = a^6 + 6a^5b + 15a^4b^2 + 20a^3b^3 + 15a^2b^4');
+  const { page, see, press, type } = await open({ account });
+  await press('Messages');
+  await see('Messages', 'filled', /Night owl/);
+  await press('Thursday');
+  await see('Room', 'filled', page.getByRole('img', { name: /equals/ }));
+  await press('Try');
+  await see('Room', 'message menu', 'Report message');
+  await press('Report message');
+  await see('Room', 'report dialog', 'Report this message');
+
+  await press('Cancel');
+  await goOffline(page);
+  await type('Message', 'Thanks!');
+  await press('Send');
+  await type('Message', 'A draft that runs over more lines than the composer shows. '.repeat(4));
+  await see('Room', 'offline', 'Reconnecting…');
+  await type('Message', '');
+  await refuseWrites(page, 'message.send');
+  await goOnline(page);
+  await see('Room', 'failed', 'The server is too old');
+  await press('Thanks', 'Delete message');
+  await see('Room', 'delete dialog', 'Delete this message?');
+
+  await press('Cancel', 'Members', 'Options for Night');
+  await see('Members', 'member menu', 'Remove from room');
+  await press('Remove');
+  await see('Members', 'remove dialog', 'cannot rejoin');
+  await press('Cancel', 'Options for Night', 'Block');
+  await see('Members', 'block dialog', 'They are not told');
+  await press('Block');
+  await see('Members', 'filled', 'Unblock');
+  await press('Change code');
+  await see('Members', 'code dialog', 'Change the code?');
+  await press('Cancel', 'Leave room');
+  await see('Members', 'leave dialog', 'becomes the owner');
+  await leaveRoom(account, room);
+  await see('Members', 'removed', 'no longer in this room');
+});
