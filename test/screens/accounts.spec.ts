@@ -21,8 +21,8 @@ tour('signing in', async ({ server, open }) => {
   await press('Back', 'E-mail me a code');
   await see('RequestCode', 'filled', 'Send code');
   await press('Send code');
-  await expect.poll(() => server.mailbox.messages.length).toBe(1);
-  await type('Code', /\d{6,}/.exec(server.mailbox.messages[0]!.text)![0]);
+  await expect.poll(() => server.mailbox.mails().length).toBe(1);
+  await type('Code', /\d{6,}/.exec(server.mailbox.mails()[0]!.text)![0]);
   await press('Sign in');
   await see('EnterCode', 'new password', 'The code is right');
 
