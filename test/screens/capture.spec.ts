@@ -35,9 +35,10 @@ tour('capturing a question', async ({ server, open }) => {
 
   await goOffline(page);
   await press('Save');
+  await see('Question', 'offline', 'Waiting to upload');
+  await press('Back');
   await see('Questions', 'offline', 'Waiting to upload');
   await press('Find the de');
-  await see('Question', 'offline', 'Waiting to upload');
   await refuseWrites(page, 'question.create');
   await goOnline(page);
   await see('Question', 'upload failed', 'Upload failed');

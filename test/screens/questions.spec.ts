@@ -77,7 +77,7 @@ tour('an answer with wide math', async ({ server, open }) => {
   await press('Expand');
   await see('Question', 'first step', formula);
   await press('Show all');
-  await see('Question', 'all steps', formula.nth(5));
+  await see('Question', 'all steps', page.getByRole('img', { name: /square root/ }));
   await press('Hint');
   await see('Question', 'hint', formula);
   await press('Concise');

@@ -35,5 +35,5 @@ tour('trying and reviewing', async ({ server, open }) => {
   await press('Expand', 'Try first');
   await see('TryFirst', 'trying', page.getByRole('textbox'));
   await press('Back', 'Back', 'Bring back');
-  await see('Retired', 'empty', 'No retired questions');
+  await see('Retired', 'empty', 'when it is due');
 });
