@@ -79,7 +79,7 @@ test('if the scanner fails, the plain camera is offered, and a question can be t
   await field.press('ArrowLeft');
   await button(page, 'Square root').click();
   await page.keyboard.type('y');
-  await button(page, 'Squared').click();
+  await button(page, /^Squared/).click();
   await button(page, 'Plus').click();
   await expect(field).toHaveValue('x=√(y²+9)');
   await expect(page.getByRole('img', { name: /square root/ })).toBeVisible();

@@ -42,7 +42,7 @@ test('Acceptance 3: with no allowance left, Explain is disabled and shows the re
   await openQuestion(page);
   await expect(explainButton(page)).toBeDisabled();
   await expect(explainButton(page)).toContainText('Resets Mar 4, 2099');
-  await expect(shown(page, 'No AI allowance: 0 of 10 left')).toBeVisible();
+  await expect(shown(page, 'AI allowance used up: 0 of 10 left')).toBeVisible();
 });
 
 test('Acceptance 4: a failed explanation is refunded and can be retried', async ({

@@ -26,7 +26,7 @@ tour('calculators', async ({ server, open }) => {
   await press('Change PIN');
   await see('Device', 'pending', '1234 works until');
   await press('Unlink');
-  await see('Device', 'unlink dialog', 'Unlink this calculator?');
+  await see('Device', 'unlink dialog', 'It loses access');
   await press('Cancel', 'Back');
 
   const spare = await linkedCalculator(server, account);

@@ -83,6 +83,7 @@ tour('an answer with wide math', async ({ server, open }) => {
   await press('Concise');
   await see('Question', 'concise', formula);
   await press('Calculator screen', 'L', 'Use this size');
+  await page.getByLabel('Calculator screen at size L').waitFor();
   await see('Question', 'calculator screen', 'Size L is saved');
   await goOffline(page);
   await press('S');

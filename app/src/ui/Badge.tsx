@@ -16,9 +16,11 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   const { colors } = useTheme();
   const large = useLargeText();
   const { ink, wash } = tones[tone];
+  // See-through, so that it also shows on a panel.
+  const backgroundColor = tone === 'neutral' ? colors.pressed : colors[wash];
   return (
     <View style={styles.snug}>
-      <View style={[styles.badge, { backgroundColor: colors[wash] }]}>
+      <View style={[styles.badge, { backgroundColor }]}>
         {icon && !large && <Icon icon={icon} size={13} color={ink} />}
         <Text variant="caption" color={ink} strong>
           {label}

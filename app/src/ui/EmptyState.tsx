@@ -17,12 +17,12 @@ interface EmptyStateProps {
 export function EmptyState({ drawing, title, message, children }: EmptyStateProps): ReactElement {
   const large = useLargeText();
   return (
-    <View style={[styles.empty, !large && styles.narrow]}>
+    <View style={styles.empty}>
       {!large && <Drawing name={drawing} />}
       <Text role="heading" aria-level={2} variant="heading" center>
         {title}
       </Text>
-      <Text variant="detail" color="muted" center>
+      <Text variant="detail" color="muted" center style={!large && styles.narrow}>
         {message}
       </Text>
       {children ? <View style={styles.actions}>{children}</View> : null}
@@ -33,14 +33,11 @@ export function EmptyState({ drawing, title, message, children }: EmptyStateProp
 const styles = StyleSheet.create({
   empty: {
     flexGrow: 1,
-    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    width: '100%',
-    paddingHorizontal: space.sm,
     paddingVertical: space.xxl,
   },
-  narrow: { maxWidth: 304 },
+  narrow: { maxWidth: 280 },
   actions: { gap: space.sm, maxWidth: '100%', marginTop: space.md },
 });

@@ -14,7 +14,7 @@ interface PanelProps {
 /** For a thing that stands alone: an answer, a calculator, a coupon. */
 export function Panel({ children, tone = 'neutral', onPress }: PanelProps): ReactElement {
   const { colors } = useTheme();
-  const padding = useLargeText() ? space.md : space.lg;
+  const padding = usePanelPadding();
   const style = [styles.panel, { padding, backgroundColor: colors[tones[tone].wash] }];
   if (!onPress) return <View style={style}>{children}</View>;
   return (
@@ -22,6 +22,10 @@ export function Panel({ children, tone = 'neutral', onPress }: PanelProps): Reac
       {children}
     </Touchable>
   );
+}
+
+export function usePanelPadding(): number {
+  return useLargeText() ? space.md : space.lg;
 }
 
 const styles = StyleSheet.create({

@@ -5,8 +5,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Page, type PageContent } from './Page';
+import { shortened } from './shortened';
 import { Text } from './Text';
 import { space } from './theme';
+
+/** The header never scrolls away, so it shows only the first words of a long name. */
+const TITLE_LENGTH = 24;
+const SUBTITLE_LENGTH = 36;
 
 interface ScreenProps extends PageContent {
   title: string;
@@ -28,11 +33,11 @@ export function Screen({ title, subtitle, actions, ...content }: ScreenProps): R
       />
       <View style={styles.titles}>
         <Text role="heading" variant="heading">
-          {title}
+          {shortened(title, TITLE_LENGTH)}
         </Text>
         {subtitle ? (
           <Text variant="caption" color="muted">
-            {subtitle}
+            {shortened(subtitle, SUBTITLE_LENGTH)}
           </Text>
         ) : null}
       </View>
@@ -44,5 +49,5 @@ export function Screen({ title, subtitle, actions, ...content }: ScreenProps): R
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
-  titles: { flex: 1, paddingHorizontal: space.xs },
+  titles: { flex: 1, paddingLeft: space.xs },
 });

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import {
   Keyboard,
+  Platform,
   ScrollView,
   StyleSheet,
   TextInput,
@@ -19,6 +20,9 @@ import {
 
 /** Room below the field in use, for its suggestions or its error. */
 const CLEARANCE = 64;
+
+/** In a browser, a keyboard can scroll only what it can focus. */
+export const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
 interface ScrollerProps {
   ref?: Ref<ScrollViewInstance>;
@@ -49,6 +53,7 @@ export function Scroller({ ref, contentStyle, onScrolled, children }: ScrollerPr
   return (
     <ScrollView
       ref={scroller}
+      tabIndex={SCROLL_TAB_INDEX}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       scrollEventThrottle={32}

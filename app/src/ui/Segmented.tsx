@@ -23,16 +23,16 @@ export function Segmented<Value extends string>({
   onChange,
 }: SegmentedProps<Value>): ReactElement {
   const { colors } = useTheme();
-  const large = useLargeText();
+  const stacked = useLargeText() && options.some((option) => option.label.length > 1);
   const tabs = kind === 'tabs';
   // An underline marks nothing once the options stand in a column.
-  const underlined = tabs && !large;
+  const underlined = tabs && !stacked;
   return (
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
       style={[
-        !large && styles.row,
+        !stacked && styles.row,
         underlined
           ? [styles.rule, { borderColor: colors.line }]
           : [styles.track, { backgroundColor: colors.surface }],

@@ -4,7 +4,7 @@ import { useTextScale } from './textScale';
 import { useTheme, type CourseColorName } from './theme';
 
 interface SwatchProps {
-  /** An empty cell without one, for "No course". */
+  /** A grey cell without one, for "No course". */
   color?: CourseColorName;
   size?: number;
 }
@@ -19,7 +19,7 @@ export function Swatch({ color, size = 12 }: SwatchProps): ReactElement {
         { width: side, height: side, borderRadius: side / 4 },
         color
           ? { backgroundColor: courseColors[color] }
-          : { borderWidth: 1.5, borderColor: colors.outline },
+          : { backgroundColor: colors.outline, opacity: 0.45 },
       ]}
     />
   );

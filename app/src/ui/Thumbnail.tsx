@@ -25,7 +25,7 @@ export function Thumbnail({ uri, icon: Placeholder }: ThumbnailProps): ReactElem
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Placeholder size={24} color={colors.outline} />
+        <Placeholder size={24} strokeWidth={1.75} color={colors.accent} />
       )}
     </View>
   );

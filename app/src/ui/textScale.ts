@@ -5,7 +5,7 @@ import { typeScale, type TextVariant } from './theme';
 /** Body stops at iOS's own largest size. Beyond these, everyday words break on a small phone. */
 const LARGEST_FONT_SIZE: Record<TextVariant, number> = {
   title: 53,
-  heading: 53,
+  heading: 48,
   body: 53,
   label: 45,
   detail: 45,

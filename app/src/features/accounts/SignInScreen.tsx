@@ -1,17 +1,16 @@
 import { accountEndpoints } from '@sqo/domain/accounts';
-import Mail from 'lucide-react-native/icons/mail';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useClient } from '../../session/contexts';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Divider } from '../../ui/Divider';
 import { ErrorText } from '../../ui/ErrorText';
 import { FormField } from '../../ui/FormField';
 import { Page } from '../../ui/Page';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 import { emailInput, passwordInput } from './inputs';
 import type { AccountScreenProps } from './routes';
@@ -73,19 +72,16 @@ export function SignInScreen({ navigation }: AccountScreenProps<'SignIn'>): Reac
       <ErrorText message={form.error} />
       <Stack gap="sm" grow>
         <Button label="Sign in" busy={form.busy} onPress={form.submit} />
-        <Button
-          label="E-mail me a code"
-          variant="secondary"
-          icon={Mail}
-          onPress={() => open('RequestCode')}
-        />
-        <Row justify="space-evenly" wrap stacks>
-          <Button label="Sign up" variant="quiet" onPress={() => open('SignUp')} />
+        <Row justify="space-evenly" gap="xs" wrap stacks>
+          <Button label="E-mail me a code" variant="quiet" onPress={() => open('RequestCode')} />
           <Button label="Forgot password?" variant="quiet" onPress={() => open('ResetPassword')} />
         </Row>
       </Stack>
       <Stack gap="sm">
-        <Divider />
+        <Text variant="detail" color="muted" center>
+          New here?
+        </Text>
+        <Button label="Sign up" variant="secondary" onPress={() => open('SignUp')} />
         <Button
           label="Server"
           detail={shortAddress(serverUrl)}

@@ -14,6 +14,7 @@ import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { toast } from '../../ui/Toast';
+import { Perforation } from './Perforation';
 
 const BADGES = {
   available: { label: 'Available', tone: 'good' },
@@ -57,6 +58,7 @@ export function CardPanel({ card }: { card: Card }): ReactElement {
           </Row>
         </Stack>
       </Row>
+      {(card.status === 'available' || card.reference !== null) && <Perforation />}
       {card.status === 'available' && (
         <>
           <Text variant="detail" color="muted">

@@ -5,8 +5,8 @@ import { useAccountState } from '../../session/contexts';
 import { useServerTime } from '../../session/useServerTime';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
+import { OnceFetched } from '../outbox/OnceFetched';
 import { CardPanel } from './CardPanel';
 import { RedeemDialog } from './RedeemDialog';
 
@@ -19,7 +19,6 @@ function usableFirst(a: Card, b: Card): number {
 export function CardsScreen(): ReactElement {
   const table = useAccountState((state) => state.tables.cards);
   const online = useAccountState((state) => state.online);
-  const loading = useAccountState((state) => state.online && !state.fetched);
   const now = useServerTime();
   const [redeeming, setRedeeming] = useState(false);
   const cards = [...table.values()]
@@ -41,13 +40,14 @@ export function CardsScreen(): ReactElement {
       {cards.map((card) => (
         <CardPanel key={card.id} card={card} />
       ))}
-      {loading && <Loading label="Loading your cards" />}
-      {!loading && cards.length === 0 && (
-        <EmptyState
-          drawing="ticket"
-          title="No cards yet"
-          message="Redeem a coupon code for more explanations. A new calculator comes with a free shell, keycap and silicone pad refresh card."
-        />
+      {cards.length === 0 && (
+        <OnceFetched what="cards">
+          <EmptyState
+            drawing="ticket"
+            title="No cards yet"
+            message="Redeem a coupon code for more explanations. A new calculator comes with a free shell, keycap and silicone pad refresh card."
+          />
+        </OnceFetched>
       )}
       {redeeming && <RedeemDialog onClose={() => setRedeeming(false)} />}
     </Screen>

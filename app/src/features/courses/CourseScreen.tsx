@@ -20,6 +20,7 @@ import { Stack } from '../../ui/Stack';
 import { usePaged } from '../../ui/usePaged';
 import { ExportDialog } from '../export/ExportDialog';
 import { FailedWrite } from '../outbox/FailedWrite';
+import { MissingRecord } from '../outbox/MissingRecord';
 import { SyncLine } from '../outbox/SyncLine';
 import { QuestionRow } from '../questions/list/QuestionRow';
 import { CourseProgress } from '../study/CourseProgress';
@@ -27,6 +28,8 @@ import { CourseDialog } from './CourseDialog';
 import { DeleteCourseDialog } from './DeleteCourseDialog';
 import { NotesSection } from './NotesSection';
 import { useCourse } from './useCourses';
+
+const HOW_TO_FILL = 'Add a question here, or move some in from the Questions tab.';
 
 export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): ReactElement {
   const courseId = route.params.id;
@@ -46,17 +49,8 @@ export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): Reac
   const [open, setOpen] = useState<'menu' | 'edit' | 'export' | 'delete'>();
   const close = (): void => setOpen(undefined);
 
-  if (!course) {
-    return (
-      <Screen title="Course">
-        <EmptyState
-          drawing="gap"
-          title="This course was deleted"
-          message="Go back to see your other courses."
-        />
-      </Screen>
-    );
-  }
+  if (!course) return <MissingRecord kind="Course" />;
+  const blank = questions.length + notes.length === 0;
   return (
     <Screen
       title={course.name}
@@ -64,7 +58,12 @@ export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): Reac
       scroll={false}
       toolbar={<SyncLine />}
       actions={
-        <IconButton icon={Ellipsis} label="Course options" onPress={() => setOpen('menu')} />
+        <IconButton
+          icon={Ellipsis}
+          label="Course options"
+          color="ink"
+          onPress={() => setOpen('menu')}
+        />
       }
       footer={
         <Row>
@@ -87,16 +86,25 @@ export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): Reac
           <Stack padded>
             <FailedWrite lane={courseId} />
             <CourseProgress courseId={courseId} />
-            <NotesSection notes={notes} />
-            <Section
-              title="Questions"
-              note={
-                questions.length === 0
-                  ? 'Add a question here, or move some in from the Questions tab.'
-                  : undefined
-              }
-            />
+            {!blank && (
+              <>
+                <NotesSection notes={notes} />
+                <Section
+                  title="Questions"
+                  note={questions.length === 0 ? HOW_TO_FILL : undefined}
+                />
+              </>
+            )}
           </Stack>
+        }
+        ListEmptyComponent={
+          blank ? (
+            <EmptyState
+              drawing="pencil"
+              title="A blank exercise book"
+              message={`${HOW_TO_FILL} A note can guide their explanations.`}
+            />
+          ) : undefined
         }
       />
       {open === 'menu' && (

@@ -18,7 +18,7 @@ import { Touchable } from '../../ui/Touchable';
 import { useAction } from '../../ui/useAction';
 import { FailedWrite } from '../outbox/FailedWrite';
 import { PendingBadge } from '../outbox/PendingBadge';
-import { MathText } from '../reading/MathText';
+import { EverydayText } from '../questions/EverydayText';
 
 interface NotePanelProps {
   note: Note;
@@ -41,7 +41,7 @@ export function NotePanel({ note, leftOut }: NotePanelProps): ReactElement {
         onPress={() => navigation.navigate('Note', { courseId, id })}
       >
         <Stack gap="xs">
-          <MathText text={note.text} maxLength={200} />
+          <EverydayText text={note.text} maxLength={140} />
           <Row wrap>
             <Icon icon={Pencil} size={13} />
             <Text variant="caption" color="muted">

@@ -64,6 +64,7 @@ export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactEle
         control={form.control}
         name="text"
         label="Note"
+        placeholder="A method, a notation or a rule that your class uses"
         multiline
         lines={[6, 12]}
         limit={NOTE_LENGTH}

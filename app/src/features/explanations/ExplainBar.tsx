@@ -32,7 +32,7 @@ export function ExplainBar({ questionId, label, style }: ExplainBarProps): React
   return (
     <>
       {spent ? (
-        <Banner tone="warning" message={`No AI allowance: ${allowanceLeft(allowance)}`} />
+        <Banner tone="warning" message={`AI allowance used up: ${allowanceLeft(allowance)}`} />
       ) : (
         <ErrorText message={explain.error} />
       )}

@@ -23,8 +23,8 @@ export function Failure({ question, reason, message }: FailureProps): ReactEleme
     <>
       <Banner
         tone="danger"
-        title={message}
-        message="This try was refunded, so your allowance is unchanged."
+        title="No explanation this time"
+        message={`${message} This try was refunded.`}
         actions={
           <>
             {imagePath && HELPED_BY_CROPPING.includes(reason) ? (

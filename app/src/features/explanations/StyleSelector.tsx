@@ -2,23 +2,29 @@ import type { AnswerStyle } from '@sqo/domain/explanations';
 import type { ReactElement } from 'react';
 import { Section } from '../../ui/Section';
 import { Segmented } from '../../ui/Segmented';
-import { STYLE_OPTIONS } from '../profile/answerStyles';
+
+const OPTIONS: readonly { value: AnswerStyle; label: string }[] = [
+  { value: 'hint', label: 'Hint' },
+  { value: 'steps', label: 'Steps' },
+  { value: 'concise', label: 'Concise' },
+];
 
 const PROMISES: Record<AnswerStyle, string> = {
-  hint: 'Begin with a nudge that keeps the answer hidden.',
-  steps: 'Begin with the working, one step at a time.',
-  concise: 'Begin with the answer, in a line or two.',
+  hint: 'A nudge first. The steps and answer wait for your tap.',
+  steps: 'The working first, one step at a time.',
+  concise: 'The answer first. The steps are a tap away.',
 };
 
 interface StyleSelectorProps {
+  title: string;
   value: AnswerStyle;
   onChange: (style: AnswerStyle) => void;
 }
 
-export function StyleSelector(props: StyleSelectorProps): ReactElement {
+export function StyleSelector({ title, ...choice }: StyleSelectorProps): ReactElement {
   return (
-    <Section title="Answer style" note={`${PROMISES[props.value]} The other two come with it.`}>
-      <Segmented label="Answer style" options={STYLE_OPTIONS} {...props} />
+    <Section title={title} note={PROMISES[choice.value]}>
+      <Segmented label={title} options={OPTIONS} {...choice} />
     </Section>
   );
 }

@@ -56,7 +56,7 @@ export function ExportDialog({ course, onClose }: ExportDialogProps): ReactEleme
 
   const contents = course
     ? `A page to print, with ${counted(count, 'question')} first and the answers at the back.`
-    : `A zip file with your ${counted(count, 'question')}, their photos, and all of your other records as JSON.`;
+    : `A zip file with ${counted(count, 'question')}, your photos and everything else in your account.`;
   return (
     <ConfirmDialog
       title={course ? 'Export a printable sheet' : 'Export all your data'}

@@ -3,9 +3,14 @@ import type { ReactElement } from 'react';
 import { useAccount } from '../../session/contexts';
 import { ErrorText } from '../../ui/ErrorText';
 import { Row } from '../../ui/Row';
+import { Stack } from '../../ui/Stack';
+import { useTextScale } from '../../ui/textScale';
 import { useAction } from '../../ui/useAction';
 import { CoursePicker } from '../courses/CoursePicker';
 import { StatusBadge } from './StatusBadge';
+
+/** With this much room it stands beside a small photo, and otherwise below. */
+const LEAST_WIDTH = 144;
 
 /** A question's course, which a tap changes, beside its status. */
 export function Filing({ question }: { question: Question }): ReactElement {
@@ -15,12 +20,12 @@ export function Filing({ question }: { question: Question }): ReactElement {
     await write({ type: 'question.edit', args: { id: question.id, courseId } });
   });
   return (
-    <>
+    <Stack grow style={{ flexBasis: LEAST_WIDTH * useTextScale() }}>
       <Row justify="space-between" wrap>
         <CoursePicker value={question.courseId} onChange={move.run} />
         <StatusBadge question={question} />
       </Row>
       <ErrorText message={move.error} />
-    </>
+    </Stack>
   );
 }

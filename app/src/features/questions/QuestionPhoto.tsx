@@ -10,7 +10,7 @@ import { radius, space, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 const LABEL = 'Photo of the question';
-const LEAST_HEIGHT = 72;
+const LEAST_SIDE = 72;
 
 interface QuestionPhotoProps {
   imagePath: string;
@@ -33,10 +33,16 @@ export function QuestionPhoto({ imagePath, small }: QuestionPhotoProps): ReactEl
     const message = online
       ? "The photo couldn't be fetched. Open the question again to retry."
       : 'The photo will show when you are back online.';
-    return <Banner tone="neutral" icon={ImageOff} message={message} />;
+    return (
+      <View style={styles.notice}>
+        <Banner tone="neutral" icon={ImageOff} message={message} />
+      </View>
+    );
   }
-  const fitted = (screen.width - 2 * space.edge) / aspect;
-  const height = Math.max(LEAST_HEIGHT, Math.min(fitted, screen.height * (small ? 0.16 : 0.42)));
+  const room = screen.width - 2 * space.edge;
+  const tallest = screen.height * (small ? 0.14 : 0.42);
+  const height = Math.max(LEAST_SIDE, Math.min(room / aspect, tallest));
+  const width = small ? Math.max(LEAST_SIDE, height * aspect) : room;
   return (
     <>
       <Touchable
@@ -46,7 +52,7 @@ export function QuestionPhoto({ imagePath, small }: QuestionPhotoProps): ReactEl
         onPress={() => setOpen(true)}
         style={[
           styles.frame,
-          { height, backgroundColor: colors.surface, borderColor: colors.line },
+          { width, height, backgroundColor: colors.surface, borderColor: colors.line },
         ]}
       >
         {uri ? (
@@ -75,7 +81,13 @@ function useAspect(uri: string | null | undefined): number {
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', borderWidth: StyleSheet.hairlineWidth, borderRadius: radius.panel },
+  frame: {
+    maxWidth: '100%',
+    overflow: 'hidden',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: radius.panel,
+  },
+  notice: { width: '100%' },
   corner: {
     position: 'absolute',
     right: space.sm,

@@ -7,6 +7,7 @@ import { useAccountState } from '../../session/contexts';
 import { useUser } from '../../session/useUser';
 import { dateAndTime } from '../../ui/dates';
 import { ErrorText } from '../../ui/ErrorText';
+import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { useLargeText } from '../../ui/textScale';
 import { space } from '../../ui/theme';
@@ -18,15 +19,15 @@ import { Failure } from '../explanations/Failure';
 import { Progress } from '../explanations/Progress';
 import { StyleSelector } from '../explanations/StyleSelector';
 import { FailedWrite } from '../outbox/FailedWrite';
+import { MissingRecord } from '../outbox/MissingRecord';
 import { Filing } from './Filing';
-import { MissingQuestion } from './MissingQuestion';
 import { QuestionMenu } from './QuestionMenu';
 import { QuestionPhoto } from './QuestionPhoto';
 import { QuestionWords } from './QuestionWords';
 
 export function QuestionScreen({ route }: ScreenProps<'Question'>): ReactElement {
   const question = useAccountState((state) => state.tables.questions.get(route.params.id));
-  return question ? <QuestionDetail question={question} /> : <MissingQuestion />;
+  return question ? <QuestionDetail question={question} /> : <MissingRecord kind="Question" />;
 }
 
 function QuestionDetail({ question }: { question: Question }): ReactElement {
@@ -69,15 +70,19 @@ function QuestionDetail({ question }: { question: Question }): ReactElement {
       footer={!large && action}
     >
       <FailedWrite lane={id} />
-      {imagePath ? <QuestionPhoto imagePath={imagePath} small={status !== 'saved'} /> : null}
-      <Filing question={question} />
+      <Row wrap gap="lg">
+        {imagePath ? <QuestionPhoto imagePath={imagePath} small={status !== 'saved'} /> : null}
+        <Filing question={question} />
+      </Row>
       <ErrorText message={reviewAgain.error} />
       {status === 'failed' && attempt?.failure && (
         <Failure question={question} {...attempt.failure} />
       )}
       {!answered && <QuestionWords question={question} />}
       {explaining && <Progress question={question} attempt={attempt} />}
-      {!explaining && !answered && <StyleSelector value={style} onChange={setStyle} />}
+      {!explaining && !answered && (
+        <StyleSelector title="Answer style" value={style} onChange={setStyle} />
+      )}
       {large && action}
       {explanation && (
         <View key={explanation.createdAt} onLayout={scrollToNewAnswer}>

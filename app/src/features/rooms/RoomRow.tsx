@@ -12,7 +12,7 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useLargeText } from '../../ui/textScale';
 import { useNow } from '../../ui/useNow';
-import { MessageText } from './MessageText';
+import { EverydayText } from '../questions/EverydayText';
 import type { RoomSummary } from './useRooms';
 
 const PREVIEW_LENGTH = 56;
@@ -43,7 +43,7 @@ export function RoomRow({ room }: { room: RoomSummary }): ReactElement {
       </Row>
       <Row stacks align="flex-start">
         <Stack grow>
-          <MessageText
+          <EverydayText
             text={last ? `${lastSender}: ${last.text ?? 'Photo'}` : 'No messages yet'}
             maxLength={PREVIEW_LENGTH}
             variant="detail"

@@ -26,6 +26,7 @@ export function AddWordForm(): ReactElement {
         control={form.control}
         name="word"
         label="New word"
+        placeholder="A term that you type often"
         limit={WORD_LENGTH}
         autoCapitalize="none"
         enterKeyHint="done"

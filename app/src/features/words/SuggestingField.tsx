@@ -20,8 +20,8 @@ export function SuggestingField(props: FieldProps): ReactElement {
       }}
       strip={
         <>
-          {begun && hasWords && <SuggestionStrip {...suggestions} />}
           {props.strip}
+          {begun && hasWords && <SuggestionStrip {...suggestions} />}
         </>
       }
     />

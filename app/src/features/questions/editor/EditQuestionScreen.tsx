@@ -10,8 +10,8 @@ import { ErrorText } from '../../../ui/ErrorText';
 import { LeaveGuard } from '../../../ui/LeaveGuard';
 import { Screen } from '../../../ui/Screen';
 import { useSchemaForm } from '../../../ui/useSchemaForm';
+import { MissingRecord } from '../../outbox/MissingRecord';
 import { SuggestingFormField } from '../../words/SuggestingFormField';
-import { MissingQuestion } from '../MissingQuestion';
 import { QuestionPhoto } from '../QuestionPhoto';
 import { asTyped } from './asTyped';
 import { textBesidePhoto, wholeQuestion } from './inputs';
@@ -22,7 +22,7 @@ const texts = z.object({ typedText: questionText, correctedText: questionText })
 export function EditQuestionScreen({ route }: ScreenProps<'EditQuestion'>): ReactElement {
   const { id, part } = route.params;
   const question = useAccountState((state) => state.tables.questions.get(id));
-  if (!question) return <MissingQuestion />;
+  if (!question) return <MissingRecord kind="Question" />;
   return <Editor question={question} correcting={part === 'reading' && !!question.imagePath} />;
 }
 

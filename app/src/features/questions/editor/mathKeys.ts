@@ -1,5 +1,6 @@
 export interface MathKey {
   label: string;
+  /** Holds the label too where that reads as letters, so that voice control finds the key by it. */
   spoken: string;
   /** What it types, if not its label. */
   types?: string;
@@ -9,10 +10,10 @@ export interface MathKey {
 
 /** First come those that a phone's keyboard lacks or hides deepest. */
 export const MATH_KEYS: readonly MathKey[] = [
-  { label: 'x²', spoken: 'Squared', types: '²', around: ['(', ')²'] },
-  { label: 'xⁿ', spoken: 'Power', types: '^', around: ['(', ')^'] },
+  { label: 'x²', spoken: 'Squared, x²', types: '²', around: ['(', ')²'] },
+  { label: 'xⁿ', spoken: 'Power, xⁿ', types: '^', around: ['(', ')^'] },
   { label: '√', spoken: 'Square root', types: '√(', around: ['√(', ')'] },
-  { label: 'a/b', spoken: 'Fraction', types: '/', around: ['(', ')/'] },
+  { label: 'a/b', spoken: 'Fraction, a/b', types: '/', around: ['(', ')/'] },
   { label: '(', spoken: 'Open bracket', around: ['(', ')'] },
   { label: ')', spoken: 'Close bracket', around: ['(', ')'] },
   { label: '=', spoken: 'Equals' },

@@ -13,7 +13,7 @@ import { Text } from '../../../ui/Text';
 import { useLargeText } from '../../../ui/textScale';
 import { radius, space, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { MessageText } from '../MessageText';
+import { EverydayText } from '../../questions/EverydayText';
 import { MessagePhoto } from './MessagePhoto';
 
 const PHOTO_WIDTH = 264;
@@ -68,7 +68,7 @@ export function Bubble({ message, startsRun, failed, onChoose }: BubbleProps): R
           onLongPress={onChoose}
           style={styles.words}
         >
-          {text !== null && <MessageText text={text} />}
+          {text !== null && <EverydayText text={text} />}
           <Row gap="xs" style={styles.stamp}>
             <Text variant="caption" color="muted">
               {timeOfDay(sentAt)}

@@ -1,5 +1,3 @@
-import { excerpt } from '@sqo/domain/reading/excerpt';
-import { plainSpans } from '@sqo/domain/reading/plainText';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -8,13 +6,10 @@ import { counted } from '../../../ui/counted';
 import { IconButton } from '../../../ui/IconButton';
 import { Loading } from '../../../ui/Loading';
 import { Screen } from '../../../ui/Screen';
-import { MissingRoom } from '../MissingRoom';
+import { MissingRecord } from '../../outbox/MissingRecord';
 import { Composer } from '../sending/Composer';
 import { MessageList } from './MessageList';
 import { Reconnecting } from './Reconnecting';
-
-/** The header never scrolls away, so a long name is cut. Members shows all of it. */
-const TITLE_LENGTH = 26;
 
 export function RoomScreen({ navigation, route }: ScreenProps<'Room'>): ReactElement {
   const { id } = route.params;
@@ -22,10 +17,10 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>): ReactEle
   const channel = useAccountState((state) => state.tables.channels.get(id));
   const { chat } = useAccount();
   useEffect(() => chat.open(id), [chat, id]);
-  if (!room) return <MissingRoom />;
+  if (!room) return <MissingRecord kind="Room" />;
   return (
     <Screen
-      title={plainSpans(excerpt([{ kind: 'text', text: room.name }], TITLE_LENGTH))}
+      title={room.name}
       subtitle={channel && counted(channel.members.length, 'member')}
       scroll={false}
       actions={

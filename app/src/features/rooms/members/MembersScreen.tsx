@@ -11,8 +11,8 @@ import { counted } from '../../../ui/counted';
 import { Rows } from '../../../ui/Rows';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
+import { MissingRecord } from '../../outbox/MissingRecord';
 import { CodePanel } from '../CodePanel';
-import { MissingRoom } from '../MissingRoom';
 import { BlockedPeople } from './BlockedPeople';
 import { MemberRow } from './MemberRow';
 
@@ -27,7 +27,7 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>): Re
   );
   const [open, setOpen] = useState<'code' | 'leave'>();
   const dialog = { disabled: offline, onClose: (): void => setOpen(undefined) };
-  if (!room || !channel) return <MissingRoom />;
+  if (!room || !channel) return <MissingRecord kind="Room" />;
 
   const [owner, heir] = channel.members;
   const isOwner = owner?.id === account.userId;

@@ -13,7 +13,7 @@ import { Text } from '../../../ui/Text';
 import { useLargeText } from '../../../ui/textScale';
 import { useAction } from '../../../ui/useAction';
 import { storedPhoto } from '../../capture/storedPhoto';
-import { MissingQuestion } from '../../questions/MissingQuestion';
+import { MissingRecord } from '../../outbox/MissingRecord';
 import { useRooms } from '../useRooms';
 
 /** Only the student's own words: nothing that a model wrote goes to a room. */
@@ -32,7 +32,7 @@ export function ShareToRoomScreen({ navigation, route }: ScreenProps<'ShareToRoo
     navigation.replace('NewMessage', { roomId, photo, text: wordsOf(shared) });
   });
 
-  if (!question) return <MissingQuestion />;
+  if (!question) return <MissingRecord kind="Question" />;
   return (
     <Screen title="Share to room">
       {rooms.length === 0 ? (
