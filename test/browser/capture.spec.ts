@@ -1,15 +1,13 @@
 import sharp from 'sharp';
 import { plainJpeg } from '../support/pictures';
 import {
-  button,
   chooseFromMenu,
   explainButton,
   questionRows,
   questionsOf,
   review,
-  shown,
-  textbox,
 } from './questions/steps';
+import { button, field, shown } from './support/controls';
 import { choosePhoto, expect, test } from './support/fixtures';
 
 test('Acceptance 1: a photo saved on Review is listed as saved and uses no allowance', async ({
@@ -45,7 +43,7 @@ test('a denied camera and a bad file are explained, Photos still works, and Disc
   await expect(page.getByRole('alert')).toContainText('This is a PDF. Take a screenshot');
 
   await choosePhoto(button(page, 'Photos'));
-  await textbox(page, 'Typed text (optional)').fill('Number 4');
+  await field(page, 'Typed text (optional)').fill('Number 4');
   await button(page, 'Discard').click();
   await button(page, 'Leave').click();
   await expect(shown(page, 'No questions yet')).toBeVisible();
@@ -73,7 +71,7 @@ test('if the scanner fails, the plain camera is offered, and a question can be t
   await button(page, 'Save').click();
   await expect(shown(page, 'A question needs a photo or some text.')).toBeVisible();
 
-  const field = textbox(page, 'Question');
+  const field = field(page, 'Question');
   await field.pressSequentially('x=9)');
   await field.press('ArrowLeft');
   await field.press('ArrowLeft');
@@ -107,10 +105,10 @@ test('Review turns, crops and shrinks a photo, makes a course and remembers it',
   await button(page, 'Undo').click();
   await button(page, 'Course: No course').click();
   await button(page, 'New course').click();
-  await textbox(page, 'Course name').fill('Algebra');
+  await field(page, 'Course name').fill('Algebra');
   await button(page, 'Create').click();
   await expect(button(page, 'Course: Algebra')).toBeVisible();
-  await textbox(page, 'Typed text (optional)').fill(' Number 4 ');
+  await field(page, 'Typed text (optional)').fill(' Number 4 ');
   await button(page, 'Save').click();
   const first = await stored(1);
   expect(first).toMatchObject({ width: 500, height: 2000, typedText: 'Number 4' });

@@ -1,5 +1,7 @@
 import { stateOf } from '../support/explaining';
-import { button, createCourse, explainButton, openQuestion, shown, tab } from './questions/steps';
+import { explainButton, openQuestion } from './questions/steps';
+import { button, shown, tab } from './support/controls';
+import { addCourse } from './support/courses';
 import { banner, expect, notifications, test } from './support/fixtures';
 
 test('Acceptance 2: Explain with the steps style shows the three tabs and leaves 9', async ({
@@ -105,7 +107,7 @@ test('a note that is still queued when Explain is tapped goes with the request',
   server,
 }) => {
   const { page, account } = await openPhone();
-  await account.saveQuestion({ courseId: await createCourse(account, 'Physics') });
+  await account.saveQuestion({ courseId: await addCourse(account, 'Physics') });
   await tab(page, 'Courses').click();
   await button(page, /^Physics/).click();
   await expect(shown(page, 'Why is the sky blue?')).toBeVisible();

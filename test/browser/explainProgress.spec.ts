@@ -1,7 +1,8 @@
 import { explain, stateOf } from '../support/explaining';
 import { plainJpeg } from '../support/pictures';
 import { RECOGNISED, test } from './questions/puppet';
-import { button, explainButton, openQuestion, shown, textbox } from './questions/steps';
+import { explainButton, openQuestion } from './questions/steps';
+import { button, field, shown } from './support/controls';
 import { expect } from './support/fixtures';
 
 test('progress is real, and a misreading is cancelled for free and corrected', async ({
@@ -31,8 +32,8 @@ test('progress is real, and a misreading is cancelled for free and corrected', a
   await expect(page.getByRole('alert')).toHaveCount(0);
 
   await button(page, 'Correct it').click();
-  await expect(textbox(page, 'Question')).toHaveValue('Halve 7/2');
-  await textbox(page, 'Question').fill('Halve 1/2');
+  await expect(field(page, 'Question')).toHaveValue('Halve 7/2');
+  await field(page, 'Question').fill('Halve 1/2');
   await button(page, 'Save').click();
   await explainButton(page).click();
   const corrected = await ai.next();
@@ -42,7 +43,7 @@ test('progress is real, and a misreading is cancelled for free and corrected', a
   corrected.answer({ hint: 'Think of a pizza.' });
 
   await button(page, 'Correct it').click();
-  await textbox(page, 'Question').fill('Halve 1/3');
+  await field(page, 'Question').fill('Halve 1/3');
   await button(page, 'Save').click();
   await button(page, 'Explain again, 9 of 10 left').click();
   (await ai.next()).fail('timeout');
@@ -67,7 +68,7 @@ test('each failure offers its way forward: crop, name an exercise, or type the q
   await button(page, 'Discard').click();
 
   await button(page, 'Name one').click();
-  await textbox(page, 'Typed text (optional)').fill('Number 4');
+  await field(page, 'Typed text (optional)').fill('Number 4');
   await button(page, 'Save').click();
   await button(page, /^Retry/).click();
   const named = await ai.next();
@@ -75,8 +76,8 @@ test('each failure offers its way forward: crop, name an exercise, or type the q
   named.fail('no_vision');
 
   await button(page, 'Type the question').click();
-  await expect(textbox(page, 'Question')).toHaveValue(RECOGNISED);
-  await textbox(page, 'Typed text (optional)').clear();
+  await expect(field(page, 'Question')).toHaveValue(RECOGNISED);
+  await field(page, 'Typed text (optional)').clear();
   await button(page, 'Save').click();
   await button(page, /^Retry/).click();
   const typed = await ai.next();

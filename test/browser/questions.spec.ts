@@ -1,18 +1,15 @@
 import { explain } from '../support/explaining';
 import { plainJpeg } from '../support/pictures';
 import {
-  button,
   chooseFromMenu,
-  createCourse,
   explainButton,
   openQuestion,
   questionRows,
   questionsOf,
   review,
-  shown,
-  tab,
-  textbox,
 } from './questions/steps';
+import { button, field, shown, tab } from './support/controls';
+import { addCourse } from './support/courses';
 import { expect, goOffline, goOnline, test } from './support/fixtures';
 
 test('offline, a question shows its thumbnail and can be moved and edited; then it is deleted', async ({
@@ -20,7 +17,7 @@ test('offline, a question shows its thumbnail and can be moved and edited; then 
   server,
 }) => {
   const account = await server.signUp();
-  const courseId = await createCourse(account, 'Physics');
+  const courseId = await addCourse(account, 'Physics');
   await explain(account, await account.saveQuestion({ photo: await plainJpeg() }));
   const { page } = await openPhone({ account });
   await expect(questionRows(page).locator('img')).toBeAttached();
@@ -36,7 +33,7 @@ test('offline, a question shows its thumbnail and can be moved and edited; then 
   await expect(button(page, 'Explain again, Offline')).toBeDisabled();
   await expect(shown(page, 'Earlier solution')).toBeHidden();
   await chooseFromMenu(page, 'Edit question');
-  await textbox(page, 'Typed text (optional)').fill('Only the second part');
+  await field(page, 'Typed text (optional)').fill('Only the second part');
   await button(page, 'Save').click();
   await expect(page.getByRole('group', { name: 'You typed' })).toContainText(
     'Only the second part',

@@ -1,6 +1,8 @@
 import { explain } from '../support/explaining';
 import { test } from './questions/puppet';
-import { button, createCourse, openQuestion, shown, tab } from './questions/steps';
+import { openQuestion } from './questions/steps';
+import { button, shown, tab } from './support/controls';
+import { addCourse } from './support/courses';
 import { expect } from './support/fixtures';
 
 const tex = String.raw;
@@ -58,7 +60,7 @@ test('an answer says what was checked, what wrote it and where the student slipp
   ai,
 }) => {
   const { page, account } = await openPhone();
-  const courseId = await createCourse(account, 'Algebra');
+  const courseId = await addCourse(account, 'Algebra');
   const note = { id: crypto.randomUUID(), courseId, text: 'Undo additions first.', updatedAt: 1 };
   await account.write({ type: 'note.create', args: { ...note, useForExplanations: true } });
   const explained = explain(account, await account.saveQuestion({ courseId }), 'hint');

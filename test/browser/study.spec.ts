@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '@sqo/server/clock';
 import { explain } from '../support/explaining';
+import { button, shown } from './support/controls';
 import { expect, goOffline, goOnline, test } from './support/fixtures';
 import { daysPass, equationWithRoot, saveExplained } from './support/study';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const press = (page, name) => button(page, name).click();
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const see = (page, text) => expect(shown(page, text)).toBeVisible();
 
 async function check(page, answer) {
@@ -47,7 +46,7 @@ test('a try is judged by value and offline, and a wrong one never shows the answ
   }
   await page.getByRole('textbox', { name: 'Your answer' }).fill('');
   await page.keyboard.type('3');
-  await press(page, 'Fraction');
+  await press(page, /^Fraction/);
   await page.keyboard.type('2\n');
   await see(page, /^Correct$/);
   await see(page, 'Solved on another try');

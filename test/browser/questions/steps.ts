@@ -1,32 +1,15 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { TestUser } from '../../support/user';
+import { button } from '../support/controls';
 import { choosePhoto, expect } from '../support/fixtures';
-
-export const button = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true });
-
-export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
-
-/** Screens below the open one stay in the page, hidden. */
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
 
 export const explainButton = (page: Page) => button(page, /^Explain( again)?,/);
 
 export const questionRows = (page: Page) => button(page, /Saved|Explaining|Explained|Failed/);
 
-export const textbox = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });
-
 export const questionsOf = async (account: TestUser) => [
   ...(await account.fetchAll()).questions.values(),
 ];
-
-export async function createCourse(account: TestUser, name: string) {
-  const id = crypto.randomUUID();
-  await account.write({ type: 'course.create', args: { id, name, color: 'blue', createdAt: 1 } });
-  return id;
-}
 
 /** From the Questions tab to Review. */
 export async function review(page: Page, photo?: Buffer) {

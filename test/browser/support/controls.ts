@@ -10,3 +10,6 @@ export const button = finderOf('button');
 export const field = finderOf('textbox');
 export const radio = finderOf('radio');
 export const tab = finderOf('tab');
+
+/** Screens below the open one stay in the page, hidden. */
+export const shown: Finder = (within, text) => within.getByText(text).filter({ visible: true });

@@ -10,14 +10,24 @@ const CAVEATS: Record<Explanation['caveats'][number], string> = {
 
 /** What to know before trusting an answer. */
 export function Caveats({ explanation }: { explanation: Explanation }): ReactElement {
-  const { id, writtenBy, caveats } = explanation;
+  const { id, writtenBy, readAs, caveats } = explanation;
   return (
     <>
       {writtenBy === 'sample' && (
         <Banner
           tone="warning"
-          message="No AI model is set up, but typed algebra gets a real solution."
-          actions={<EditButton label="Type the question" id={id} part="reading" />}
+          message={
+            readAs
+              ? "No AI model is set up, and the algebra solver doesn't understand this question."
+              : 'No AI model is set up, but typed algebra gets a real solution.'
+          }
+          actions={
+            <EditButton
+              label={readAs ? 'Edit the question' : 'Type the question'}
+              id={id}
+              part="reading"
+            />
+          }
         />
       )}
       {caveats.map((caveat) => (

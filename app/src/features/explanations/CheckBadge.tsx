@@ -13,8 +13,15 @@ const VERDICTS: Record<Verdict, { label: string; icon: Glyph; color: ColorName }
   unchecked: { label: 'Not checked', icon: CircleDashed, color: 'muted' },
 };
 
+interface CheckBadgeProps {
+  check: Check | undefined;
+  /** That of the line above, whose words are not repeated. */
+  after?: Check;
+}
+
 /** What code checked of one line, in the checker's own words. */
-export function CheckBadge({ check }: { check: Check | undefined }): ReactElement {
+export function CheckBadge({ check, after }: CheckBadgeProps): ReactElement {
   const { label, ...look } = VERDICTS[check?.verdict ?? 'unchecked'];
-  return <SmallPrint {...look} text={check?.detail ? `${label}: ${check.detail}` : label} />;
+  const detail = check?.detail !== after?.detail && check?.detail;
+  return <SmallPrint {...look} text={detail ? `${label}: ${detail}` : label} />;
 }

@@ -17,7 +17,7 @@ export function StepList({ explanation: { steps, checks }, shown }: StepListProp
       {steps.slice(0, shown).map((step, at) => (
         <NumberedLine key={at} noun="Step" number={at + 1} tone="info">
           <Reading text={step} />
-          <CheckBadge check={checks.steps[at]} />
+          <CheckBadge check={checks.steps[at]} after={checks.steps[at - 1]} />
         </NumberedLine>
       ))}
     </View>

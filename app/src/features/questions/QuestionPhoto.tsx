@@ -90,9 +90,9 @@ const styles = StyleSheet.create({
   notice: { width: '100%' },
   corner: {
     position: 'absolute',
-    right: space.sm,
-    bottom: space.sm,
-    padding: 6,
+    right: space.xs,
+    bottom: space.xs,
+    padding: space.xs,
     borderRadius: radius.control,
   },
 });
