@@ -1,5 +1,6 @@
 import { Rating, type Grade } from 'ts-fsrs';
 import { FSRS6_DEFAULT_WEIGHTS, FSRS6Model } from 'ts-fsrs/models/fsrs-6';
+import { answersWording } from './answersWording';
 import type { Explanation } from './explanations';
 import type { Question } from './questions';
 import type { Outcome, ReviewLog } from './study';
@@ -76,12 +77,8 @@ export interface StudyTables {
 }
 
 /** A sample is about another question, and so is an answer to words that have since changed. */
-export function canPractise(question: Question, { writtenBy, asked }: Explanation): boolean {
-  return (
-    writtenBy !== 'sample' &&
-    asked.typedText === question.typedText &&
-    asked.correctedText === question.correctedText
-  );
+export function canPractise(question: Question, explanation: Explanation): boolean {
+  return explanation.writtenBy !== 'sample' && answersWording(explanation, question);
 }
 
 /** A question is first due on the day after it was explained, or explained again. */

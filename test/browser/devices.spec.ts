@@ -3,10 +3,9 @@ import { MINUTE } from '@sqo/server/clock';
 import { linkedCalculator, newCalculator } from '../support/calculator';
 import { explain } from '../support/explaining';
 import { PASSWORD } from '../support/user';
+import { button, shown } from './support/controls';
 import { banner, expect, goOffline, goOnline, notifications, test } from './support/fixtures';
 
-const button = (within, name) => within.getByRole('button', { name, exact: true });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const card = (page) => page.getByRole('button', { name: /Last seen/ });
 const openDevices = (page) => page.getByRole('tab', { name: 'Devices' }).click();
 

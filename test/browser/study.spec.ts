@@ -114,7 +114,8 @@ test('a course is reviewed before it is due, with the student marking what code 
   await saveExplained(server, account, equationWithRoot(2));
   await page.getByRole('tab', { name: 'Courses' }).click();
   await press(page, /^Finals/);
-  await expect(page.getByRole('img', { name: 'Progress: 3 not reviewed' })).toBeVisible();
+  await expect(button(page, /^Review this course/)).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Progress/ })).toBeHidden();
   await press(page, 'Review this course');
 
   await see(page, 'Review 1 of 3');

@@ -1,4 +1,5 @@
-import { goOffline } from '../browser/support/fixtures';
+import { deviceEndpoints } from '@sqo/domain/devices';
+import { goOffline, goOnline } from '../browser/support/fixtures';
 import { linkedCalculator } from '../support/calculator';
 import { LONG, newStudent } from './support/content';
 import { tour } from './support/tour';
@@ -26,7 +27,7 @@ tour('calculators', async ({ server, open }) => {
   await press('Change PIN');
   await see('Device', 'pending', '1234 works until');
   await press('Unlink');
-  await see('Device', 'unlink dialog', 'It loses access');
+  await see('Device', 'unlink dialog', 'Your questions stay');
   await press('Cancel', 'Back');
 
   const spare = await linkedCalculator(server, account);
@@ -36,4 +37,7 @@ tour('calculators', async ({ server, open }) => {
   await calculator.sync();
   await goOffline(page);
   await see('Device', 'offline', page.getByRole('button', { name: 'Unlink Offline' }));
+  await account.call(deviceEndpoints.unlink, { params: { id: calculator.id } });
+  await goOnline(page);
+  await see('Device', 'unlinked', 'No longer linked');
 });

@@ -5,7 +5,6 @@ import { tour } from './support/tour';
 
 tour('a start that goes badly', async ({ server, open }) => {
   const account = await newStudent(server);
-  await account.saveQuestion({ typedText: 'Spoiled' });
   const { page, see, press, type } = await open({ account: null });
   await page.route('**/sync', () => {});
   await type('E-mail', account.email);
@@ -24,14 +23,11 @@ tour('a start that goes badly', async ({ server, open }) => {
   await goOnline(page);
   await see('SignIn', 'session ended', 'Your session has ended');
 
-  await page.route('**/sync', async (route) => {
-    const reply = await (await route.fetch()).text();
-    await route.fulfill({ json: JSON.parse(reply.replace('"Spoiled"', '{}')) });
-  });
   await type('Password', PASSWORD);
-  await press('Sign in');
-  await see('Questions', 'cannot be drawn', 'Something went wrong');
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.evaluate('delete phone.platform.scanner');
+  await press('Sign in', 'Add question');
+  await see('Questions', 'next screen crashed', 'Something went wrong');
+  await press('Try again', 'Courses');
 
   await page.addInitScript('indexedDB.open = () => { throw new Error("No storage") }');
   await page.reload();

@@ -10,8 +10,9 @@ import { Text } from './Text';
 import { space } from './theme';
 
 /** The header never scrolls away, so it shows only the first words of a long name. */
-const TITLE_LENGTH = 24;
-const SUBTITLE_LENGTH = 36;
+const NAME_LENGTH = 36;
+/** A longer title is set smaller. */
+const SHORT_TITLE = 20;
 
 interface ScreenProps extends PageContent {
   title: string;
@@ -32,12 +33,12 @@ export function Screen({ title, subtitle, actions, ...content }: ScreenProps): R
         onPress={() => navigation.goBack()}
       />
       <View style={styles.titles}>
-        <Text role="heading" variant="heading">
-          {shortened(title, TITLE_LENGTH)}
+        <Text role="heading" variant={title.length > SHORT_TITLE ? 'body' : 'heading'} strong>
+          {shortened(title, NAME_LENGTH)}
         </Text>
         {subtitle ? (
           <Text variant="caption" color="muted">
-            {shortened(subtitle, SUBTITLE_LENGTH)}
+            {shortened(subtitle, NAME_LENGTH)}
           </Text>
         ) : null}
       </View>

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useAccountState } from '../../session/contexts';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Loading } from '../../ui/Loading';
 import { TabScreen } from '../../ui/TabScreen';
+import { OnceFetched } from '../outbox/OnceFetched';
 import { SyncLine } from '../outbox/SyncLine';
 import { DeviceCard } from './DeviceCard';
 import { useDeviceAction } from './useDeviceAction';
@@ -14,7 +14,6 @@ export function DevicesScreen(): ReactElement {
   const navigation = useNavigation();
   const { disabled } = useDeviceAction();
   const table = useAccountState((state) => state.tables.devices);
-  const loading = useAccountState((state) => state.online && !state.fetched);
   const devices = [...table.values()].sort((a, b) => a.claimedAt - b.claimedAt);
   return (
     <TabScreen
@@ -37,13 +36,14 @@ export function DevicesScreen(): ReactElement {
           onPress={() => navigation.navigate('Device', { id: device.id })}
         />
       ))}
-      {loading && <Loading label="Loading your devices" />}
-      {!loading && devices.length === 0 && (
-        <EmptyState
-          drawing="calculator"
-          title="No calculator linked"
-          message="The companion calculator is optional and sold separately. If you have one, link it to share your questions, answers and rooms."
-        />
+      {devices.length === 0 && (
+        <OnceFetched what="calculators">
+          <EmptyState
+            drawing="calculator"
+            title="No calculator linked"
+            message="The companion calculator is optional and sold separately. If you have one, link it to share your questions, answers and rooms."
+          />
+        </OnceFetched>
       )}
     </TabScreen>
   );

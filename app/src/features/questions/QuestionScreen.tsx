@@ -1,3 +1,4 @@
+import { answersWording } from '@sqo/domain/answersWording';
 import type { AnswerStyle } from '@sqo/domain/explanations';
 import type { Question } from '@sqo/domain/questions';
 import { useRef, useState, type ReactElement } from 'react';
@@ -38,9 +39,7 @@ function QuestionDetail({ question }: { question: Question }): ReactElement {
   const [style = defaultStyle, setStyle] = useState<AnswerStyle>();
   const reviewAgain = useReviewAgain(question);
   const explaining = status === 'explaining';
-  const answered =
-    explanation?.asked.typedText === question.typedText &&
-    explanation.asked.correctedText === question.correctedText;
+  const answered = explanation !== undefined && answersWording(explanation, question);
   // A move leaves the answer standing, but the new course's notes may be worth another.
   const changed = explanation?.revision !== question.revision;
 

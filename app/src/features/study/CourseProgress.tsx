@@ -16,12 +16,13 @@ export function CourseProgress({ courseId }: { courseId: string }): ReactElement
   const schedule = useSchedule(courseId);
   const due = dueOn(schedule, useServerTime()).length;
   const inReview = schedule.filter(({ retired }) => !retired);
+  const begun = inReview.some(({ latest }) => latest);
   if (schedule.length === 0) return null;
   return (
-    <Section title="Progress">
+    <Section title={begun ? 'Progress' : 'Review'}>
       {inReview.length > 0 && (
         <Stack>
-          <ProgressChart standings={inReview} />
+          {begun && <ProgressChart standings={inReview} />}
           <Button
             label="Review this course"
             detail={due > 0 ? `${withCommas(due)} due` : undefined}

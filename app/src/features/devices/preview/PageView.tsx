@@ -1,22 +1,19 @@
 import type { PageAddress } from '@sqo/domain/devices';
-import { CALCULATOR_SCREEN } from '@sqo/domain/photos';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useAccountState } from '../../../session/contexts';
 import { Banner } from '../../../ui/Banner';
+import { Bezel } from '../../../ui/Bezel';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
-import { Loading } from '../../../ui/Loading';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
-import { radius, space, useTheme } from '../../../ui/theme';
 import { usePage } from './usePage';
 
 /** The calculator's screen, with a way to turn its pages. */
 export function PageView(address: Omit<PageAddress, 'page'>): ReactElement {
-  const { colors, dark } = useTheme();
   const online = useAccountState((state) => state.online);
   const [turnedTo, turnTo] = useState({ size: address.size, page: 1 });
   const wanted = turnedTo.size === address.size ? turnedTo.page : 1;
@@ -25,7 +22,11 @@ export function PageView(address: Omit<PageAddress, 'page'>): ReactElement {
 
   if (error && !online) {
     return (
-      <Banner title="Offline" message="The server draws these pages. Reading works offline." />
+      <Banner
+        tone="neutral"
+        title="Offline"
+        message="The server draws these pages. Reading works offline."
+      />
     );
   }
   if (error) {
@@ -34,21 +35,10 @@ export function PageView(address: Omit<PageAddress, 'page'>): ReactElement {
   }
   return (
     <View>
-      <View style={[styles.bezel, { backgroundColor: dark ? colors.line : colors.ink }]}>
-        <View style={[styles.screen, { backgroundColor: colors.ground }]}>
-          {drawn ? (
-            <Image
-              source={{ uri: drawn.uri }}
-              aria-label={`Calculator screen at size ${size}, page ${page} of ${count}`}
-              accessible
-              fadeDuration={0}
-              style={StyleSheet.absoluteFill}
-            />
-          ) : (
-            <Loading label="Drawing" />
-          )}
-        </View>
-      </View>
+      <Bezel
+        uri={drawn?.uri}
+        label={`Calculator screen at size ${size}, page ${page} of ${count}`}
+      />
       <Row justify="center">
         <IconButton
           icon={ChevronLeft}
@@ -69,18 +59,3 @@ export function PageView(address: Omit<PageAddress, 'page'>): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  bezel: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: CALCULATOR_SCREEN.width + 2 * space.md,
-    padding: space.md,
-    borderRadius: radius.panel,
-  },
-  screen: {
-    aspectRatio: CALCULATOR_SCREEN.width / CALCULATOR_SCREEN.height,
-    overflow: 'hidden',
-    borderRadius: radius.cell,
-  },
-});
