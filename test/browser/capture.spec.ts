@@ -71,15 +71,15 @@ test('if the scanner fails, the plain camera is offered, and a question can be t
   await button(page, 'Save').click();
   await expect(shown(page, 'A question needs a photo or some text.')).toBeVisible();
 
-  const field = field(page, 'Question');
-  await field.pressSequentially('x=9)');
-  await field.press('ArrowLeft');
-  await field.press('ArrowLeft');
+  const input = field(page, 'Question');
+  await input.pressSequentially('x=9)');
+  await input.press('ArrowLeft');
+  await input.press('ArrowLeft');
   await button(page, 'Square root').click();
   await page.keyboard.type('y');
   await button(page, /^Squared/).click();
   await button(page, 'Plus').click();
-  await expect(field).toHaveValue('x=√(y²+9)');
+  await expect(input).toHaveValue('x=√(y²+9)');
   await expect(page.getByRole('img', { name: /square root/ })).toBeVisible();
 
   await button(page, 'Save').click();

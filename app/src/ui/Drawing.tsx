@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { Grid } from './Grid';
+import { useLargeText } from './textScale';
 import { useTheme } from './theme';
 
 const WIDTH = 224;
@@ -66,6 +67,12 @@ const drawings = {
   },
 } satisfies Record<string, Layers>;
 export type DrawingName = keyof typeof drawings;
+
+/** On a short screen or in large text, a picture would push the words out of sight. */
+export function useRoomForPicture(): boolean {
+  const { height } = useWindowDimensions();
+  return !useLargeText() && height >= 4 * HEIGHT;
+}
 
 /** A line drawing on a patch of graph paper. */
 export function Drawing({ name }: { name: DrawingName }): ReactElement {

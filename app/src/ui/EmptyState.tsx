@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Drawing, type DrawingName } from './Drawing';
+import { Drawing, useRoomForPicture, type DrawingName } from './Drawing';
 import { Text } from './Text';
 import { useLargeText } from './textScale';
 import { space } from './theme';
@@ -16,9 +16,10 @@ interface EmptyStateProps {
 
 export function EmptyState({ drawing, title, message, children }: EmptyStateProps): ReactElement {
   const large = useLargeText();
+  const pictured = useRoomForPicture();
   return (
     <View style={styles.empty}>
-      {!large && <Drawing name={drawing} />}
+      {pictured && <Drawing name={drawing} />}
       <Text role="heading" aria-level={2} variant="heading" center>
         {title}
       </Text>

@@ -1,10 +1,12 @@
 import { latestNoteFirst } from '@sqo/domain/courses';
+import type { Tables } from '@sqo/domain/sync';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactElement } from 'react';
 import { newestFirst } from '../../data/searchIndex';
+import type { AccountState } from '../../data/state';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAccountState } from '../../session/contexts';
 import { Button } from '../../ui/Button';
@@ -23,6 +25,7 @@ import { FailedWrite } from '../outbox/FailedWrite';
 import { MissingRecord } from '../outbox/MissingRecord';
 import { SyncLine } from '../outbox/SyncLine';
 import { QuestionRow } from '../questions/list/QuestionRow';
+import { useStateInFocus } from '../questions/list/useStateInFocus';
 import { CourseProgress } from '../study/CourseProgress';
 import { CourseDialog } from './CourseDialog';
 import { DeleteCourseDialog } from './DeleteCourseDialog';
@@ -31,19 +34,18 @@ import { useCourse } from './useCourses';
 
 const HOW_TO_FILL = 'Add a question here, or move some in from the Questions tab.';
 
+function filed({
+  tables: { questions, notes },
+}: AccountState): Pick<Tables, 'questions' | 'notes'> {
+  return { questions, notes };
+}
+
 export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): ReactElement {
   const courseId = route.params.id;
   const course = useCourse(courseId);
-  const questions = useRowsOfCourse(
-    useAccountState((state) => state.tables.questions),
-    courseId,
-    newestFirst,
-  );
-  const notes = useRowsOfCourse(
-    useAccountState((state) => state.tables.notes),
-    courseId,
-    latestNoteFirst,
-  );
+  const tables = useStateInFocus(filed);
+  const questions = useRowsOfCourse(tables.questions, courseId, newestFirst);
+  const notes = useRowsOfCourse(tables.notes, courseId, latestNoteFirst);
   const paged = usePaged(questions);
   const online = useAccountState((state) => state.online);
   const [open, setOpen] = useState<'menu' | 'edit' | 'export' | 'delete'>();

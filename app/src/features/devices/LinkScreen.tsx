@@ -2,20 +2,19 @@ import { CLAIM_CODE, deviceEndpoints } from '@sqo/domain/devices';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { Drawing } from '../../ui/Drawing';
+import { Drawing, useRoomForPicture } from '../../ui/Drawing';
 import { ErrorText } from '../../ui/ErrorText';
 import { FormField } from '../../ui/FormField';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useLargeText } from '../../ui/textScale';
 import { toast } from '../../ui/Toast';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 import { useDeviceAction } from './useDeviceAction';
 
 export function LinkScreen({ navigation }: ScreenProps<'LinkCalculator'>): ReactElement {
   const { call, disabled } = useDeviceAction();
-  const large = useLargeText();
+  const pictured = useRoomForPicture();
   const form = useSchemaForm(deviceEndpoints.link.body, { code: '' }, async (body) => {
     const { cardGranted } = await call(deviceEndpoints.link, { body });
     toast(cardGranted ? 'Linked. A free refresh card is in Coupons & cards.' : 'Linked');
@@ -26,7 +25,7 @@ export function LinkScreen({ navigation }: ScreenProps<'LinkCalculator'>): React
       title="Link calculator"
       footer={<Button label="Link" busy={form.busy} disabled={disabled} onPress={form.submit} />}
     >
-      {!large && (
+      {pictured && (
         <Stack align="center">
           <Drawing name="calculator" />
         </Stack>

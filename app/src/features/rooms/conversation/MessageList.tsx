@@ -1,10 +1,12 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { Channel, Room } from '@sqo/domain/rooms';
+import type { Tables } from '@sqo/domain/sync';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isUnread, shownMessages } from '../../../data/chatViews';
-import { useAccount, useAccountState } from '../../../session/contexts';
+import type { AccountState } from '../../../data/state';
+import { useAccount } from '../../../session/contexts';
 import { Divider } from '../../../ui/Divider';
 import { EmptyState } from '../../../ui/EmptyState';
 import { IconButton } from '../../../ui/IconButton';
@@ -12,6 +14,7 @@ import { Stack } from '../../../ui/Stack';
 import { BAR_TEXT_SCALE, MaxTextScale } from '../../../ui/textScale';
 import { radius, space, useTheme } from '../../../ui/theme';
 import { useAction } from '../../../ui/useAction';
+import { useStateInFocus } from '../../questions/list/useStateInFocus';
 import { linesOf } from './lines';
 import { MessageLine } from './MessageLine';
 import { MessageMenu, type Choice } from './MessageMenu';
@@ -21,12 +24,17 @@ import { useReading } from './useReading';
 /** With more unread messages than this, the room opens at the first of them. */
 const A_SCREENFUL = 8;
 
+function conversation({
+  tables: { messages, blocks },
+}: AccountState): Pick<Tables, 'messages' | 'blocks'> {
+  return { messages, blocks };
+}
+
 export function MessageList({ room, channel }: { room: Room; channel: Channel }): ReactElement {
   const { chat, userId } = useAccount();
   const { colors } = useTheme();
   const list = useRef<LegendListRef>(null);
-  const messages = useAccountState((state) => state.tables.messages);
-  const blocks = useAccountState((state) => state.tables.blocks);
+  const { messages, blocks } = useStateInFocus(conversation);
   const shown = useMemo(
     () => shownMessages({ messages, blocks }, room.id),
     [messages, blocks, room.id],
