@@ -75,7 +75,9 @@ export function ListRow({
       ) : (
         leading
       )}
-      <View style={[styles.words, large ? styles.fullWidth : styles.rest]}>
+      <View
+        style={[styles.words, large ? styles.fullWidth : styles.rest, onPress && styles.oneTarget]}
+      >
         {title ? <Text color={tint}>{title}</Text> : null}
         {subtitle ? (
           <Text variant="detail" color="muted">
@@ -126,6 +128,8 @@ const styles = StyleSheet.create({
   sideBySide: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   stacked: { alignItems: 'flex-start', gap: space.sm },
   words: { gap: space.xs },
+  // A press is lost if what it began on is replaced meanwhile, as text is by its typeset math.
+  oneTarget: { pointerEvents: 'box-only' },
   rest: { flex: 1 },
   fullWidth: { alignSelf: 'stretch' },
   value: { maxWidth: '45%', textAlign: 'right' },

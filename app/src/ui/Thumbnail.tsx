@@ -6,7 +6,7 @@ import { radius, useTheme } from './theme';
 interface ThumbnailProps {
   uri: string | undefined;
   /** Shown while there is no picture. */
-  icon: Glyph;
+  icon: Glyph | undefined;
 }
 
 /** The small picture at the start of a row. */
@@ -25,7 +25,7 @@ export function Thumbnail({ uri, icon: Placeholder }: ThumbnailProps): ReactElem
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Placeholder size={24} strokeWidth={1.75} color={colors.accent} />
+        Placeholder && <Placeholder size={24} strokeWidth={1.75} color={colors.accent} />
       )}
     </View>
   );

@@ -38,7 +38,8 @@ export function overlappingText({ marks, scrollers }: Survey): string[] {
   const SLACK = 3;
   const layers = new Map<Element | undefined, typeof marks>();
   for (const mark of marks) {
-    if (getComputedStyle(mark.element).pointerEvents === 'none') continue;
+    const status = mark.element.closest('[role="status"]');
+    if (status && getComputedStyle(status).pointerEvents === 'none') continue;
     const layer = scrollers.findLast((scroller) => scroller.contains(mark.element));
     layers.set(layer, [...(layers.get(layer) ?? []), mark]);
   }

@@ -1,5 +1,4 @@
 import { latestNoteFirst } from '@sqo/domain/courses';
-import type { Tables } from '@sqo/domain/sync';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
@@ -36,7 +35,7 @@ const HOW_TO_FILL = 'Add a question here, or move some in from the Questions tab
 
 function filed({
   tables: { questions, notes },
-}: AccountState): Pick<Tables, 'questions' | 'notes'> {
+}: AccountState): Pick<AccountState['tables'], 'questions' | 'notes'> {
   return { questions, notes };
 }
 

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '../../../ui/ListRow';
 import { Thumbnail } from '../../../ui/Thumbnail';
 import { CourseLabel } from '../../courses/CourseLabel';
-import { MathText } from '../../reading/MathText';
+import { EverydayText } from '../EverydayText';
 
 export function FoundNoteRow({ note: { id, courseId, text } }: { note: Note }): ReactElement {
   const navigation = useNavigation();
@@ -15,7 +15,7 @@ export function FoundNoteRow({ note: { id, courseId, text } }: { note: Note }): 
       leading={<Thumbnail uri={undefined} icon={StickyNote} />}
       onPress={() => navigation.navigate('Note', { courseId, id })}
     >
-      <MathText text={text} maxLength={60} />
+      <EverydayText text={text} maxLength={60} />
       <CourseLabel id={courseId} detail="Note" />
     </ListRow>
   );

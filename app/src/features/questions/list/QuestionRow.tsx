@@ -47,6 +47,7 @@ export const QuestionRow = memo(function QuestionRow({
     question.correctedText || question.typedText || question.readAs || question.recognisedText;
   const date = dayName(question.createdAt);
   const fromCalculator = question.source === 'calculator';
+  const icon = imagePath ? ImageIcon : fromCalculator ? Calculator : PencilLine;
   const choosing = selected !== undefined;
   const toggle = onToggle && (() => onToggle(id));
   return (
@@ -55,12 +56,7 @@ export const QuestionRow = memo(function QuestionRow({
       selected={selected}
       onPress={choosing ? toggle : () => navigation.navigate('Question', { id })}
       onLongPress={toggle}
-      leading={
-        <Thumbnail
-          uri={uri ?? undefined}
-          icon={imagePath ? ImageIcon : fromCalculator ? Calculator : PencilLine}
-        />
-      }
+      leading={<Thumbnail uri={uri ?? undefined} icon={uri === null ? icon : undefined} />}
       action={
         unsent?.failure &&
         !choosing && <Button label="Retry" variant="quiet" onPress={() => retry.run(unsent.id)} />

@@ -1,6 +1,5 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { Channel, Room } from '@sqo/domain/rooms';
-import type { Tables } from '@sqo/domain/sync';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +25,7 @@ const A_SCREENFUL = 8;
 
 function conversation({
   tables: { messages, blocks },
-}: AccountState): Pick<Tables, 'messages' | 'blocks'> {
+}: AccountState): Pick<AccountState['tables'], 'messages' | 'blocks'> {
   return { messages, blocks };
 }
 
