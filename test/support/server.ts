@@ -49,6 +49,8 @@ export interface TestServerOptions extends Partial<Pick<ServerParts, 'provider' 
   env?: Record<string, string>;
   /** Another server's, to share its database and media. */
   site?: Site;
+  /** Where the clock starts. */
+  startAt?: number;
   /** Runs before the server listens. */
   extend?: (server: Server) => Promise<void>;
 }
@@ -90,6 +92,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const site = options.site ?? (await openSite());
   const settings = readSettings({ ...site.env, ...options.env });
   const clock = createTestClock();
+  if (options.startAt) clock.set(options.startAt);
   const fake = createFakeProvider();
   const logs: string[] = [];
   const server = await createServer({
