@@ -41,6 +41,7 @@ test.each([
   'Read pages 10-12 by 3/4/2027 (the war of 1914-1918)',
   "It's the 2nd time that C++ and COVID-19 come up: see https://example.com/a/1+2",
   'What does `2**3` print?',
+  'Why does it slow down above 40 °C?',
   '('.repeat(5000) + '1+1' + ')'.repeat(5000),
 ])('leaves prose, prices and TeX alone (%#)', (text) => {
   expect(withTypesetMath(text)).toBe(text);

@@ -19,6 +19,7 @@ const LOOKS_LIKE_MATH = [
   String.raw`\d{4}-\d\d-\d\d|\d\d?/\d\d?/\d{4}`,
   String.raw`\b(?:pages?|pp?\.|problems?|questions|exercises|chapters?|ages|from|years) \d+[-–]\d+`,
   String.raw`\b(?:1[5-9]|20)\d\d[-–](?:1[5-9]|20)\d\d\b(?!\s*[-+*/=])`,
+  String.raw`°[CF]\b`,
   String.raw`\b(?:m/s|w/o|n/a|i/o|b/c)\b`,
   String.raw`(?<=\d)(?:st|nd|rd|th|[ap]m|[kcm]m|[km]g|ml|oz|lbs?|ft|min|mph|hrs?|-[a-z]{3,})\b`,
 ].join('|');

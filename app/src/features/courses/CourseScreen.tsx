@@ -24,7 +24,7 @@ import { FailedWrite } from '../outbox/FailedWrite';
 import { MissingRecord } from '../outbox/MissingRecord';
 import { SyncLine } from '../outbox/SyncLine';
 import { QuestionRow } from '../questions/list/QuestionRow';
-import { useStateInFocus } from '../questions/list/useStateInFocus';
+import { useStateInFocus } from '../../session/useStateInFocus';
 import { CourseProgress } from '../study/CourseProgress';
 import { CourseDialog } from './CourseDialog';
 import { DeleteCourseDialog } from './DeleteCourseDialog';

@@ -48,12 +48,15 @@ export function Passage({ spans: written, compact, ...style }: PassageProps): Re
   const measure = (width: number): void => setRoom(width && widest > width + 1 ? width : Infinity);
 
   return (
-    <View
-      // A new key has it measured again, though its size may not have changed.
-      key={widest}
-      style={styles.passage}
-      onLayout={widest > 0 ? ({ nativeEvent }) => measure(nativeEvent.layout.width) : undefined}
-    >
+    <View style={styles.passage}>
+      {widest > 0 && (
+        <View
+          // A new key measures again, though the size may not have changed, and spares the text.
+          key={`ruler ${widest}`}
+          style={styles.ruler}
+          onLayout={({ nativeEvent }) => measure(nativeEvent.layout.width)}
+        />
+      )}
       {parts.map((part, index) => {
         if (!Array.isArray(part)) {
           return (
@@ -73,4 +76,5 @@ export function Passage({ spans: written, compact, ...style }: PassageProps): Re
 
 const styles = StyleSheet.create({
   passage: { flexShrink: 1, maxWidth: '100%', gap: space.xs },
+  ruler: { position: 'absolute', left: 0, right: 0, height: 1, pointerEvents: 'none' },
 });

@@ -3,7 +3,7 @@ import type { Question } from '@sqo/domain/questions';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { createSearch, type Filters, type Searched } from '../../../data/search';
 import type { AccountState } from '../../../data/state';
-import { useStateInFocus } from './useStateInFocus';
+import { useStateInFocus } from '../../../session/useStateInFocus';
 
 interface Searching {
   query: string;

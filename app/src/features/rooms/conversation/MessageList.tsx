@@ -13,7 +13,7 @@ import { Stack } from '../../../ui/Stack';
 import { BAR_TEXT_SCALE, MaxTextScale } from '../../../ui/textScale';
 import { radius, space, useTheme } from '../../../ui/theme';
 import { useAction } from '../../../ui/useAction';
-import { useStateInFocus } from '../../questions/list/useStateInFocus';
+import { useStateInFocus } from '../../../session/useStateInFocus';
 import { linesOf } from './lines';
 import { MessageLine } from './MessageLine';
 import { MessageMenu, type Choice } from './MessageMenu';

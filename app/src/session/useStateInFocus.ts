@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { shallow } from 'zustand/shallow';
-import type { AccountState } from '../../../data/state';
-import { useAccount } from '../../../session/contexts';
+import type { AccountState } from '../data/state';
+import { useAccount } from './contexts';
 
 /**
  * Like `useAccountState`, but it rests while another screen covers this one. A list that changed
