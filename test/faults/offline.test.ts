@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { explain } from '../support/explaining';
 import { startTestPhone } from '../support/phone';
 import { plainJpeg } from '../support/pictures';
 import { startTestServer } from '../support/server';
@@ -179,6 +180,33 @@ test('a note edited on two phones keeps both texts, and a word added on both is 
     ).toEqual(['Mole', 'mole']);
     expect(rows(state.tables.words)).toMatchObject([{ word: 'Mole', useCount: 2 }]);
   }
+});
+
+test('a restart shows the questions before the answers are read, and an early sync loses none', async () => {
+  const { user, phone } = await newPhone();
+  await explain(user, await user.saveQuestion());
+  await phone.settle();
+  await phone.close();
+  await explain(user, await user.saveQuestion());
+
+  let finishReading;
+  const slowRead = new Promise((resolve) => (finishReading = resolve));
+  const stored = await phone.host.storage.open(user.userId);
+  const read = async (name) => {
+    const found = await stored.records.read(name);
+    return name === 'explanations' ? slowRead.then(() => found) : found;
+  };
+  phone.host.storage.open = async () => ({ ...stored, records: { ...stored.records, read } });
+  const replied = new Promise(
+    (resolve) => (phone.host.wire = (request) => fetch(request).finally(resolve)),
+  );
+  await phone.restart();
+  await replied;
+  expect([phone.state.tables.questions.size, phone.state.tables.explanations.size]).toEqual([1, 0]);
+
+  finishReading();
+  await phone.settle();
+  expect(rows(phone.state.tables.explanations)).toHaveLength(2);
 });
 
 test('a full disk on the phone refuses the save and shows nothing', async () => {

@@ -3,7 +3,7 @@ import type { FormerRow } from './formerRows';
 import type { RecordStorage } from './host';
 import type { OutboxEntry } from './outbox';
 import { inSlices } from './slices';
-import type { AnyTables } from './state';
+import { emptyTables, type AnyTables } from './state';
 import { Table } from './table';
 
 export interface Position {
@@ -37,7 +37,11 @@ export interface Ledger {
   close(): Promise<void>;
 }
 
-const NAMES = [...COLLECTION_NAMES, 'outbox', 'former', 'sync'];
+/** Most of an account's bytes, and none of what the first screen shows. */
+const READ_LATER = ['explanations'];
+const READ_FIRST = [...COLLECTION_NAMES, 'outbox', 'former', 'sync'].filter(
+  (name) => !READ_LATER.includes(name),
+);
 
 export function put(collection: keyof Contents, row: AnyRow): Edit {
   return { collection, id: row.id, row };
@@ -48,7 +52,10 @@ export function drop(collection: keyof Contents, id: string): Edit {
 }
 
 /** Rows are parsed at their table's first use or in spare time, so a start waits only for what it shows. */
-async function readTables(records: RecordStorage): Promise<Record<string, Map<string, unknown>>> {
+async function readTables(
+  records: RecordStorage,
+  names: string[],
+): Promise<Record<string, Map<string, unknown>>> {
   const parsers: (() => boolean)[] = [];
   async function readTable(name: string): Promise<[string, Map<string, unknown>]> {
     const unparsed = (await records.read(name)).reverse();
@@ -63,20 +70,30 @@ async function readTables(records: RecordStorage): Promise<Record<string, Map<st
     parsers.push(parseNext);
     return [name, Table.filling(rows, unparsed.length, parseNext)];
   }
-  const tables = Object.fromEntries(await Promise.all(NAMES.map(readTable)));
+  const tables = Object.fromEntries(await Promise.all(names.map(readTable)));
   void inSlices(() => parsers.some((parseNext) => parseNext()));
   return tables;
 }
 
-/** The local database, mirrored in memory. A table that changes is replaced, never altered. */
+/**
+ * The local database, mirrored in memory. A table that changes is replaced, never altered. It opens
+ * before the answers have been read, and no change is planned until they have.
+ */
 export async function openLedger(
   records: RecordStorage,
   onChange: (edits: Edit[], before: Contents) => void,
 ): Promise<Ledger> {
-  let tables = await readTables(records);
-  let queue: Promise<unknown> = Promise.resolve();
+  let tables: Record<string, Map<string, unknown>> = {
+    ...emptyTables(),
+    ...(await readTables(records, READ_FIRST)),
+  };
   let closed = false;
   const contents = (): Contents => tables as unknown as Contents;
+  const whole = readTables(records, READ_LATER).then((rest) => {
+    tables = { ...tables, ...rest };
+    onChange([], contents());
+  });
+  let queue: Promise<unknown> = whole.catch(() => {});
 
   async function commit(edits: Edit[]): Promise<void> {
     if (!edits.length) return;
@@ -102,7 +119,7 @@ export async function openLedger(
     contents,
     change(plan) {
       if (closed) return Promise.reject(new Error('The account is closed'));
-      const turn = queue.then(() => commit(plan(contents())));
+      const turn = queue.then(() => whole).then(() => commit(plan(contents())));
       queue = turn.catch(() => {});
       return turn;
     },
