@@ -1,5 +1,6 @@
 import { fillAccount } from '../support/term';
-import { button, openQuestion, questionRows, shown } from './questions/steps';
+import { openQuestion, questionRows } from './questions/steps';
+import { button, shown } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('a long list rests while it is covered, and shows what changed on return', async ({
