@@ -2,9 +2,9 @@ import { messageImagePath, MESSAGES_PER_MINUTE } from '@sqo/domain/messages';
 import { calculatorCopyPath } from '@sqo/domain/photos';
 import { notAllowed, Refusal } from '@sqo/domain/refusals';
 import type { ArgsOf } from '@sqo/domain/sync';
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import { dateOn } from '../../clock';
-import type { Db } from '../../db/connection';
+import type { Tx } from '../../db/connection';
 import type { Services } from '../../services';
 import type { WriteHandlers, Writer } from '../../sync/push';
 import { claimPhoto, photoMissing } from '../uploads/staging';
@@ -13,19 +13,33 @@ import { copyOfUpload } from './photos';
 
 type NewMessage = ArgsOf<'message.send'>;
 
+interface Posting {
+  outcome: 'posted' | 'repeat' | 'refused' | 'flood';
+}
+
+const POST = `select post_message($1, $2, $3, $4, $5, $6, $7, ${MESSAGES_PER_MINUTE}) as outcome`;
+
 export function sending(services: Services): WriteHandlers['message.send'] {
-  const { clock, media } = services;
+  const { clock, media, pool } = services;
   /** Calculator copies are drawn before the room is locked, so that a photo holds nobody up. */
   const copies = new WeakMap<NewMessage, Buffer | null>();
 
   /** False for a repeat, also of a message that has been deleted since. */
-  async function post(db: Db, userId: string, message: NewMessage): Promise<boolean> {
+  async function post(userId: string, message: NewMessage, tx?: Tx): Promise<boolean> {
     const { id, roomId, text, hasPhoto } = message;
     const path = hasPhoto ? messageImagePath(roomId, id) : null;
-    const { rows } = await sql<{ outcome: 'posted' | 'repeat' | 'refused' | 'flood' }>`
-      select post_message(${id}, ${roomId}, ${userId}, ${text || null}, ${path},
-        ${path && calculatorCopyPath(path)}, ${dateOn(clock)}, ${MESSAGES_PER_MINUTE}) as outcome
-    `.execute(db);
+    const values = [
+      id,
+      roomId,
+      userId,
+      text || null,
+      path,
+      path && calculatorCopyPath(path),
+      dateOn(clock),
+    ];
+    const { rows } = await (tx
+      ? tx.executeQuery<Posting>(CompiledQuery.raw(POST, values))
+      : pool.query<Posting>({ name: 'post-message', text: POST, values }));
     const outcome = rows[0]?.outcome;
     if (outcome === 'refused') throw notAllowed();
     if (outcome === 'flood') {
@@ -49,7 +63,7 @@ export function sending(services: Services): WriteHandlers['message.send'] {
 
   return {
     async shortcut(userId, message) {
-      if (!message.hasPhoto) await post(services.db, userId, message);
+      if (!message.hasPhoto) await post(userId, message);
       return !message.hasPhoto;
     },
     async lock({ tx, userId }, message) {
@@ -59,7 +73,7 @@ export function sending(services: Services): WriteHandlers['message.send'] {
       await lockRoom(tx, message.roomId);
     },
     async run(writer, message) {
-      if (await post(writer.tx, writer.userId, message)) await attachPhoto(writer, message);
+      if (await post(writer.userId, message, writer.tx)) await attachPhoto(writer, message);
     },
   };
 }
