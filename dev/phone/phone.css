@@ -41,3 +41,13 @@ body {
 .zoomed-text [dir='auto'] div:not([dir='auto'] div *) {
   zoom: calc(1 / var(--text-zoom));
 }
+
+/*
+ * A covered screen keeps its size, as on a phone. With the navigator's `display: none`, a list would
+ * measure its rows as empty and draw them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}

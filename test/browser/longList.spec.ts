@@ -15,7 +15,11 @@ test('a long list rests while it is covered, and shows what changed on return', 
   await account.saveQuestion({ typedText: 'Saved on another phone' });
   await account.write({ type: 'question.edit', args: { id, typedText: 'Edited afterwards' } });
   await expect(shown(page, 'Edited afterwards')).toBeVisible();
-  expect(await page.getByText(/^(Saved|Explained)$/).count()).toBeLessThan(50);
+  const badges = page.getByText(/^(Saved|Explained)$/);
+  expect(await badges.count()).toBeLessThan(50);
+  expect(
+    await badges.first().evaluate((badge) => badge.getBoundingClientRect().height),
+  ).toBeGreaterThan(0);
 
   await button(page, 'Back').click();
   await expect(questionRows(page).first()).toContainText('Saved on another phone');
