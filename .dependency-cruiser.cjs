@@ -29,6 +29,11 @@ module.exports = {
       { path: '^app/src/native/' },
     ),
     forbid(
+      'the-server-typesets-in-a-child-process',
+      { path: '^server/src/', pathNot: ['^server/src/typesetting/(worker|pages/)', tests] },
+      { path: '^(typeset|server/src/typesetting/pages)/', dependencyTypesNot: ['type-only'] },
+    ),
+    forbid(
       'algebra-imports-only-domain',
       { path: '^server/src/algebra/', pathNot: tests },
       { path: '^(server/src|typeset)/', pathNot: '^server/src/algebra/' },

@@ -1,7 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { createAlgebra } from '@sqo/server/algebra/algebra';
 import { createServer } from '@sqo/server/createServer';
-import { warmPages } from '@sqo/server/features/calculator/answerPages';
 import { createSmtpMailer } from '@sqo/server/mailer';
 import { createRecogniser } from '@sqo/server/photos/recognition';
 import { exitWith, readSettings, SetupError, type Settings } from '@sqo/server/settings';
@@ -54,17 +53,18 @@ async function main(): Promise<void> {
     : algebraBefore(algebra, createFakeProvider());
   const tutor = { description: describeTutor(settings), failing: false };
   const recogniser = createRecogniser();
+  const starting = createServer({
+    settings,
+    provider: withFailureSwitch(provider, tutor),
+    recogniser,
+    mailer: createSmtpMailer(settings),
+    clock: Date,
+  });
   const [{ app, services }] = await Promise.all([
-    createServer({
-      settings,
-      provider: withFailureSwitch(provider, tutor),
-      recogniser,
-      mailer: createSmtpMailer(settings),
-      clock: Date,
-    }),
+    starting,
     bundle.ready,
     algebra.warm(),
-    warmPages(),
+    starting.then((server) => server.services.typesetting.warm()),
   ]);
   await app.register(pageRoutes, { folder: bundle.folder });
   await app.register(devRoutes, { prefix: '/dev/api', services, bundle, mailbox, tutor });

@@ -1,7 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import { createAlgebra } from './algebra/algebra';
 import { createServer } from './createServer';
-import { warmPages } from './features/calculator/answerPages';
 import { createSmtpMailer } from './mailer';
 import { createRecogniser } from './photos/recognition';
 import { exitWith, readSettings } from './settings';
@@ -23,7 +22,11 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(settings),
     clock: Date,
   });
-  const [{ app }] = await Promise.all([starting, algebra.warm(), warmPages()]);
+  const [{ app }] = await Promise.all([
+    starting,
+    algebra.warm(),
+    starting.then(({ services }) => services.typesetting.warm()),
+  ]);
   closeWithGrace({ delay: SHUTDOWN_MS, logger: app.log }, async ({ err, signal }) => {
     if (err) app.log.error({ err }, 'shutting down after an error');
     else app.log.info({ signal }, 'shutting down');

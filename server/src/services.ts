@@ -10,6 +10,7 @@ import { createMediaFolder, type MediaFolder } from './photos/mediaFolder';
 import type { Settings } from './settings';
 import { listenToBus, type Bus } from './sync/bus';
 import { createSockets, type Sockets } from './sync/sockets';
+import { createTypesetting, type Typesetting } from './typesetting/typesetting';
 
 /** What features stand on. A function that needs only a few of these names them with `Pick`. */
 export interface Services extends Connection {
@@ -23,6 +24,7 @@ export interface Services extends Connection {
   limits: Limits;
   media: MediaFolder;
   intake: Intake;
+  typesetting: Typesetting;
   close(): Promise<void>;
 }
 
@@ -43,6 +45,7 @@ export async function startServices(
   const bus = await listenToBus(url, report('event delivery failed'));
   const sessions = createSessions(connection, clock);
   const intake = createIntake();
+  const typesetting = createTypesetting();
   return {
     ...connection,
     settings,
@@ -52,12 +55,13 @@ export async function startServices(
     bus,
     sessions,
     intake,
+    typesetting,
     sockets: createSockets(bus, sessions),
     limits: createLimits(db, clock),
     media: createMediaFolder(settings.MEDIA_DIR),
     async close() {
       await jobs.stop();
-      await Promise.all([bus.close(), intake.close(), db.destroy()]);
+      await Promise.all([bus.close(), intake.close(), typesetting.close(), db.destroy()]);
     },
   };
 }

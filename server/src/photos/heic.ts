@@ -1,12 +1,8 @@
-import { createRequire } from 'node:module';
-import { fileURLToPath, pathToFileURL } from 'node:url';
 import { badPhoto } from '@sqo/domain/photos';
 import type { Metadata } from 'sharp';
-import workerpool from 'workerpool';
-import type { Convert } from './heicWorker';
+import { childProcess } from '../childProcess';
+import type { Jobs } from './heicWorker';
 
-const WORKER = fileURLToPath(new URL('heicWorker.ts', import.meta.url));
-const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 const TIME_LIMIT_MS = 120_000;
 
 /**
@@ -25,17 +21,9 @@ export async function heicAsJpeg(
   bytes: Buffer,
   { icc, pagePrimary = 0 }: Metadata,
 ): Promise<Buffer> {
-  const pool = workerpool.pool(WORKER, {
-    workerType: 'process',
-    forkOpts: { execArgv: ['--import', TSX], serialization: 'advanced' },
-    // Keeps the decoder's complaints out of the server's own output.
-    emitStdStreams: true,
-  });
-  try {
-    const jpeg = await pool.exec<Convert>('convert', [bytes, pagePrimary]).timeout(TIME_LIMIT_MS);
-    if (!jpeg) throw badPhoto('damaged');
-    return withProfile(jpeg, icc);
-  } finally {
-    await pool.terminate(true);
-  }
+  // Silent, to keep the decoder's complaints out of the server's own output.
+  const child = childProcess<Jobs>(new URL('heicWorker.ts', import.meta.url), { silent: true });
+  const jpeg = await child.run('convert', [bytes, pagePrimary], TIME_LIMIT_MS).finally(child.close);
+  if (!jpeg) throw badPhoto('damaged');
+  return withProfile(jpeg, icc);
 }

@@ -16,6 +16,8 @@ async function convert(buffer: Uint8Array, index: number): Promise<Uint8Array | 
     .jpeg({ quality: 100, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer();
 }
-export type Convert = typeof convert;
 
-workerpool.worker({ convert });
+const jobs = { convert };
+export type Jobs = typeof jobs;
+
+workerpool.worker(jobs);

@@ -55,7 +55,7 @@ export function serveAnswers(add: AddRoute<Link>, services: Services, explain: E
   add(calculatorEndpoints.answer, ({ userId }, { params }) => open(userId, params.id));
 
   add(calculatorEndpoints.page, async ({ userId }, { params, reply }) => {
-    const { isLast, png } = await answerPage(db, userId, params);
+    const { isLast, png } = await answerPage(services, userId, params);
     reply.header('last-page', String(isLast));
     return png;
   });

@@ -38,8 +38,8 @@ export function devices(services: Services): Feature {
         return {};
       });
       router.add(deviceEndpoints.preview, async ({ userId, params }) => {
-        const { pages, png } = await answerPage(db, userId, params);
-        return { count: await pages.count(), png: png.toString('base64') };
+        const { countPages, png } = await answerPage(services, userId, params);
+        return { count: await countPages(), png: png.toString('base64') };
       });
     },
     feeds: deviceFeeds,

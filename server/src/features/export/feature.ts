@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
 import { exportEndpoints, QUESTIONS_PER_SHEET, requireFitsSheet } from '@sqo/domain/export';
-import type { Typesetter } from '@sqo/domain/formulas';
 import { notAllowed } from '@sqo/domain/refusals';
 import type { Db } from '../../db/connection';
 import type { Feature } from '../../feature';
@@ -40,16 +39,13 @@ async function gatherSheet(
 }
 
 export function exporting(services: Services): Feature {
-  const { db, limits, media } = services;
-  /** It takes a second and much memory to load, and many processes never need it. */
-  let typesetter: Typesetter | undefined;
+  const { db, limits, media, typesetting } = services;
   return {
     routes(router, pull) {
       router.add(exportEndpoints.sheet, async ({ userId, params }) => {
         await limits.count(EXPORTS, userId);
         const sheet = await gatherSheet(db, recordsOf(pull, userId), userId, params.id);
-        typesetter ??= (await import('@sqo/typeset/typesetter')).createTypesetter();
-        return Readable.from(sheetHtml(sheet, media, typesetter), { objectMode: false });
+        return Readable.from(sheetHtml(sheet, media, typesetting), { objectMode: false });
       });
       router.add(exportEndpoints.archive, async ({ userId }) => {
         await limits.count(EXPORTS, userId);

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { setImmediate } from 'node:timers/promises';
 import { withTypesetMath } from '@sqo/domain/answers/mathRuns';
 import type { Explanation } from '@sqo/domain/explanations';
 import type { Typesetter } from '@sqo/domain/formulas';
@@ -85,8 +84,6 @@ export async function* sheetHtml(
       index,
       explanation ? await answer(explanation) : '<small>Not explained yet.</small>',
     );
-    // Typesetting never waits, so other requests get their turn here.
-    await setImmediate();
   }
   yield '</html>';
 }

@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { layOutPages } from './pages';
+import { layOutPages, type Pages } from './pages';
 
 const tex = String.raw;
 const SIZES = ['S', 'M', 'L'] as const;
+
+const countOf = (pages: Pages): number => pages.addPage() ?? countOf(pages);
 
 async function firstPage(...section: Parameters<typeof layOutPages>) {
   return (await layOutPages(...section).draw(0))!.png;
@@ -14,7 +16,7 @@ async function firstPage(...section: Parameters<typeof layOutPages>) {
 async function inkOf(...section: Parameters<typeof layOutPages>) {
   const pages = layOutPages(...section);
   const ink = { amount: 0, left: 320, right: 0, top: 240, bottom: 0 };
-  for (let index = 0; index < (await pages.count()); index++) {
+  for (let index = 0; index < countOf(pages); index++) {
     const pixels = await sharp((await pages.draw(index))!.png)
       .extractChannel(0)
       .raw()
@@ -49,18 +51,16 @@ describe('calculator pages', () => {
     expect(metadata).toMatchObject({ format: 'png', width: 320, height: 240, channels: 1 });
   });
 
-  test('larger text takes more pages', async () => {
+  test('larger text takes more pages', () => {
     const steps = Array<string>(30).fill('Subtract 3 from both sides: $2x=8$.');
-    const [small, medium, large] = await Promise.all(
-      SIZES.map((size) => layOutPages(steps, size).count()),
-    );
+    const [small, medium, large] = SIZES.map((size) => countOf(layOutPages(steps, size)));
     expect(medium).toBeGreaterThan(small!);
     expect(large).toBeGreaterThan(medium!);
   });
 
   test('an empty section has one page, and no second', async () => {
     const pages = layOutPages([], 'M');
-    expect(await pages.count()).toBe(1);
+    expect(countOf(pages)).toBe(1);
     expect(await pages.draw(1)).toBeUndefined();
   });
 

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { createCanvas } from '@napi-rs/canvas';
 import type { TextSize } from '@sqo/domain/devices';
 import { CALCULATOR_SCREEN } from '@sqo/domain/photos';
@@ -12,6 +11,9 @@ const FONT_SIZES: Record<TextSize, number> = { S: 13, M: 17, L: 22 };
 const MARGIN = 6;
 const { width: WIDTH, height: HEIGHT } = CALCULATOR_SCREEN;
 
+/** A section of an answer: a text, or steps, which get numbers. */
+export type SizedSection = [section: string | readonly string[], size: TextSize];
+
 export interface DrawnPage {
   /** Grayscale, and the size of the screen. */
   png: Buffer;
@@ -20,8 +22,8 @@ export interface DrawnPage {
 
 /** Laid out only as far as they are asked for, so a long answer's first page comes as soon as any. */
 export interface Pages {
-  /** At least 1. */
-  count(): Promise<number>;
+  /** Lays out one more. Gives their number, at least 1, once there is no more to add. */
+  addPage(): number | undefined;
   /** The first is 0. Undefined past the last. */
   draw(index: number): Promise<DrawnPage | undefined>;
 }
@@ -29,31 +31,28 @@ export interface Pages {
 interface Page {
   lines: { line: Box; top: number }[];
   isLast: boolean;
-  png?: Buffer;
 }
 
-/** Lays out a section of an answer for the calculator: a text, or steps, which it numbers. */
-export function layOutPages(section: string | readonly string[], size: TextSize): Pages {
+export function layOutPages(...[section, size]: SizedSection): Pages {
   const frame = { width: WIDTH - 2 * MARGIN, fontSize: FONT_SIZES[size] };
   const coming = paginate(layOutBlocks(blocksOf(section), frame), HEIGHT - 2 * MARGIN);
   const pages: Page[] = [];
 
-  async function reach(index: number): Promise<void> {
-    while (index >= pages.length && !pages.at(-1)?.isLast) {
+  function addPage(): number | undefined {
+    if (!pages.at(-1)?.isLast) {
       const next = coming.next();
       if (next.done) throw new Error('Laying out these pages failed earlier');
       pages.push(next.value);
-      // Other requests get their turn between two pages.
-      await setImmediate();
     }
+    return pages.at(-1)?.isLast ? pages.length : undefined;
   }
 
   return {
-    count: () => reach(Infinity).then(() => pages.length),
+    addPage,
     async draw(index) {
-      await reach(index);
+      while (index >= pages.length && !addPage());
       const page = pages[index];
-      return page && { png: (page.png ??= await drawPage(page)), isLast: page.isLast };
+      return page && { png: await drawPage(page), isLast: page.isLast };
     },
   };
 }
