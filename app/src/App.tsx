@@ -11,6 +11,7 @@ import { SignedOut } from './navigation/SignedOut';
 import type { Platform } from './platform';
 import { AccountContext, ClientContext, PlatformContext, usePlatform } from './session/contexts';
 import { Loading } from './ui/Loading';
+import { TapShield } from './ui/TapShield';
 import { TextScaleContext } from './ui/textScale';
 import { useTheme } from './ui/theme';
 import { Toast } from './ui/Toast';
@@ -27,6 +28,7 @@ export function App({ platform }: { platform: Platform }): ReactElement {
             <View style={{ flex: 1, backgroundColor: colors.ground }}>
               <StartUp />
               <Toast />
+              <TapShield />
             </View>
           </TextScaleContext>
         </TypesetterContext>

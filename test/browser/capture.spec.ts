@@ -8,7 +8,7 @@ import {
   review,
 } from './questions/steps';
 import { button, field, shown } from './support/controls';
-import { choosePhoto, expect, test } from './support/fixtures';
+import { choosePhoto, doubleTap, expect, test } from './support/fixtures';
 
 test('Acceptance 1: a photo saved on Review is listed as saved and uses no allowance', async ({
   openPhone,
@@ -86,6 +86,21 @@ test('if the scanner fails, the plain camera is offered, and a question can be t
   await expect
     .poll(() => questionsOf(account))
     .toMatchObject([{ typedText: 'x=√(y²+9)', imagePath: null }]);
+});
+
+test('a double tap types a math key twice, but on Save it does not ask for an explanation', async ({
+  openPhone,
+}) => {
+  const { page, account } = await openPhone();
+  await button(page, 'Add question').click();
+  await button(page, 'Type a question').click();
+  await field(page, 'Question').pressSequentially('2(3(x+1');
+  await button(page, 'Close bracket').dblclick();
+  await doubleTap(button(page, 'Save'), explainButton(page));
+  await expect(explainButton(page)).toBeEnabled();
+  await expect
+    .poll(() => questionsOf(account))
+    .toMatchObject([{ typedText: '2(3(x+1))', status: 'saved' }]);
 });
 
 test('Review turns, crops and shrinks a photo, makes a course and remembers it', async ({

@@ -4,7 +4,7 @@ import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { useLargeText } from './textScale';
 import { radius, space, useTheme, type ColorName } from './theme';
-import { Touchable } from './Touchable';
+import { Touchable, type Repeating } from './Touchable';
 
 type Variant = 'primary' | 'secondary' | 'quiet' | 'danger';
 
@@ -15,7 +15,7 @@ const looks: Record<Variant, { ink: ColorName; fill?: ColorName }> = {
   danger: { ink: 'danger', fill: 'dangerWash' },
 };
 
-interface ButtonProps {
+interface ButtonProps extends Repeating {
   label: string;
   onPress: () => void;
   variant?: Variant;
@@ -38,6 +38,7 @@ export function Button({
   busy = false,
   disabled = false,
   grow,
+  repeats,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const large = useLargeText();
@@ -49,6 +50,7 @@ export function Button({
       aria-label={note ? `${label}, ${note}` : label}
       aria-busy={busy}
       disabled={busy || Boolean(disabled)}
+      repeats={repeats}
       onPress={() => onPress()}
       feedback={fill ? 'fade' : 'tint'}
       style={[

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { radius, space, TARGET, useTheme } from './theme';
-import { Touchable } from './Touchable';
+import { Touchable, type Repeating } from './Touchable';
 
-interface ChipProps {
+interface ChipProps extends Repeating {
   label: string;
   onPress: () => void;
   /** A `button` acts, a `menu` opens choices, and a `checkbox` or `radio` is itself the choice. */
@@ -26,6 +26,7 @@ export function Chip({
   selected = false,
   leading,
   spoken,
+  repeats,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const checkable = kind === 'checkbox' || kind === 'radio';
@@ -35,6 +36,7 @@ export function Chip({
       role={checkable ? kind : 'button'}
       aria-checked={checkable ? selected : undefined}
       aria-label={spoken}
+      repeats={repeats}
       onPress={() => onPress()}
       feedback="fade"
       style={styles.target}

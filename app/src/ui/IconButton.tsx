@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { radius, space, useTheme, type ColorName } from './theme';
-import { Touchable } from './Touchable';
+import { Touchable, type Repeating } from './Touchable';
 
-interface IconButtonProps {
+interface IconButtonProps extends Repeating {
   icon: Glyph;
   /** What a screen reader says. */
   label: string;
@@ -22,6 +22,7 @@ export function IconButton({
   color = 'accent',
   filled,
   disabled,
+  repeats,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const ink = filled ? 'onAccent' : color;
@@ -29,6 +30,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       onPress={() => onPress()}
       feedback={filled ? 'fade' : 'tint'}
       style={[

@@ -8,6 +8,7 @@ import {
   type ModalProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TapShield } from './TapShield';
 import { MaxTextScale } from './textScale';
 import { useTheme } from './theme';
 
@@ -52,6 +53,7 @@ export function Overlay({
           <MaxTextScale value={Infinity}>{children}</MaxTextScale>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

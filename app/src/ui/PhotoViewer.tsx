@@ -85,6 +85,7 @@ export function PhotoViewer({ uri, label, onClose }: PhotoViewerProps): ReactEle
           <IconButton
             icon={ZoomOut}
             label="Zoom out"
+            repeats
             color="ink"
             disabled={zoom.scale === 1}
             onPress={() => zoomBy(1 / 2)}
@@ -92,6 +93,7 @@ export function PhotoViewer({ uri, label, onClose }: PhotoViewerProps): ReactEle
           <IconButton
             icon={ZoomIn}
             label="Zoom in"
+            repeats
             color="ink"
             disabled={zoom.scale === MAX_ZOOM}
             onPress={() => zoomBy(2)}

@@ -29,6 +29,7 @@ export function Screen({ title, subtitle, actions, ...content }: ScreenProps): R
       <IconButton
         icon={Platform.OS === 'ios' ? ChevronLeft : ArrowLeft}
         label="Back"
+        repeats
         color="ink"
         onPress={() => navigation.goBack()}
       />

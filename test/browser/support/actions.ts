@@ -16,6 +16,18 @@ export async function choosePhoto(
   });
 }
 
+/** Taps a control, and then the same spot as soon as `result` shows. No timer runs in between. */
+export async function doubleTap(control: Locator, result: Locator): Promise<void> {
+  const { clock, mouse } = control.page();
+  await control.click({ trial: true });
+  const { x, y, width, height } = (await control.boundingBox())!;
+  await clock.pauseAt((await control.page().evaluate(() => Date.now())) + 5000);
+  await mouse.click(x + width / 2, y + height / 2);
+  await result.waitFor();
+  await mouse.click(x + width / 2, y + height / 2);
+  await clock.resume();
+}
+
 /** Lasts through `page.reload()`, which is how a test restarts the app. */
 export function goOffline(page: Page): Promise<void> {
   return page.evaluate(() => window.phone.setOffline(true));

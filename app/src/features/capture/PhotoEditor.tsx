@@ -42,10 +42,17 @@ export function PhotoEditor({
         <Row wrap justify="space-between">
           <Row wrap gap="xs">
             <Button {...tool} label="Crop" icon={Crop} onPress={() => edits.run('crop')} />
-            <Button {...tool} label="Rotate" icon={RotateCw} onPress={() => edits.run('rotate')} />
+            <Button
+              {...tool}
+              label="Rotate"
+              repeats
+              icon={RotateCw}
+              onPress={() => edits.run('rotate')}
+            />
           </Row>
           <IconButton
             label="Undo"
+            repeats
             icon={Undo}
             disabled={tool.disabled || !edits.edited}
             onPress={edits.undo}

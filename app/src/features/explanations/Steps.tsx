@@ -19,6 +19,7 @@ export function Steps({ explanation, shown, onShow }: StepsProps): ReactElement 
         <Row stacks>
           <Button
             label="Next step"
+            repeats
             detail={`${shown + 1} of ${steps.length}`}
             variant="secondary"
             grow

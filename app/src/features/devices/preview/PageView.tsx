@@ -43,6 +43,7 @@ export function PageView(address: Omit<PageAddress, 'page'>): ReactElement {
         <IconButton
           icon={ChevronLeft}
           label="Previous page"
+          repeats
           disabled={page === 1}
           onPress={() => turnTo({ size, page: page - 1 })}
         />
@@ -52,6 +53,7 @@ export function PageView(address: Omit<PageAddress, 'page'>): ReactElement {
         <IconButton
           icon={ChevronRight}
           label="Next page"
+          repeats
           disabled={page === count}
           onPress={() => turnTo({ size, page: page + 1 })}
         />

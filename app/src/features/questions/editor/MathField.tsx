@@ -71,6 +71,7 @@ export function MathField<Values extends FieldValues, Parsed>({
                   key={key.label}
                   label={key.label}
                   spoken={key.spoken}
+                  repeats
                   onPress={() => press(key)}
                 />
               ))}
