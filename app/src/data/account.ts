@@ -1,6 +1,7 @@
 import type { Session } from '@sqo/domain/accounts';
 import { createApi, type Api } from './api';
 import { createChat, type Chat } from './chat';
+import { openDrafts, type Drafts } from './drafts';
 import { createEvents, type Events } from './events';
 import type { Host } from './host';
 import { openLedger } from './ledger';
@@ -20,6 +21,7 @@ export interface Account extends Writing {
   api: Api;
   photos: PhotoCache;
   chat: Chat;
+  drafts: Drafts;
   sync: Pick<Sync, 'now' | 'soon' | 'deliver'>;
   onEvent: Events['listen'];
   newId: () => string;
@@ -44,6 +46,7 @@ export async function openAccount({
   const { network, newId } = host;
   const { userId, email, token } = session;
   const storage = await host.storage.open(userId);
+  const drafts = await openDrafts(storage.records);
   const store = createAccountStore();
   const api = createApi(network, serverUrl, { token, onEnded });
   const photos = createPhotoCache(storage.photos, api);
@@ -99,14 +102,16 @@ export async function openAccount({
     api,
     photos,
     chat,
+    drafts,
     sync: { ...sync, soon: refresh },
     newId,
     onEvent: events.listen,
-    close(then) {
+    async close(then) {
       unwatch();
       sync.stop();
       events.setConnected(false);
-      return ledger.close().then(() => (then === 'erase' ? storage.destroy() : storage.close()));
+      await Promise.all([ledger.close(), drafts.close()]);
+      await (then === 'erase' ? storage.destroy() : storage.close());
     },
   };
 }
