@@ -8,19 +8,24 @@ import {
   isImaginary,
   isNumber,
   isSum,
+  letter,
+  mentions,
   nodesOf,
+  replace,
   splitSign,
   type Expr,
 } from './math/expr';
 import { hasBar } from './math/ratios';
 import { isSolved } from './math/relations';
 import { flatTermsOf, polynomialOf, termOf } from './math/terms';
+import { tex } from './math/tex';
 import type { Rule, Working } from './rule';
 import { round } from './rules/decimals';
-import { findExcludedValues } from './rules/excludedValues';
+import { findExcludedValues, noteExcludedValues } from './rules/excludedValues';
 import { isIrreducible } from './rules/factoring';
 import { describeSolutions } from './rules/inequalities';
 import { asPercent } from './rules/percentages';
+import { isFractionalPower, isWantedPower, powerAsRoot } from './rules/powerForms';
 import { isScientific } from './rules/scientific';
 import type { Task } from './task';
 
@@ -29,7 +34,8 @@ export function isFinished(task: Task, working: Working): boolean {
   const { goal, wishes, unknowns, start } = task;
   const { steps, end } = working;
   if (!steps.some(({ hint }) => hint) || !meetsWishes(task, working)) return false;
-  if (wishes.excluded === 'only') return true;
+  if (wishes.excluded === 'only' || wishes.form === 'power') return true;
+  if (steps.at(-1)?.rule === powerAsRoot) return true;
   switch (goal) {
     case 'factor':
       return termOf(end).powers.every(
@@ -45,16 +51,22 @@ export function isFinished(task: Task, working: Working): boolean {
   }
 }
 
-function meetsWishes({ goal, wishes, complex, unknowns }: Task, { steps, end }: Working): boolean {
+function meetsWishes(task: Task, { steps, end }: Working): boolean {
+  const { goal, wishes, complex, unknowns, start } = task;
   const { method, numbers, positiveLetters, graph, places, form, excluded } = wishes;
   const used = (rule: Rule): boolean => steps.some((step) => step.rule === rule);
   if (method && !steps.some((step) => step.method === method)) return false;
   if (numbers && (goal !== 'solve' || complex !== (numbers === 'complex'))) return false;
-  if (excluded && !used(findExcludedValues)) return false;
+  if (excluded && !used(findExcludedValues) && !used(noteExcludedValues)) return false;
+  if (wishes.identity && !has(start, 'letter', 'root', 'constant')) return false;
+  if (wishes.template && !fitsTemplate(end, wishes.template, start)) return false;
   if (positiveLetters && unknowns.length) return false;
   if (end.op === 'verdict') return true;
   if ((graph || form === 'interval') && !used(describeSolutions)) return false;
-  if (places !== undefined) return used(round) && (form ?? 'decimal') === 'decimal';
+  if (places !== undefined)
+    return (
+      used(round) && (form ? form === 'decimal' || form === 'percent' : start.op !== 'percent')
+    );
 
   const results = casesOf(end).map(
     (each) => splitSign(each.op === 'relation' ? each.args[1] : each).size,
@@ -62,6 +74,10 @@ function meetsWishes({ goal, wishes, complex, unknowns }: Task, { steps, end }: 
   switch (form) {
     case 'scientific':
       return isScientific(end);
+    case 'power':
+      return isWantedPower(end, task);
+    case 'radical':
+      return !contains(end, isFractionalPower);
     case 'fraction':
       return !results.some(isSum);
     case 'percent':
@@ -74,6 +90,18 @@ function meetsWishes({ goal, wishes, complex, unknowns }: Task, { steps, end }: 
     default:
       return true;
   }
+}
+
+/** Whether whole numbers in place of the template's own letters can give the result. */
+function fitsTemplate(end: Expr, template: Expr, start: Expr): boolean {
+  const blanked = replace(template, (node) =>
+    node.op === 'letter' && !mentions(start, node.name) ? letter('#') : null,
+  );
+  const source = tex(blanked)
+    .replace(/[\\^{}()[\]|.]/g, '\\$&')
+    .replace(/[-+](?=#)/g, '[-+]')
+    .replaceAll('#', '-?\\d*');
+  return new RegExp(`^${source}$`).test(tex(end));
 }
 
 function isSimplest(end: Expr): boolean {

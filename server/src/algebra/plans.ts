@@ -10,6 +10,7 @@ import * as excludedValues from './rules/excludedValues';
 import * as expanding from './rules/expanding';
 import * as exponentialEquations from './rules/exponentialEquations';
 import * as factoring from './rules/factoring';
+import * as factoringBrackets from './rules/factoringBrackets';
 import * as fractions from './rules/fractions';
 import * as inequalities from './rules/inequalities';
 import * as linear from './rules/linear';
@@ -20,6 +21,7 @@ import * as monomials from './rules/monomials';
 import * as percentages from './rules/percentages';
 import * as polynomials from './rules/polynomials';
 import * as powerEquations from './rules/powerEquations';
+import * as powerForms from './rules/powerForms';
 import * as powers from './rules/powers';
 import * as quadratics from './rules/quadratics';
 import * as quadraticsInForm from './rules/quadraticsInForm';
@@ -53,6 +55,7 @@ const NUMBERS = [
   ...[arithmetic.divideNumbers, arithmetic.multiplyNumbers].map(arithmetic.withinBrackets),
   arithmetic.absoluteValueOfNumber,
   complex.rootOfNegative,
+  logarithms.powerOfLog,
   logarithms.logOfNumber,
   powers.plainExponents,
   powers.powerOfPower,
@@ -101,6 +104,7 @@ const QUOTIENTS = [
   rationals.cancelFactors,
   fractions.divisionAsFraction,
   radicals.rootOfFraction,
+  radicals.rootOfRoot,
   radicals.lowerIndex,
   rationalizing.rationalize,
   rationalizing.multiplyByConjugate,
@@ -165,7 +169,10 @@ export const SOLVING: Rule[] = [
 const FORMS = [decimals.round, decimals.asDecimal, fractions.asMixedNumber, percentages.asPercent];
 
 const SIMPLIFY = [
-  percentages.wordsAsMath,
+  substitution.wordsAsMath,
+  powerForms.rootAsPower,
+  powerForms.reciprocalAsPower,
+  powerForms.powerAsRoot,
   scientific.multiplyScientific,
   scientific.addScientific,
   scientific.asScientific,
@@ -191,9 +198,17 @@ export function planFor({ goal, wishes }: Task): Rule[] {
     case 'factor':
       return wishes.commonFactorOnly
         ? [factoring.commonFactor]
-        : [factoring.joinBrackets, polynomials.combineLikeTerms, ...FACTORING, factoring.prime];
+        : [
+            polynomials.combineLikeTerms,
+            factoringBrackets.oppositeBrackets,
+            ...FACTORING,
+            factoringBrackets.joinBrackets,
+            ...factoringBrackets.OPENING_BRACKETS,
+            factoring.prime,
+          ];
     case 'solve':
       return [
+        substitution.wordsAsMath,
         excludedValues.noteExcludedValues,
         logEquations.logConditions,
         ...SOLVING,

@@ -2,7 +2,7 @@ import { attempt } from '@sqo/domain/answers/evaluate';
 import { parseMath } from '@sqo/domain/answers/parse';
 import { decline } from './declined';
 import { has, num, substitute, type Expr } from './math/expr';
-import { ONE } from './math/terms';
+import { ONE, ZERO } from './math/terms';
 import { tex } from './math/tex';
 import type { Move, Working } from './rule';
 import { coefficientsOfLine } from './rules/slopes';
@@ -77,7 +77,7 @@ function isTheLine(
     first,
     { x: first.x.add(run), y: first.y.add(rise) },
   ];
-  let expected = slope ? further(ONE, slope) : points;
+  let expected = slope === null ? further(ZERO, ONE) : slope ? further(ONE, slope) : points;
   if (kinship) {
     const { a, b } = coefficientsOfLine(task.start, settingOf(task));
     expected = kinship === 'perpendicular' ? further(a, b) : further(b, a.neg());

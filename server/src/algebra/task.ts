@@ -11,12 +11,26 @@ export type Method =
   | 'elimination'
   | 'substitution'
   | 'long division'
-  | 'synthetic division';
+  | 'synthetic division'
+  | 'a common base'
+  | 'logarithms';
+
+export type Form =
+  | 'fraction'
+  | 'decimal'
+  | 'mixed number'
+  | 'percent'
+  | 'scientific'
+  | 'interval'
+  | 'power'
+  | 'radical';
 
 /** What a question asks beyond its math. */
 export interface Wishes {
   method?: Method;
-  form?: 'fraction' | 'decimal' | 'mixed number' | 'percent' | 'scientific' | 'interval';
+  form?: Form;
+  /** What the result must look like, with new letters for its whole numbers: `a + b√5`. */
+  template?: Expr;
   lineForm?: 'slope-intercept' | 'point-slope' | 'standard';
   /** Round to this many decimal places. */
   places?: number;
@@ -25,7 +39,11 @@ export interface Wishes {
   /** The values that make a denominator zero are wanted, with the result or in place of it. */
   excluded?: 'too' | 'only';
   numbers?: 'real' | 'complex';
+  /** False where the question asks for absolute value bars instead. */
   positiveLetters?: boolean;
+  positiveExponents?: boolean;
+  /** A special product or the distributive law is to be used. */
+  identity?: boolean;
   commonFactorOnly?: boolean;
   expanded?: boolean;
   graph?: boolean;
@@ -41,7 +59,8 @@ export interface LineQuestion {
   wanted:
     'slope' | 'equation' | 'slope and intercept' | 'intercepts' | 'x-intercept' | 'y-intercept';
   points: Point[];
-  slope?: Fraction;
+  /** Null for a vertical line. */
+  slope?: Fraction | null;
   /** How the line stands to the equation that the task starts from, if it starts from one. */
   kinship?: 'same' | 'parallel' | 'perpendicular';
 }
@@ -53,7 +72,7 @@ export interface Task {
   reading: Text;
   start: Expr;
   /** Why the words come to `start`, where the question did not write it out. */
-  setUp?: string;
+  setUp?: { say: Text; gist: string; hint: string };
   unknowns: string[];
   /** Values to put in for letters. */
   given: ReadonlyMap<string, Expr>;

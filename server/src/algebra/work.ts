@@ -3,6 +3,7 @@ import { has, lettersIn, type Expr } from './math/expr';
 import { isSolved } from './math/relations';
 import { planFor, SIMPLIFYING, SOLVING } from './plans';
 import type { Scene, Working } from './rule';
+import { isWantedPower } from './rules/powerForms';
 import { isScientific } from './rules/scientific';
 import type { Task } from './task';
 
@@ -20,7 +21,10 @@ export function settingOf(task: Task): Pick<Scene, 'task' | 'settle' | 'solve'> 
 }
 
 /** Whether the line is the answer, though rules could still rewrite it. */
-function isDone({ goal, wishes, given, unknowns: [unknown] }: Task, line: Expr): boolean {
+function isDone(task: Task, line: Expr): boolean {
+  const { goal, wishes, given } = task;
+  const [unknown] = task.unknowns;
+  if (isWantedPower(line, task)) return true;
   if (wishes.form === 'scientific') return isScientific(line);
   const isFormula =
     line.op === 'relation' &&

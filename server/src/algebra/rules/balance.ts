@@ -49,7 +49,8 @@ export function onRelations(
 export const onEquations: typeof onRelations = (apply) =>
   onRelations((line, ...rest) => (line.sign === '=' ? apply(line, ...rest) : null));
 
-const sidesOf = (line: Expr): string => (line.op === 'between' ? 'all three parts' : 'both sides');
+export const sidesOf = (line: Expr): string =>
+  line.op === 'between' ? 'all three parts' : 'both sides';
 
 /** A sum reads better with a positive term in front: `7 - 3x`. */
 function positiveFirst(terms: Term[]): Term[] {

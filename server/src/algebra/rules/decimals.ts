@@ -5,6 +5,7 @@ import {
   div,
   frac,
   isEquation,
+  mul,
   num,
   signed,
   splitSign,
@@ -98,16 +99,20 @@ export function precisionInWords({ places, significant }: Wishes): string {
 export const round: Rule = {
   gist: 'round',
   hint: 'Find the place that you are rounding to, and look at the digit just after it.',
-  apply(line, { task, parent }) {
+  apply(line, { task, parent, settle }) {
     const { places, significant } = task.wishes;
     if (places === undefined || parent || line.op === 'verdict') return null;
+    const isPercent = task.wishes.form === 'percent';
     const results = casesOf(line).map((each) => {
       const [name, value] = isEquation(each) ? each.args : [null, each];
-      return { name, value, rounded: (significant ? toFigures : roundedTex)(value, places) };
+      const size = isPercent ? settle(mul(num(100), value)) : value;
+      const digits = (significant ? toFigures : roundedTex)(size, places);
+      return { name, value, rounded: isPercent ? `${digits}\\%` : digits };
     });
     const shown = results.map(({ value, rounded }) => formula`${value} \approx ${rounded}`);
+    const opening = isPercent ? say`Multiply by ${100} for a percent, and round` : 'Round';
     return {
-      say: say`Round to ${precisionInWords(task.wishes)}, going up if the next digit is ${5} or more: ${listed(shown)}.`,
+      say: say`${opening} to ${precisionInWords(task.wishes)}, going up if the next digit is ${5} or more: ${listed(shown)}.`,
       to: line,
       quiet: true,
       answer: results

@@ -28,6 +28,8 @@ function divisorsIn(line: Expr): Expr[] {
 const exclusionsOf = (divisors: Expr[]): Expr[] =>
   distinct(divisors.flatMap((each) => nonZero(factorize(each))));
 
+export const excludedIn = (line: Expr): Expr[] => exclusionsOf(divisorsIn(line));
+
 /** The divisors whose zeros only show once they are factored. */
 function factorings(divisors: Expr[]): Relation[] {
   return distinct(divisors)
@@ -38,13 +40,14 @@ function factorings(divisors: Expr[]): Relation[] {
 
 export const noteExcludedValues: Rule = {
   gist: 'note the excluded values',
-  apply: onEquations((line, unknown, { steps }) => {
+  apply: onEquations((line, unknown, { steps, task }) => {
     const divisors = steps.length ? [] : divisorsIn(line).filter((each) => mentions(each, unknown));
     const excluded = exclusionsOf(divisors);
     if (!excluded.length) return null;
     return {
       say: say`A denominator cannot be ${0}, so note first that ${listed(excluded)}.`,
       aside: factorings(divisors),
+      conditions: task.wishes.excluded && excluded,
       to: line,
       quiet: true,
     };

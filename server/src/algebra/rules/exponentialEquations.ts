@@ -62,7 +62,8 @@ function inBase(expr: Expr, base: Expr): { written: Expr; exponent: Expr } | nul
 export const commonBase: Rule = {
   gist: 'set the exponents equal',
   hint: 'Both sides are powers of the same base. What does that say about their exponents?',
-  apply: onEquations((line, unknown) => {
+  apply: onEquations((line, unknown, { task }) => {
+    if (task.wishes.method === 'logarithms') return null;
     const own = nodesOf(line).find((node) => isExponential(node, unknown))?.args[0];
     const value =
       own &&
@@ -91,6 +92,7 @@ export const commonBase: Rule = {
       {
         say: say`Powers of the same base are equal only when their exponents are.`,
         to: equation(left.exponent, right.exponent),
+        method: 'a common base',
       },
     ];
     return moves.filter(({ to }, at) => !alike(tidy(to), tidy(moves[at - 1]?.to ?? line)));
@@ -111,6 +113,7 @@ export const takeLogarithms: Rule = {
       return {
         say: say`Take the natural logarithm of both sides, which brings each exponent down in front.`,
         to: mapArgs(line, lowered),
+        method: 'logarithms',
       };
     }
     const next = isolate(line, power, unknown, scene);
@@ -127,6 +130,7 @@ export const takeLogarithms: Rule = {
     return {
       say: say`Take the ${alike(base, E) ? 'natural logarithm' : say`logarithm to the base ${base}`} of both sides. It undoes the power of ${base}, and leaves the exponent.`,
       to: equation(bare(exponent), log(value, base)),
+      method: 'logarithms',
     };
   }),
 };

@@ -40,8 +40,8 @@ import {
 import { alike } from '../math/tex';
 import { formula, formulaBelow, say } from '../math/text';
 import type { Move, Rule, Scene } from '../rule';
+import { holdsBrackets } from './factoringBrackets';
 import { multiplyMonomials } from './monomials';
-import { removeBrackets } from './polynomials';
 
 const bracket = (...terms: Term[]): Expr => bracketed(fromTerms(terms));
 const signOf = (each: Term): string => (each.coefficient.lt(0) ? '-' : '+');
@@ -55,21 +55,21 @@ export function isIrreducible(sum: Expr): boolean {
   );
 }
 
-/** Offers a rule the terms of each polynomial that still factors, highest power first. */
+/**
+ * Offers a rule the terms of each polynomial that may still factor, highest power first. A bracket
+ * counts as a letter, so that `(a + b)² - 3(a + b) + 2` is a trinomial.
+ */
 function onPolynomials(
   apply: (terms: Term[], scene: Scene, asWritten: Term[]) => Move | Move[] | null,
 ): Rule['apply'] {
   return (node, scene) => {
-    const terms = isSum(node) && polynomialOf(node);
-    if (!terms) return isSum(node) ? 'leave' : null;
+    if (!isSum(node)) return null;
+    const terms = termsOf(node);
+    if (holdsBrackets(node)) return apply(terms, scene, terms) ?? 'leave';
+    if (!polynomialOf(node)) return 'leave';
     return isIrreducible(node) ? null : apply(ordered(terms), scene, terms);
   };
 }
-
-export const joinBrackets: Rule = {
-  ...removeBrackets,
-  apply: (node, scene) => (isSum(node) ? removeBrackets.apply(node, scene) : null),
-};
 
 export const commonFactor: Rule = {
   gist: 'take out the common factor',
@@ -198,9 +198,11 @@ export const trinomial: Rule = {
     const pair = pairWith(middle.coefficient, product);
     if (!u || !v || !pair || kindOf(times(u, v)) !== kindOf(middle)) return null;
     const [p, q] = pair;
+    const whole = u.powers.find(({ base }) => isSum(base))?.base;
+    const opening = whole ? say`Treat ${whole} as a single letter, and` : 'To factor,';
     if (first.coefficient.equals(1)) {
       return {
-        say: say`To factor, find two numbers whose product is ${product} and whose sum is ${middle.coefficient}. They are ${p} and ${q}.`,
+        say: say`${opening} find two numbers whose product is ${product} and whose sum is ${middle.coefficient}. They are ${p} and ${q}.`,
         gist:
           task.goal === 'factor'
             ? say`find two numbers with product ${product} and sum ${middle.coefficient}`
@@ -211,7 +213,7 @@ export const trinomial: Rule = {
     const split = [first, term(p, middle.powers), term(q, middle.powers), last];
     const outer = equation(mul(num(first.coefficient), num(last.coefficient)), num(product));
     const splitting: Move = {
-      say: say`To factor, find two numbers whose product is ${outer} and whose sum is ${middle.coefficient}. They are ${p} and ${q}. Use them to split the middle term.`,
+      say: say`${opening} find two numbers whose product is ${outer} and whose sum is ${middle.coefficient}. They are ${p} and ${q}. Use them to split the middle term.`,
       gist: 'split the middle term',
       hint: 'To factor it, multiply the first and last coefficients, and look for a pair of numbers with that product whose sum is the middle coefficient.',
       to: fromTerms(split),
@@ -254,7 +256,7 @@ export const factorTheorem: Rule = {
   apply: onPolynomials((terms, { settle }) => {
     const polynomial = fromTerms(terms);
     const [name, ...others] = lettersIn(polynomial);
-    if (!name || others.length) return null;
+    if (!name || others.length || !polynomialOf(polynomial)) return null;
     const x = letter(name);
     const factors = factorize(polynomial);
     const linear = factors.powers

@@ -2,6 +2,7 @@ import {
   add,
   addendsOf,
   bracketed,
+  every,
   has,
   is,
   isEquation,
@@ -13,7 +14,6 @@ import {
   mul,
   verdict,
   type Expr,
-  type Relation,
   type Sign,
 } from '../math/expr';
 import { nonZero } from '../math/factors';
@@ -24,7 +24,7 @@ import { collected, fromTerm, fromTerms, isOne, negated, termsOf } from '../math
 import type { Notation } from '../math/tex';
 import { say } from '../math/text';
 import type { Rule } from '../rule';
-import { isolate, onEquations, onRelations } from './balance';
+import { isolate, onEquations, onRelations, sidesOf } from './balance';
 import { cleared, leastCommonDenominator, simpleRatiosOf } from './rationalExpressions';
 
 export const swapSides: Rule = {
@@ -69,7 +69,7 @@ export const divideByBracket: Rule = {
 };
 
 /** `x + 1/2 = 3/4`, `x/4 - 1 = 2` and `2/3 x = 1/5` are quicker to undo one operation at a time. */
-function needsNoClearing(line: Relation, unknown: string, notation: Notation): boolean {
+function needsNoClearing(line: Expr, unknown: string, notation: Notation): boolean {
   const terms = line.args.flatMap(addendsOf);
   const [own, another] = terms.filter((each) => mentions(each, unknown));
   if (!own || another || !isLinearIn(line, unknown)) return false;
@@ -81,17 +81,19 @@ function needsNoClearing(line: Relation, unknown: string, notation: Notation): b
 export const clearDenominators: Rule = {
   gist: 'clear the fractions',
   hint: 'Get rid of the fractions first. What could you multiply every term by, so that all the denominators cancel?',
-  apply: onRelations((line, unknown, { task }) => {
-    const [left, right] = line.args.map((side) => simpleRatiosOf(side, task.notation));
-    if (!left || !right || needsNoClearing(line, unknown, task.notation)) return null;
-    const multiple = leastCommonDenominator([...left, ...right]);
-    if (isOne(multiple) || (line.sign !== '=' && multiple.powers.length)) return null;
+  apply(line, { task }) {
+    const [unknown] = task.unknowns;
+    if (!unknown || (line.op !== 'relation' && line.op !== 'between')) return 'leave';
+    const sides = every(line.args.map((side) => simpleRatiosOf(side, task.notation)));
+    if (!sides || needsNoClearing(line, unknown, task.notation)) return 'leave';
+    const multiple = leastCommonDenominator(sides.flat());
+    if (isOne(multiple) || (!isEquation(line) && multiple.powers.length)) return 'leave';
     const by = fromTerm(multiple);
-    const isSingle = [...left, ...right].filter(({ bottom }) => !is(bottom, 1)).length === 1;
+    const isSingle = sides.flat().filter(({ bottom }) => !is(bottom, 1)).length === 1;
     return {
       say: isSingle
-        ? say`Multiply both sides by ${by}, to clear the fraction.`
-        : say`Multiply every term on both sides by the least common denominator, ${by}, to clear the fractions.`,
+        ? say`Multiply ${sidesOf(line)} by ${by}, to clear the fraction.`
+        : say`Multiply every term on ${sidesOf(line)} by the least common denominator, ${by}, to clear the fractions.`,
       via: has(by, 'add')
         ? []
         : [
@@ -100,12 +102,12 @@ export const clearDenominators: Rule = {
             ),
           ],
       to: mapArgs(line, (_, at) =>
-        add(...(at ? right : left).map((ratio) => cleared(ratio, multiple))),
+        add(...(sides[at] ?? []).map((ratio) => cleared(ratio, multiple))),
       ),
       effect: multiple.powers.length ? 'may add solutions' : undefined,
       conditions: nonZero(multiple).filter((each) => !mentions(each, unknown)),
     };
-  }),
+  },
 };
 
 const HOLDS: Partial<Record<Sign, (gap: number) => boolean>> = {

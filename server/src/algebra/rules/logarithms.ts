@@ -75,6 +75,20 @@ export const logOfNumber: Rule = {
   },
 };
 
+export const powerOfLog: Rule = {
+  gist: 'let the power undo the logarithm',
+  hint: 'Compare the base of the power with the base of the logarithm.',
+  apply(node) {
+    if (node.op !== 'pow' || node.args[1].op !== 'log') return null;
+    const [of, base] = node.args[1].args;
+    if (!alike(base, node.args[0]) || !valueOf(of)?.gt(0)) return null;
+    return {
+      say: say`${node.args[1]} is the exponent that turns ${base} into ${of}, so the power and the logarithm undo each other.`,
+      to: of,
+    };
+  },
+};
+
 /** A term that is a number times one logarithm. */
 function logIn({ powers: [only, ...rest] }: Term): [of: Expr, base: Expr] | null {
   return only?.base.op === 'log' && only.exponent.equals(1) && !rest.length ? only.base.args : null;

@@ -4,13 +4,6 @@ import { formula, say } from '../math/text';
 import type { Rule } from '../rule';
 import { decimal } from './decimals';
 
-export const wordsAsMath: Rule = {
-  gist: 'write the words as a calculation',
-  hint: 'Turn the words into a calculation first. What is the whole here, and what part of it is meant?',
-  apply: (line, { task, steps }) =>
-    task.setUp && !steps.length ? { say: say`${task.setUp}`, to: line } : 'leave',
-};
-
 export const percentAsNumber: Rule = {
   gist: 'write the percent as a number',
   hint: 'Percent means "out of a hundred". Write the percent as a decimal or a fraction first.',

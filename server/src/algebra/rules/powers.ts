@@ -57,22 +57,19 @@ export const plainExponents: Rule = {
   },
 };
 
-/** The product and quotient rules, where the base is a number or the exponents hold letters. */
+/** The product and quotient rules, for a number as the base, letters in the exponents, or a result that is to stay a power. */
 export const sameBase: Rule = {
   gist: 'combine the exponents',
   hint: 'The powers have the same base, so you can work with the exponents alone.',
-  apply(node, { settle }) {
+  apply(node, { settle, task }) {
     const [first, second] = node.args;
     if (!first || !second || !['mul', 'frac', 'div'].includes(node.op)) return null;
     const base = bare(baseOf(first));
     const exponents = node.args.map(exponentOf);
-    const isOurs = isNumber(base) ? !is(base, 0) : exponents.some((each) => has(each, 'letter'));
-    if (
-      !isOurs ||
-      exponents.every((each) => is(each, 1)) ||
-      !node.args.every((arg) => alike(baseOf(arg), base))
-    )
-      return null;
+    const isOurs =
+      task.wishes.form === 'power' ||
+      exponents.some((each) => (isNumber(base) ? !is(each, 1) : has(each, 'letter')));
+    if (!isOurs || is(base, 0) || !node.args.every((arg) => alike(baseOf(arg), base))) return null;
     const exponent =
       node.op === 'mul'
         ? add(...exponents.map(bracketed))

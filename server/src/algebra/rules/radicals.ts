@@ -117,6 +117,20 @@ export const factorUnderRoot: Rule = {
   },
 };
 
+export const rootOfRoot: Rule = {
+  gist: 'multiply the indexes',
+  hint: 'A root of a root is a single root. What is its index?',
+  apply(node) {
+    const outer = rootOf(node);
+    const inner = outer && rootOf(outer.under);
+    if (!outer || !inner) return null;
+    return {
+      say: say`To take a root of a root, multiply the indexes.`,
+      to: root(inner.under, outer.index * inner.index),
+    };
+  },
+};
+
 export const lowerIndex: Rule = {
   gist: 'lower the index',
   hint: 'Write what is under the root as a power. Does its exponent share a factor with the index?',

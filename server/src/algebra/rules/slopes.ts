@@ -105,7 +105,7 @@ export function slopeOf(
   line: Expr,
   scene: Scene,
 ): Slope {
-  if (slope) return { moves: [], m: slope };
+  if (slope !== undefined) return { moves: [], m: slope };
   if (p && q) return slopeBetween(p, q, line);
   const { moves, m } = slopeOfEquation(line, kinship, scene);
   const remark = (sentence: Text): Move[] => [

@@ -12,3 +12,9 @@ export const substituteValues: Rule = {
     return { say: say`Replace ${listed(swaps)}.`, to: substitute(line, task.given) };
   },
 };
+
+export const wordsAsMath: Rule = {
+  gist: 'write the question as math',
+  apply: (line, { task, steps }) =>
+    task.setUp && !steps.length ? { ...task.setUp, to: line } : 'leave',
+};

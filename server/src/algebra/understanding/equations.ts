@@ -2,6 +2,7 @@ import {
   and,
   bare,
   equation,
+  has,
   isEquation,
   letter,
   lettersIn,
@@ -12,35 +13,34 @@ import {
 } from '../math/expr';
 import { isSolved, swapped } from '../math/relations';
 import { listed, say } from '../math/text';
-import { valuesIn, whenText } from './expressions';
-import { FIND, GIVEN, RELATIONS, THE, wording, type Match, type Request } from './wording';
+import { valuesIn, whenText } from './substitutions';
+import { GIVEN, LETTERS, RELATIONS, wording, type Match, type Request } from './wording';
 
-const KIND =
-  '(?:linear|quadratic|cubic|polynomial|rational|radical|absolute value|exponential|logarithmic|literal|simultaneous|compound|double|(?:one|two|multi) step) ';
-const NOUN = `(?:${KIND})*(?:equations?|inequality|inequalities|proportions?|formula|quadratic) `;
-const THING = `${THE}(?:(?:linear )?(?:systems?|pair) (?:of )?)?(?:${NOUN})?(?:below |it )?`;
-const LETTERS = '<L> (?:(?:and )?<L> )*';
-const IN_TERMS = `(?:in terms of ${LETTERS})?`;
-const SUCH_THAT =
-  '(?:if|when|in|from|given|given that|where|such that|so that|for which|that (?:satisfy|satisfies|solves?)|which satisf(?:y|ies)|satisfying) ';
+/** Words that only say what kind of formula follows. */
+const THING =
+  '(?:(?:linear|quadratic|cubic|polynomial|rational|radical|absolute value|exponential|logarithmic|literal|simultaneous|compound|double|(?:one|two|multi) ?step|(?:system|pair)(?: of(?: two| three)?)?|equation|inequality|proportion|formula|problem|in (?:one|two|three) variable|with (?:fraction|decimal) coefficient|with variable (?:and constant )?on both side) )*';
+const IN_TERMS = `(?:in term of (?:${LETTERS}|other variable ))?`;
+const SATISFIES = `(?:satisfy|satisfying|solve|make|will make) ${THING}(?:true )?`;
+const SUCH_THAT = `(?:(?:if|in|from|for|using) |(?:that )?${SATISFIES})?${THING}`;
+const UNKNOWN = `(?:(?:value|number) (?:of |for )?)?(?:(?:variable )?${LETTERS}|(?:both |three )?variable )${IN_TERMS}`;
 
 /** The ways of saying "solve". Each may name the unknown, and may come before or after the math. */
 const ORDER = [
-  `solve ${THING}(?:algebraically |simultaneously )?`,
-  `for (?:(?:all values of )?${LETTERS}|(?:both|all three) variables |the (?:unknown|(?:indicated |specified |given )?variable) )${IN_TERMS}(?:(?:in|if|when) ${THING})?`,
-  `${FIND}(?:all |the )*(?:possible )?(?:(?:values?|numbers?) (?:of |for )?)?${LETTERS}${IN_TERMS}(?:${SUCH_THAT}${THING})?`,
-  `${FIND}(?:all |the )*(?:solutions?|roots?|solution set|answer) (?:(?:of|to|for) ${THING})?`,
-  `(?:for )?(?:what|which) values? of <L> (?:is|does|satisfies|satisfy|solves) ${THING}`,
-  '<L> = $',
-  `(?:rearrange|transpose) ${THING}`,
-  `(?:to )?make <L> the subject (?:(?:of|in) ${THING})?`,
-  `(?:isolate|express|write) <L> ${IN_TERMS}(?:${SUCH_THAT}${THING})?`,
+  `(?:(?:simplify|expand) and )?solve ${THING}`,
+  `(?:for|(?:to )?find|(?:to )?isolate) ${UNKNOWN}${SUCH_THAT}`,
+  `find (?:solution|root|answer) (?:(?:of|to|for) ${THING})?`,
+  `(?:for )?(?:what|which) value of <L> (?:(?:is|does) (?:solution (?:of|to) )?${THING}|${SATISFIES})`,
+  '<L> $',
+  '(?<=(?:make|value of <L>) .*<Q> )(?:is )?true ',
+  `(?:rearrange|transpose|consider) ${THING}`,
+  `(?:to )?make <L> subject (?:(?:of|in) ${THING})?`,
+  `write <L> (?=in term)${IN_TERMS}${SUCH_THAT}`,
 ].join('|');
-const ORDERS = `(?:(?:and |then )*(?:${ORDER}))*`;
+const ORDERS = `(?:(?:and )?(?:${ORDER}))*`;
 
 /** The letters that the question asks for, without those after "in terms of". */
 function namedIn({ words, outline }: Match, present: string[]): string[] {
-  const orders = `${words.before}${words.after}`.replace(/in terms of (?:(?:and )?L\d+ )+/g, '');
+  const orders = `${words.before}${words.after}`.replace(/in term of (?:(?:and )?L\d+ )+/g, '');
   const names = orders
     .split(' ')
     .flatMap((mark) => lettersIn(outline.formulas.get(mark) ?? num(0)));
@@ -51,7 +51,11 @@ function namedIn({ words, outline }: Match, present: string[]): string[] {
   return [...new Set(names.map(asWritten))].sort();
 }
 
-function single(start: Expr, named: string[], given = new Map<string, Expr>()): Request | null {
+export function single(
+  start: Expr,
+  named: string[],
+  given = new Map<string, Expr>(),
+): Request | null {
   const letters = lettersIn(substitute(start, given));
   const [unknown, another] = named.length ? named : letters;
   if (!unknown || another || !letters.includes(unknown)) return null;
@@ -109,15 +113,23 @@ function solving(match: Match): Request | null {
 
 export const EQUATION_WORDINGS = [
   wording(
-    `(?<before>${ORDERS})(?:(?:if|given|given that|suppose|suppose that) (?=(?:<Q> |and )+[a-z]))?(?<math><Q> (?:(?:and |or )?<Q> )*)(?<after>${ORDERS})(?:(?:${GIVEN})?(?<values>${RELATIONS}))?`,
+    `(?<before>${ORDERS})(?:(?:if |in |for )?${THING}(?=(?:<Q> |and )+[a-z]))?(?<math><Q> (?:(?:and |or )?<Q> )*)(?<after>${ORDERS})(?:(?:${GIVEN})?(?<values>${RELATIONS}))?`,
     solving,
   ),
   wording(
-    `${FIND}the (?:point of intersection|intersection(?: point)?) of (?:the lines )?(?<math><Q> and <Q> )`,
+    'find (?:coordinate of )?(?:point of intersection|intersection(?: point)?) of (?:line )?(?<math><Q> (?:and )?<Q> )',
     ({ all }) => (all('math').every(isEquation) ? system(all('math'), ['x', 'y']) : null),
   ),
   wording(
-    `${FIND}(?:all |the )*(?:roots|zeros|zeroes) of (?:the (?:polynomial|quadratic|function) )?(?<math><EF> )`,
-    ({ one }) => single(equation(bare(one('math')), num(0)), []),
+    '(?:find )?(?:(?:root|zero) of|zero) (?:(?:polynomial|quadratic|cubic|linear|function) )*(?<math><EF> )',
+    ({ one }) => {
+      const request = has(one('math'), 'add') && single(equation(bare(one('math')), num(0)), []);
+      const setUp = {
+        say: say`A zero is a value at which the expression comes to ${0}, so set it equal to ${0}.`,
+        gist: 'set it equal to zero',
+        hint: 'What does the expression come to at one of its zeros? Write that as an equation.',
+      };
+      return request ? { ...request, setUp } : null;
+    },
   ),
 ];

@@ -1,41 +1,46 @@
 import { decline } from '../declined';
+import { asIfPrinted } from './typing';
 
 /** An exercise is far shorter and flatter than this. */
 const LONGEST_QUESTION = 700;
 const DEEPEST_BRACKETS = 12;
 
 const LABELS = [
-  String.raw`(?:question|problem|exercise|example|try it|q|no)\.? ?#?\d+(?:\.\d+)*[a-z]?[.):]?\s`,
-  String.raw`(?:question|problem|exercise|directions|instructions):`,
-  String.raw`\d\d? (?=solve|simplify|expand|factor|work out|make)`,
+  String.raw`(?:question|problem|exercise|example|try it|practice|q|no|ex)\.? ?#?\d+(?:\.\d+)*[a-z]?[.):]?\s`,
+  String.raw`(?:question|problem|exercise|example|directions|instructions|q):`,
+  String.raw`\d\d?(?: +(?=solve|simplify|expand|factor|work out|make|find|write|evaluate|calculate|\([a-h]\) )|\.? ?\([a-h]\)\s+(?=[a-z]{4}|\$))`,
   String.raw`#\d+[.):]?\s`,
-  String.raw`\d{1,3}[a-z]?(?:\)|\.\s)`,
-  String.raw`\(?[a-h]\)\s|[a-h]\.\s`,
+  String.raw`\d{1,3}[a-z]?(?:\.?\)|\.\s)`,
+  String.raw`\(?(?:[a-h]|i{1,3}|iv|vi{0,3})\)\s|[a-h]\.\s|[ⓐ-ⓩ①-⑳]`,
   String.raw`\(\d{1,3}\)\s(?=[a-z]{4}|\$|\\[([])`,
 ];
-const NUMBERING = String.raw`(?:(?:${LABELS.join('|')})\s*){1,2}(?![-+]\s|[*/=^<>\s])`;
-/** An exercise's number comes first, or on a worksheet below the instruction. */
-const LABEL = new RegExp(String.raw`^${NUMBERING}`, 'i');
-const LABEL_BELOW_INSTRUCTION = new RegExp(
-  String.raw`^([^(=<>+*/^]*(?:[a-z]{3}|[.:]) *\n\s*)${NUMBERING}`,
+const NUMBERING = String.raw`(?:(?:${LABELS.join('|')})\s*){1,3}(?![-+]\s|[*/=^<>\s])`;
+/** An exercise's number comes first, or on a worksheet after the instruction. */
+const LABEL = new RegExp(
+  String.raw`^((?:\$+|\\[([])\s*(?:\\text(?:bf)? ?\{ ?|(?=\S+ *\\q?quad)))?${NUMBERING}`,
   'i',
 );
-const BOLD_OR_HEADING = /(?<![\w)])\*\*(?=\S)([^*\n]+)\*\*(?![\w(])|^#+ /gm;
+const LABEL_AFTER_INSTRUCTION = new RegExp(
+  String.raw`^((?:[^(=<>+*/^]|\\\([a-z]\\\))*?(?:[a-z]{3} *\n|(?:[a-z]{2}|\$|\\\)| [a-z])[.:]\s(?!\(\w\) *\())\s*)${NUMBERING}`,
+  'i',
+);
+const EMPHASIS =
+  /(?<![\w)])(?:\*\*(?=\S)([^*\n]+)\*\*|\*([a-z]{4}[a-z .:]*)\*)(?![\w(])|^\\textbf\{([^{}]*)\}/gim;
+/** A bullet is told from a minus sign by the word or the math delimiter that follows it. */
+const LINE_MARKER = /^ *(?:#+ |• ?|[-*>] +(?=\$|\\\(|[A-Z][a-z]{3,}[ :]))/gm;
+const BLANK = /(?<== ?\$? ?)(?:(?:\\?_){2,}|\\square|\\boxed\{ ?\}|[□☐])/g;
 const MARKS =
   /[([](?:total (?:for question \d+ is )?)?\d+ (?:marks?|points?|pts?)[)\]]|(?<=[\w$).])(?:\s+\[\d\]|\s*\n\(\d\))\s*$/gi;
 /** An exam paper's line to write on, which may name what it wants: `x = .......` */
-const ANSWER_LINE = /^ *(?:(?:\$|\\\()?([a-z])\$? ?= ?(?:\$|\\\))? *)?[._…]{5,} *$/gim;
-const EQUATION_NUMBER = /(?:[ \t]+|\\q?quad ?)\(([123])\)(?=[ \t]*(?:\$+|\\[)\]]|\\\\)?[ \t]*$)/gm;
-const TYPESET_AXIS = /(?:\$|\\\() ?([xy]) ?(?:\$|\\\))(?=[- ]intercept|- and )/g;
+const ANSWER_LINE =
+  /^ *(?:answer:? *)?(?:(?:\$|\\\()?([a-z])\$? ?= ?(?:\$|\\\))? *)?(?:\\?[._…]){5,} *$|^(?:answer|solution): *$/gim;
+const EQUATION_NUMBER =
+  /(?:[ \t.…-]*[ \t.…]|\\q?quad ?)\(([123]|i{1,3})\)(?=[ \t]*(?:\$+|\\[)\]]|\\\\.*|\\end.*)?[ \t]*$)|\\tag\{([123])\}/gm;
+const TYPESET_AXIS = /(?:\$|\\\() ?([xy]) ?(?:\$|\\\))(?=[- ]intercept|- and |-value)/g;
 const OPTIONAL_PLURAL = /(?<=solution|value|answer|root)\(s\)/g;
 /** Taken off early, since its "i" and "u" would pass for letters. */
 const OPENING_REQUEST =
   /^\s*(?:(?:hi|hey|hello|i need help(?: with)?|how (?:do|can|would) i|(?:can|could) u|(?:explain|show me)(?= how))[,:!]? +)+/i;
-const UNKNOWN_BEFORE_MATH = /(solve for ([a-z]))(?= +(?:[(|]|[a-z](?![a-z])|-\d*\2))/i;
-const EQUATION_BEFORE_EQUATION = /= ?-?[\d./]+(?= +\d*[a-z](?![a-z])[^\s=,;]* ?=)/gi;
-const X_FOR_TIMES = /(?<=[\d)]) x (?=-?[\d(])/gi;
-const POWER_IN_WORDS = /(?<=(?<![a-z])[a-z]) (?:(squared)|cubed)\b/gi;
-const LOG_IN_WORDS = /\blog base (\d+) of (\d+|[a-z])(?= ?=|[.?]?$)/gi;
 
 /** What would parse as math, but most likely means something else. */
 const LOOK_ALIKES: [what: string, RegExp][] = [
@@ -68,15 +73,17 @@ export function exerciseIn(question: string): string {
 
   const plain = question
     .replace(/\r/g, '')
-    .replace(BOLD_OR_HEADING, '$1')
+    .replace(EMPHASIS, '$1$2$3')
+    .replace(LINE_MARKER, '')
     .replace(MARKS, '')
     .replace(TYPESET_AXIS, '$1')
     .replace(OPTIONAL_PLURAL, 's')
     .replace(OPENING_REQUEST, '')
     .replace(ANSWER_LINE, (_, wanted?: string) => (wanted ? `find ${wanted}` : ''))
+    .replace(BLANK, '?')
     .trim()
-    .replace(LABEL, '')
-    .replace(LABEL_BELOW_INSTRUCTION, '$1');
+    .replace(LABEL, '$1')
+    .replace(LABEL_AFTER_INSTRUCTION, '$1');
   const text = asIfPrinted(withoutEquationNumbers(plain));
   const [, from, to] = /^(\d+)[-–](\d+)$/.exec(question.trim()) ?? [];
   if (Number(from) < Number(to)) decline('a range of exercises');
@@ -86,18 +93,6 @@ export function exerciseIn(question: string): string {
 }
 
 function withoutEquationNumbers(text: string): string {
-  const numbers = [...text.matchAll(EQUATION_NUMBER)].map(([, number]) => number).join('');
-  return numbers === '12' || numbers === '123' ? text.replace(EQUATION_NUMBER, '') : text;
-}
-
-/** Supplies the punctuation that typing on a phone leaves out. */
-function asIfPrinted(text: string): string {
-  if (/[$\\]/.test(text)) return text;
-  // In `2 x (3 + 4)` the x is a times sign, unless it is also used as a letter.
-  const withTimes = text.replace(X_FOR_TIMES, ' × ');
-  return (/(?<![a-z])x|[<>]|=\s*[^\s?]/i.test(withTimes) ? text : withTimes)
-    .replace(POWER_IN_WORDS, (_, squared?: string) => (squared ? '^2' : '^3'))
-    .replace(LOG_IN_WORDS, 'log_$1($2)')
-    .replace(UNKNOWN_BEFORE_MATH, '$1:')
-    .replace(EQUATION_BEFORE_EQUATION, '$&,');
+  const numbers = [...text.matchAll(EQUATION_NUMBER)].map(([, number, tag]) => number ?? tag);
+  return /^(1,2(,3)?|i,ii(,iii)?)$/.test(numbers.join()) ? text.replace(EQUATION_NUMBER, '') : text;
 }

@@ -1,14 +1,14 @@
 import { decline } from '../declined';
-import { valueOf, type Expr } from '../math/expr';
+import { relation, valueOf, type Expr } from '../math/expr';
 import { parseTex } from '../math/parse';
 import { tidy } from '../math/tidy';
 import type { Point } from '../task';
 import { piecesOf } from './pieces';
 
 /**
- * A question as plain lower-case words, with a mark for each formula: `solve Q0 for L1`.
- * E is an expression, L a lone letter, Q an equation or inequality and P a point. F is the rule of
- * a function, and V the value at which that function is wanted.
+ * A question as plain lower-case words, with a mark for each formula: `solve for L1 . Q3`.
+ * E is an expression, L a lone letter, Q an equation or inequality, N a condition such as `x ≠ 2`
+ * and P a point. F is the rule of a function, V an input of that function and O an output.
  */
 export interface Outline {
   text: string;
@@ -20,8 +20,9 @@ export interface Outline {
 
 /** Formulas that only name a form. */
 const FORM_NAMES: [RegExp, string][] = [
-  [/^a\+(bi|ib)$/, 'a plus bi'],
+  [/^a\+(bi|ib)$/, 'rectangular'],
   [/^y=mx\+[bc]$/, 'slope intercept'],
+  [/^y-y_\{1\}=m\(x-x_\{1\}\)$/, 'point slope'],
   [/^ax\+by=c$/i, 'standard'],
 ];
 /** `f(x)` and `P(3)` are functions; `x(x+1)` and `P(1+rt)` are products. */
@@ -29,12 +30,15 @@ const LOOKS_LIKE_FUNCTION =
   /(?<![a-z\\])[fg](?:\^\{-1\})?\(|(?<!\\[a-z]*)[a-z]\(-?(?:[a-z]|[\d.]+)\)/i;
 const FUNCTION_NAME =
   /(?<![a-z\\])(?:max|min|mod|det|arg|re|im|lim|int|sum|avg|sqr|lg|c?tg|sen|gcf|hcf|lcm)(?![a-z])/i;
+const SENTENCE_END = /(?<!\bsig|\bperp)[.?:](?![a-z])|\((?=[A-Z][a-z]+ )|\n\s*(?=$|[A-Z])/;
 const DERIVATIVE = /\\frac\{d(?:\^\{\d\})?[a-z]?\}\{d(?:[a-z]|\}[a-z])/;
 
 export function outlineOf(question: string): Outline {
-  const outline: Outline = { text: '', formulas: new Map(), points: new Map() };
+  const pieces = piecesOf(question);
+  const [fn] = pieces.flatMap((piece) => ('tex' in piece && definitionIn(piece.tex)) || []);
+  const outline: Outline = { text: '', formulas: new Map(), points: new Map(), fn };
   let text = '';
-  for (const [at, piece] of piecesOf(question).entries()) {
+  for (const [at, piece] of pieces.entries()) {
     if ('words' in piece) text += plainWords(piece.words);
     else {
       const tight = piece.tex.replace(/\s/g, '');
@@ -48,15 +52,27 @@ export function outlineOf(question: string): Outline {
     text: text
       .replace(/\s+/g, ' ')
       .trim()
-      .replace(/(?<=E\d+) =( _+)?$/, ''),
+      .replace(/^(\. ?)+|( \.)+$|(?<= \.)( \.)+/g, '')
+      .replace(/(?<=[ELV]\d+) =$/, ''),
   };
 }
 
+function definitionIn(tex: string): Outline['fn'] {
+  const [, name, letter, rule] = /^([a-z]) ?\(([a-z])\) ?=(.+)$/i.exec(tex) ?? [];
+  const usesLetter = letter && rule?.replace(/\\[a-z]+/gi, '').includes(letter);
+  return name && usesLetter ? { name, letter } : undefined;
+}
+
 function plainWords(prose: string): string {
+  return prose.split(SENTENCE_END).map(plainSentence).join(' . ');
+}
+
+function plainSentence(prose: string): string {
   return prose
     .toLowerCase()
+    .replace(/&/g, ' and ')
     .replace(/what['’]?s\b/g, 'what is')
-    .replace(/(?<=[a-z])[-!]|[.,:;?()]|["'‘“](?=ac\b)|(?<=\bac)["'’”]/g, ' ');
+    .replace(/(?<=[a-z])[-!]|[.,:;?()"“”]|(?<![a-z])['‘]|['’](?![a-z])/g, ' ');
 }
 
 function markFor(source: string, at: number, outline: Outline): string {
@@ -67,20 +83,22 @@ function markFor(source: string, at: number, outline: Outline): string {
     return kind + at;
   };
 
-  const [, x, y] = /^\(([^,]+),([^,]+)\)$/.exec(tight.replace('{,}', ',')) ?? [];
+  const [, x, y] =
+    /^(?:[A-Z](?:_\{\d\})?=?)?\(([^,]+),([^,]+)\)$/.exec(tight.replace('{,}', ',')) ?? [];
   if (x && y) {
     const coordinate = (part: string): Point['x'] =>
       valueOf(tidy(parseTex(part))) ?? decline('a point that is not two numbers');
     outline.points.set(`P${at}`, { x: coordinate(x), y: coordinate(y) });
     return `P${at}`;
   }
-  const [, name, letter, rule] = /^([a-z]) ?\(([a-z])\) ?=(.+)$/i.exec(tex) ?? [];
-  if (name && letter && rule && !outline.fn && !LOOKS_LIKE_FUNCTION.test(rule)) {
-    outline.fn = { name, letter };
-    return keep('F', parseTex(rule));
+  const [, called, input, result] = /^([a-z]) ?\(([^()]+)\)(?: ?=(.+))?$/i.exec(tex) ?? [];
+  if (input && outline.fn && called === outline.fn.name) {
+    if (!result) return keep('V', parseTex(input));
+    if (input === outline.fn.letter && !LOOKS_LIKE_FUNCTION.test(result))
+      return keep(definitionIn(tex) ? 'F' : 'O', parseTex(result));
   }
-  const [, called, argument] = /^([a-z]) ?\(([^()]+)\)$/i.exec(tex) ?? [];
-  if (argument && called === outline.fn?.name) return keep('V', parseTex(argument));
+  const [, unequal, value] = /^([a-z]) ?\\neq?(?![a-z])(.+)$/i.exec(tex) ?? [];
+  if (unequal && value) return keep('N', relation(parseTex(unequal), '\\ne', parseTex(value)));
   if (
     LOOKS_LIKE_FUNCTION.test(tex.replace(/ (?=\()/g, '')) ||
     FUNCTION_NAME.test(tex) ||

@@ -7,13 +7,13 @@ import { exerciseIn, nestingOf } from './exercise';
 type Piece = { words: string } | { tex: string };
 
 const ENVIRONMENT =
-  /(?:\\left\s*\\\{\s*)?\\begin\{(?:array\}\{[lcr ]*|(?:cases|aligned|align|gathered|gather|equation|eqnarray)\*?)\}|\\end\{[a-z]+\*?\}(?:\s*\\right\s*\.)?/g;
+  /(?:\\left\s*\\\{\s*)?\\begin\{(?:array\}\{[lcr ]*|(?:cases|aligned|align|gathered|gather|equation|eqnarray|dcases|split|matrix)\*?)\}|\\end\{[a-z]+\*?\}(?:\s*\\right\s*\.)?/g;
 const SPACING = /\\(?:displaystyle|textstyle|[bB]igg?[lr]?)(?![a-z])|\\[,;:! ]|[~&]/g;
 const THOUSANDS = /(?<![\d.,(^])[1-9]\d{0,2}(?:,\d{3})+(?![\d)])/g;
 const WORDS_IN_MATH = /\\(?:text|textrm|textbf|textit|mbox)\s*\{([^{}]*)\}/;
 
-const LONE_NUMBER = String.raw`(?:(?<![\w)])-)?(?<![\w.])(?:\d+(?:,\d{3})*(?:\.\d+)?|\.\d+)(?: ?%|[a-z]\b)?(?!\w)`;
-const NOT_A_WORD = String.raw`(?! +(?!(?:and|if|when|in|given|the|such|that|by|using)\b)[a-zA-Z])`;
+const LONE_NUMBER = String.raw`(?:(?<![\w)])-)?(?<![\w.])(?:\d+(?:[, ]\d{3})*(?:\.\d+)?|\.\d+)(?: ?%|[a-z]\b)?(?!\w)`;
+const NOT_A_WORD = String.raw`(?! +(?!(?:and|if|when|where|in|given|the|such|that|by|using|for|from|to|is)\b)[a-zA-Z])`;
 const LONE_LETTER = String.raw`(?<![\w'’\\-])(?:[b-zB-HJ-Z]|[aAI]${NOT_A_WORD})(?![\w'’-])`;
 /** A number or a lone letter among words is math too: "20% of 80", "for y". */
 const ATOM = new RegExp(`(${LONE_NUMBER}|${LONE_LETTER})`);
@@ -38,7 +38,7 @@ function wordsIn(prose: string): Piece[] {
 function formulasIn(source: string): Piece[] {
   return source
     .replace(ENVIRONMENT, ';')
-    .replace(/\\\\|\\q?quad/g, ';')
+    .replace(/\\\\(?:\[[\d.]+ ?[a-z]{2}\])?|\\q?quad/g, ';')
     .replace(SPACING, ' ')
     .replace(/\\(?:mathrm|mathit|mathbf|operatorname)\s*\{\s*([a-z]+)\}/gi, ' $1')
     .split(WORDS_IN_MATH)

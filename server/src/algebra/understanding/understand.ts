@@ -25,14 +25,21 @@ import { isScientific, scientificOf } from '../rules/scientific';
 import type { Task, Wishes } from '../task';
 import { EQUATION_WORDINGS } from './equations';
 import { EXPRESSION_WORDINGS } from './expressions';
+import { FUNCTION_WORDINGS } from './functions';
 import { LINE_WORDINGS } from './lines';
 import { outlineOf, type Outline } from './outline';
 import { PERCENT_WORDINGS } from './percentages';
+import { expectNothingNew, takeProvisos } from './provisos';
+import { readingsOf } from './rubric';
+import { SUBSTITUTION_WORDINGS } from './substitutions';
+import { inBasicWords } from './vocabulary';
 import { takeWishes, wishesInWords } from './wishes';
 import { requestIn, type Request } from './wording';
 
 const WORDINGS = [
   ...EXPRESSION_WORDINGS,
+  ...SUBSTITUTION_WORDINGS,
+  ...FUNCTION_WORDINGS,
   ...PERCENT_WORDINGS,
   ...EQUATION_WORDINGS,
   ...LINE_WORDINGS,
@@ -43,14 +50,7 @@ const MOST_WORDS = 32;
 /** Declines unless every word and symbol of the question has been accounted for. */
 export function understand(question: string): Task {
   const outline = withSmallLetters(outlineOf(question));
-  const counted = `${outline.text} `.replace(
-    /E\d+(?= (?:decimal place|d ?p|sig|s ?f ))/,
-    (mark) => `${integerOf(outline.formulas.get(mark) ?? letter(mark))}`,
-  );
-  const { rest, wishes: stated } = takeWishes(counted);
-  if (rest.split(' ').length > MOST_WORDS) decline('too many words');
-  const request =
-    requestIn(rest, WORDINGS, outline, stated) ?? decline(`the wording "${rest.trim()}"`);
+  const { request, stated } = requestOf(outline);
   const { unknowns = [], given = new Map<string, Expr>(), line } = request;
   const start = withImaginaryUnit(request);
   const wishes = fitted(request.wishes ?? stated, request);
@@ -71,6 +71,22 @@ export function understand(question: string): Task {
     complex:
       goal === 'solve' && wishes.numbers !== 'real' && isPolynomialEquation(tidy(start), given),
   };
+}
+
+function requestOf(outline: Outline): { request: Request; stated: Wishes } {
+  const counted = `${outline.text} `.replace(
+    /E\d+(?= (?:decimal place|d ?p|sig|s ?f ))/,
+    (mark) => `${integerOf(outline.formulas.get(mark) ?? letter(mark))}`,
+  );
+  const provisos = takeProvisos(inBasicWords(counted), outline);
+  const { rest, wishes: stated } = takeWishes(provisos.rest, provisos.wishes);
+  for (const words of readingsOf(rest).filter((each) => each.split(' ').length <= MOST_WORDS)) {
+    const request = requestIn(words, WORDINGS, outline, stated);
+    if (!request) continue;
+    expectNothingNew(provisos.conditions, request);
+    return { request, stated };
+  }
+  return decline(`the wording "${rest.trim()}"`);
 }
 
 /** A phone's keyboard capitalises at will, so X, Y and Z by themselves are x, y and z. */
@@ -151,6 +167,7 @@ function positiveLetters(start: Expr, { positiveLetters: isStated }: Wishes): st
       : expr.op === 'add' || expr.op === 'abs'
         ? []
         : expr.args.flatMap(factorsIn);
+  if (isStated === false) return [];
   const whole = rootOf(start);
   if (!isStated && whole?.under.op === 'pow' && integerOf(whole.under.args[1]) === whole.index)
     return [];

@@ -1,115 +1,111 @@
 import { decline } from '../declined';
+import { say } from '../math/text';
 import { precisionInWords } from '../rules/decimals';
-import type { Wishes } from '../task';
-import { EXCLUDED, phrase } from './wording';
+import type { Form, Method, Wishes } from '../task';
+import { withoutHabits, withoutReminders } from './rubric';
+import { ANSWER, AS, BY, clause, EXCLUDED, PUT } from './wording';
 
-const ANSWER =
-  '(?:(?:your|the|its|each|all) )?(?:final )?(?:answers?|results?|solutions?|solution set|it) ';
-const PUT = `(?:(?:and )?(?:express|expressing|write|writing|give|giving|leave|leaving|state|put|enter) ${ANSWER}|and (?:express|write) |${ANSWER}(?:should|must) (?:be|contain|have) )?`;
-const AS = `${PUT}(?:as|to|into|in) (?:an? )?`;
-const IN = `${PUT}(?:in|into|to|as|using) (?:an? |the |its )?`;
-const BY = '(?:(?:by using|by|using|use|with|via) (?:the )?(?:method of )?)';
-const ROUND = `(?:(?:and )?(?:round|rounding|give|giving) ${ANSWER}|(?:and )?round(?:ed)? )?(?:correct )?to `;
-
+const ROUND = `(?:(?:and )?(?:round|find|write) ${ANSWER}|(?:and )?round )?(?:correct |accurate )?to `;
 const COUNTS = ['', 'one', 'two', 'three', 'four'];
-const PLACES = ['(?:whole number|integer)', 'tenth', 'hundredth', 'thousandth', 'ten thousandth'];
+const PLACES = [
+  '(?:whole number|integer|(?:whole )?percent(?<=percent .*))',
+  'tenth',
+  'hundredth',
+  'thousandth',
+  'ten thousandth',
+];
 
-/** Clauses that may stand anywhere in a question. An empty wish is one that every answer meets. */
+const METHODS: Record<Method, string> = {
+  factoring: `${BY}(?:factoring|(?:zero product|zero factor|null factor) (?:property|rule|law|principle)) |factor (?:and|to)(?= solve) `,
+  'the quadratic formula': `${BY}?quadratic formula |(?<=solve .*)${BY}formula (?!<Q> .*<Q>)`,
+  'completing the square': `${BY}?complet(?:ing|e) square `,
+  'square roots': `${BY}(?:taking |extracting |finding )?square root (?:property |principle )?`,
+  elimination: `${BY}(?:elimination|addition|linear combination) (?!property|and \\w+ property)`,
+  substitution: `${BY}substitution `,
+  'long division': `${BY}(?:polynomial )?long division `,
+  'synthetic division': `${BY}synthetic division `,
+  'a common base': `${BY}(?:finding )?(?:like|common|same) base `,
+  logarithms: `${BY}(?:taking )?(?:logarithm|log) (?!property|rule|law)`,
+};
+
+const FORMS: Record<Form, string> = {
+  fraction: `${AS}(?:integer or )?(?:(?:common|simplified|reduced|single|improper) )*fraction |write integer or (?:simplified )?fraction `,
+  'mixed number': `${AS}mixed (?:number|numeral|fraction) `,
+  percent: `${AS}percent (?!of )`,
+  scientific: `${AS}(?:scientific (?:notation|form)|standard exponent form) `,
+  decimal: `${AS}(?:decimal(?: notation| form| number)?|standard notation|ordinary number|usual form) `,
+  interval: `(?:${AS}|(?:and )?(?:find|using) )interval notation `,
+  power: `${AS}(?:single (?:power|exponent)|(?:exponent|exponential|power) (?:form|notation)|(?:rational|fractional) exponent) (?!of |to )`,
+  radical: `${AS}radical (?:form|notation|expression) `,
+};
+
+/** Special products, which the rules spot among letters but not among plain numbers. */
+const IDENTITY = `(?:(?:appropriate|suitable|special|binomial|perfect|trinomial|sum|difference|product|conjugate|two|square|cube|of|and|or) )*(?:identity|pattern|(?<=square |cube |product )formula|(?<=of |two )(?:square|cube)|(?<=special )product) |distributive (?:property|law) |binomial theorem |(?:foil|grouping|ac|splitting middle term) (?:method )?`;
+
+/** Clauses that may stand anywhere in a question. */
 const CLAUSES: [string, Wishes][] = [
+  ...entriesOf(METHODS).map(([method, source]): [string, Wishes] => [
+    `(?:${source})(?:method )?(?:to (?=solve|find|divide))?`,
+    { method },
+  ]),
+  [`${BY}(?:${IDENTITY})(?:to )?`, { identity: true }],
+  ...entriesOf(FORMS).map(([form, source]): [string, Wishes] => [
+    `(?:${source})(?!coefficient)`,
+    { form },
+  ]),
   [
-    `${BY}(?:factori[sz]ing|factoring|factori[sz]ation|zero (?:product|factor) (?:property|rule)) (?:method )?(?:to(?= solve) )?|factor(?:i[sz]e)? (?:and|to)(?= solve) `,
-    { method: 'factoring' },
+    `${ANSWER}should be polynomial in standard form |${AS}(?:trinomial|polynomial) (?!form|long)`,
+    { expanded: true },
   ],
-  [`${BY}?quadratic formula (?:to(?= solve| find) )?`, { method: 'the quadratic formula' }],
-  [
-    `${BY}?complet(?:ing|e) the square (?:method )?(?:to(?= solve) )?`,
-    { method: 'completing the square' },
-  ],
-  [
-    `${BY}(?:(?:taking |extracting )?square roots|square root (?:property|method)) (?:to(?= solve) )?`,
-    { method: 'square roots' },
-  ],
-  [`${BY}(?:elimination|addition) (?:method )?(?:to(?= solve) )?`, { method: 'elimination' }],
-  [`${BY}substitution (?:method )?(?:to(?= solve) )?`, { method: 'substitution' }],
-  [`${BY}(?:polynomial )?long division (?:to(?= divide| find) )?`, { method: 'long division' }],
-  [`${BY}synthetic division (?:to(?= divide| find) )?`, { method: 'synthetic division' }],
-  [`${AS}(?:(?:common|simplified|reduced|single|improper) )*fraction `, { form: 'fraction' }],
-  [`${AS}mixed (?:number|fraction) `, { form: 'mixed number' }],
-  [`${AS}percent(?:age)? `, { form: 'percent' }],
-  [`${IN}scientific (?:notation|form) `, { form: 'scientific' }],
-  [
-    `${IN}(?:decimal(?: notation| form| number)?|standard notation|ordinary number) `,
-    { form: 'decimal' },
-  ],
-  [`(?:${IN}|(?:and )?(?:give|use) )interval notation `, { form: 'interval' }],
-  [`${AS}(?:single logarithm|(?:simplified )?complex number) `, {}],
-  ['^(?:in|for) the following (?:exercises|problems) ', {}],
-  [`${ANSWER}should be a polynomial in standard form |to create an equivalent expression `, {}],
-  ['assume (?:that )?no denominator (?:is|equals) zero ', {}],
-  [`${BY}slope formula (?:to(?= find the slope) )`, {}],
-  [
-    `${IN}(?:slope intercept form(?: slope intercept)?|form slope intercept) `,
-    { lineForm: 'slope-intercept' },
-  ],
-  [`${IN}point slope form `, { lineForm: 'point-slope' }],
-  [`${IN}(?:(?:standard )?form a plus bi|a plus bi(?: form)?) `, {}],
-  [`${IN}(?:standard form(?: standard)?|form standard) `, { lineForm: 'standard' }],
+  ...(['slope-intercept', 'point-slope', 'standard'] as const).map((lineForm): [string, Wishes] => {
+    const name = `${lineForm.replace('-', ' ')} `;
+    return [
+      `(?:${AS})?(?:${name}form (?:${name}|of (?=equation))?|form ${name}|${name}(?=equation))(?!rectangular)`,
+      { lineForm },
+    ];
+  }),
   ...PLACES.map((place, places): [string, Wishes] => [
-    `${ROUND}(?:the nearest ${place}${places ? `|(?:${COUNTS[places]}|${places}) (?:decimal places?|d ?p)` : ''}) `,
+    `${ROUND}(?:nearest ${place}(?: place| of percent)?${places ? `|${place} place|(?:${COUNTS[places]}|${places}) (?:decimal place|d ?p)` : ''}) `,
     { places },
   ]),
   ...[1, 2, 3, 4].map((places): [string, Wishes] => [
-    `${ROUND}(?:${COUNTS[places]}|${places}) (?:significant (?:figures?|digits?)|sig figs?|s ?f) `,
+    `${ROUND}(?:${COUNTS[places]}|${places}) (?:significant (?:figure|digit)|sig fig|s ?f) `,
     { places, significant: true },
   ]),
-  [`(?<!^)(?:and |then )*${EXCLUDED}`, { excluded: 'too' }],
+  [`(?<!^)(?:and )?${EXCLUDED}`, { excluded: 'too' }],
   [
-    '(?:over|in|among) the (?:reals|real numbers|set of real numbers) |real (?=solutions?|roots?|zeros|values?|numbers? <L>)',
+    '(?:over|in|among) (?:set of )?real (?:number )?|real (?=solution|root|zero|value|(?:number )?<L>)',
     { numbers: 'real' },
   ],
   [
-    '(?:over|in|among) the complex numbers |(?:real (?:and|or) )?(?:complex|imaginary) (?=solutions?|roots?|zeros)',
+    '(?:over|in|among) (?:set of )?complex number (?:system )?|(?:real (?:and|or) )?(?:complex|imaginary) (?=solution|root|zero)',
     { numbers: 'complex' },
   ],
   [
-    'assum(?:e|ing) (?:that )?(?:all |the )*(?:variables|letters) (?:are|represent) (?:positive|non ?negative) (?:real )?(?:numbers )?',
+    'assume variable (?:are|is|represent) (?:positive|non ?negative) (?:real )?(?:number |value )?',
     { positiveLetters: true },
   ],
+  ['using absolute value (?:sign|symbol|bar|notation) ', { positiveLetters: false }],
   [
-    `(?:and |then )+graph (?:${ANSWER})?(?:on (?:a|the) number line )?|(?:graph|show) ${ANSWER}(?:on (?:a|the) number line )?`,
+    `${PUT}(?:with |using )?(?:only )?positive exponent (?:only )?|${PUT}(?:without|with no|no) (?:using )?(?:zero or )?negative exponent `,
+    { positiveExponents: true },
+  ],
+  [
+    `(?:and )?(?:(?<=and |solve .*)graph (?:${ANSWER})?|graph ${ANSWER}|(?:show|represent|illustrate) (?:${ANSWER})?(?=on number line))(?:on number line )?`,
     { graph: true },
-  ],
-  [
-    `${IN}(?:lowest terms|simplest (?:radical |surd )?(?:form|terms)|(?:simplified|exact|surd) form) `,
-    {},
-  ],
-  [
-    `${PUT}(?:with |using |use )?(?:only )?positive (?:expon[a-z]+|indices) (?:only )?|${PUT}without negative exponents `,
-    {},
-  ],
-  [
-    `(?:and |then |remember to |be sure to )*(?:check|verify) (?:${ANSWER}|for extraneous (?:solutions|roots) )|and check `,
-    {},
-  ],
-  [`(?:and )?(?:simplify|reduce) ${ANSWER}|(?:if|where|when|as far as|as much as) possible `, {}],
-  [
-    '(?:and |you must )?show(?:ing)? (?:me )?(?:all )?(?:of )?(?:your |the )?(?:clear )?(?:algebraic )?(?:work|working|steps) |step by step |with steps |(?:without (?:using )?|do not use )a calculator ',
-    {},
-  ],
-  [
-    '(?:please|pls|plz|thanks|thank you) |(?:can|could) you (?:help me )?|help (?:me )?(?:to |with )?|how (?:do (?:i|you)|to) ',
-    {},
   ],
 ];
 
-const PATTERNS = CLAUSES.map(
-  ([source, wishes]) => [phrase(`(?<=^| )(?:${source})`, 'g'), wishes] as const,
-);
+const PATTERNS = CLAUSES.map(([source, wishes]) => [clause(source), wishes] as const);
+
+function entriesOf<Key extends string>(table: Record<Key, string>): [Key, string][] {
+  return Object.entries(table) as [Key, string][];
+}
 
 /** Takes the clauses about method and form out of an outline. Wishes that clash are declined. */
-export function takeWishes(outline: string): { rest: string; wishes: Wishes } {
-  const wishes: Wishes = {};
-  let rest = outline;
+export function takeWishes(outline: string, known: Wishes): { rest: string; wishes: Wishes } {
+  const wishes = { ...known };
+  let rest = withoutReminders(outline);
   for (const [pattern, wish] of PATTERNS) {
     const shorter = rest.replace(pattern, '');
     if (shorter === rest) continue;
@@ -117,25 +113,27 @@ export function takeWishes(outline: string): { rest: string; wishes: Wishes } {
     Object.assign(wishes, wish);
     rest = shorter;
   }
-  return { rest, wishes };
+  return { rest: withoutHabits(rest), wishes };
 }
 
-const FORM_NAMES: Record<NonNullable<Wishes['form']>, string> = {
+const FORM_NAMES: Record<Form, string> = {
   fraction: 'as a fraction',
   decimal: 'as a decimal',
   'mixed number': 'as a mixed number',
   percent: 'as a percent',
   scientific: 'in scientific notation',
   interval: 'in interval notation',
+  power: 'as a single power',
+  radical: 'in radical form',
 };
 
 /** The wishes in our words, to follow the rest of the question. */
 export function wishesInWords(wishes: Wishes): string {
-  const { method, form, lineForm, places, numbers, excluded } = wishes;
+  const { method, form, lineForm, places, numbers, excluded, template } = wishes;
   return [
     method && ` by ${method}`,
     numbers && ` among the ${numbers} numbers`,
-    form && ` ${FORM_NAMES[form]}`,
+    template ? say` in the form ${template}`('fractions') : form && ` ${FORM_NAMES[form]}`,
     lineForm && ` in ${lineForm} form`,
     places !== undefined && ` to ${precisionInWords(wishes)}`,
     excluded === 'too' && ', and state the excluded values',

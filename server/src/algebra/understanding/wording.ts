@@ -24,12 +24,15 @@ export interface Wording {
 }
 
 /**
- * A pattern over an outline, in which every word ends with its space: `(?:the )?slope `.
+ * A pattern over an outline, in which every word ends with its space: `(?:find )?slope `.
  * `<E>` stands for the mark of an expression, and `<EL>` for that of an expression or a letter.
  */
 export function phrase(source: string, flags?: string): RegExp {
   return new RegExp(source.replace(/<([A-Z]+)>/g, '[$1]\\d+'), flags);
 }
+
+/** A phrase that may stand anywhere in an outline. */
+export const clause = (source: string): RegExp => phrase(`(?<=^| )(?:${source})`, 'g');
 
 /** Lets a pattern say `a` and `b` for two expressions: `divide a by b `. */
 export const withOperands = (source: string): string => source.replace(/\b([ab]) /g, '(?<$1><E>) ');
@@ -62,11 +65,13 @@ export function requestIn(
   return null;
 }
 
-export const FIND =
-  '(?:find|determine|calculate|compute|work out|write down|state|give|identify|what is|what are) ';
-export const THE = '(?:(?:the|this|these|each|each of the|an?) )?(?:(?:following|given) )?';
-export const GIVEN =
-  '(?:when|if|for|at|where|with|given|given that|use|using|let|suppose|suppose that) ';
+export const GIVEN = '(?:if|for|at|with|using) ';
 /** Formulas in a row, with or without "and". */
 export const RELATIONS = '<Q> (?:(?:and )?<Q> )*';
-export const EXCLUDED = `(?:${FIND}|list )(?:the |any |all )*(?:(?:excluded|restricted|non ?permissible) values?|restrictions(?: on the variables?)?) `;
+export const LETTERS = '<L> (?:(?:and )?<L> )*';
+export const EXCLUDED =
+  'find (?:(?:excluded|restricted|non ?permissible) value|(?:domain )?restriction(?: on variable)?|(?:x )?value (?:of <L> )?that (?:are|must be) excluded(?: from (?:solution|domain))?) ';
+export const ANSWER = '(?:answer|solution) ';
+export const PUT = `(?:(?:and )?(?:find|write) ${ANSWER}|and write |${ANSWER}(?:should|must) (?:only )?(?:be|contain|have) )?`;
+export const AS = `${PUT}(?:as|in|into|to|using|with) `;
+export const BY = '(?:(?:by|using|with) (?:method of )?)';
