@@ -3,6 +3,7 @@ import { keychainSecret } from '@sqo/app/data/remembered';
 import { keychainKey } from '../../dev/phone/keychain';
 import type { TestServer } from '../support/server';
 import { PASSWORD } from '../support/user';
+import { openEditor } from './questions/steps';
 import { button, field } from './support/controls';
 import { expect, goOffline, goOnline, test } from './support/fixtures';
 
@@ -137,7 +138,7 @@ test.describe(() => {
   });
 });
 
-test('signing in after a session has ended sends the work that was waiting', async ({
+test('signing in after a session has ended sends the work that was waiting, and finds a draft', async ({
   openPhone,
   server,
 }) => {
@@ -147,6 +148,9 @@ test('signing in after a session has ended sends the work that was waiting', asy
   await goOffline(page);
   await page.getByRole('radio', { name: 'Concise' }).click();
   await expect(page.getByRole('radio', { name: 'Concise' })).toBeChecked();
+  await page.getByRole('tab', { name: 'Questions' }).click();
+  await openEditor(page);
+  await field(page, 'Question').fill('Half a thought');
   await server.db.deleteFrom('sessions').where('userId', '=', account.userId).execute();
   await goOnline(page);
 
@@ -158,6 +162,8 @@ test('signing in after a session has ended sends the work that was waiting', asy
     .select('defaultStyle')
     .where('id', '=', account.userId);
   await expect.poll(() => stored.execute()).toEqual([{ defaultStyle: 'concise' }]);
+  await openEditor(page);
+  await expect(field(page, 'Question')).toHaveValue('Half a thought');
 });
 
 test('deleting an account counts what will go and needs the password', async ({

@@ -3,12 +3,13 @@ import { plainJpeg } from '../support/pictures';
 import {
   chooseFromMenu,
   explainButton,
+  openEditor,
   questionRows,
   questionsOf,
   review,
 } from './questions/steps';
 import { button, field, shown } from './support/controls';
-import { choosePhoto, doubleTap, expect, test } from './support/fixtures';
+import { choosePhoto, doubleTap, expect, restartAfterTyping, test } from './support/fixtures';
 
 test('Acceptance 1: a photo saved on Review is listed as saved and uses no allowance', async ({
   openPhone,
@@ -50,7 +51,7 @@ test('a denied camera and a bad file are explained, Photos still works, and Disc
   expect(await questionsOf(account)).toEqual([]);
 });
 
-test('if the scanner fails, the plain camera is offered, and a question can be typed with math keys', async ({
+test('if the scanner fails, the plain camera is offered, and a question typed with math keys outlasts a restart', async ({
   openPhone,
 }) => {
   const { page, account } = await openPhone();
@@ -82,18 +83,22 @@ test('if the scanner fails, the plain camera is offered, and a question can be t
   await expect(input).toHaveValue('x=√(y²+9)');
   await expect(page.getByRole('img', { name: /square root/ })).toBeVisible();
 
+  await restartAfterTyping(page, account.userId, 'x=√(y²+9)');
+  await openEditor(page);
   await button(page, 'Save').click();
   await expect
     .poll(() => questionsOf(account))
     .toMatchObject([{ typedText: 'x=√(y²+9)', imagePath: null }]);
+  await button(page, 'Back').click();
+  await openEditor(page);
+  await expect(input).toHaveValue('');
 });
 
 test('a double tap types a math key twice, but on Save it does not ask for an explanation', async ({
   openPhone,
 }) => {
   const { page, account } = await openPhone();
-  await button(page, 'Add question').click();
-  await button(page, 'Type a question').click();
+  await openEditor(page);
   await field(page, 'Question').pressSequentially('2(3(x+1');
   await button(page, 'Close bracket').dblclick();
   await doubleTap(button(page, 'Save'), explainButton(page));

@@ -1,6 +1,6 @@
 import { button, field, radio, tab } from './support/controls';
 import { addCourse, openCourse } from './support/courses';
-import { expect, goOffline, goOnline, test } from './support/fixtures';
+import { expect, goOffline, goOnline, restartAfterTyping, test } from './support/fixtures';
 
 test('Acceptance 6: course notes guide explanations', async ({ openPhone, server }) => {
   const account = await server.signUp();
@@ -83,7 +83,7 @@ test('a note that no longer fits is marked, until a newer one is deleted', async
   await expect(button(page, /^Oldest/)).not.toContainText('Left out');
 });
 
-test('a note edited here and elsewhere keeps both texts, and leaving asks first', async ({
+test('a note edited here and elsewhere keeps both texts through a restart, and leaving asks first', async ({
   openPhone,
   server,
 }) => {
@@ -100,6 +100,12 @@ test('a note edited here and elsewhere keeps both texts, and leaving asks first'
   });
 
   await field(page, 'Note').fill('Cells divide');
+  await restartAfterTyping(page, account.userId, 'Cells divide');
+  await openCourse(page, 'Biology');
+  await goOnline(page);
+  await button(page, /^Cells grow/).click();
+  await goOffline(page);
+  await expect(field(page, 'Note')).toHaveValue('Cells divide');
   await button(page, 'Back').click();
   await button(page.getByRole('dialog', { name: 'Leave without saving?' }), 'Cancel').click();
   await button(page, 'Save').click();

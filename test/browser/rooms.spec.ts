@@ -12,6 +12,7 @@ import {
   goOffline,
   goOnline,
   notifications,
+  restartAfterTyping,
   test,
 } from './support/fixtures';
 
@@ -126,6 +127,7 @@ test('too long a text, a bad photo and a flood are refused, and the text is kept
   await expect(page.getByText('Use at most 4,000 characters.')).toBeVisible();
   await expect(button(page, 'Send')).toBeDisabled();
   await button(page, 'Back').click();
+  await restartAfterTyping(page, account.userId, essay);
   await enter(page);
   await expect(field(page, 'Message')).toHaveValue(essay);
 
@@ -149,15 +151,18 @@ test('a photo shows its calculator copy before it is sent, and opens full screen
   const { account, classmate, room } = await classroom(server);
   const { page } = await openPhone({ account });
   await enter(page);
+  await field(page, 'Message').fill('Number');
   await button(page, 'Add photo').click();
   await choosePhoto(button(page, 'Photos'));
   const preview = page.getByAltText('Calculator preview');
   await expect(preview).toHaveJSProperty('naturalWidth', 320);
   expect(await historyOf(classmate, room)).toEqual([]);
 
+  await expect(field(page, 'Caption')).toHaveValue('Number');
   await field(page, 'Caption').fill('Number four');
   await button(page, 'Send').click();
   await expect(bubble(page, 'Number four').getByRole('img')).toHaveAccessibleName('Sent');
+  await expect(field(page, 'Message')).toHaveValue('');
   await button(page, 'Your photo').click();
   await expect(page.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 800);
 });

@@ -24,6 +24,11 @@ export async function openQuestion(page: Page) {
   await expect(button(page, 'More')).toBeVisible();
 }
 
+export async function openEditor(page: Page): Promise<void> {
+  await button(page, 'Add question').click();
+  await button(page, 'Type a question').click();
+}
+
 export async function chooseFromMenu(page: Page, item: string) {
   await button(page, 'More').click();
   await button(page, item).click();

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Notice } from '@sqo/app/platform';
 import { photographedPage } from '../../support/pictures';
 
@@ -26,6 +26,15 @@ export async function doubleTap(control: Locator, result: Locator): Promise<void
   await result.waitFor();
   await mouse.click(x + width / 2, y + height / 2);
   await clock.resume();
+}
+
+/** Restarts the app once a draft holding this text has reached the disk. */
+export async function restartAfterTyping(page: Page, userId: string, text: string): Promise<void> {
+  const storage = await page.evaluateHandle((id) => window.phone.platform.storage.open(id), userId);
+  await expect
+    .poll(async () => String(await storage.evaluate(({ records }) => records.read('drafts'))))
+    .toContain(text);
+  await page.reload();
 }
 
 /** Lasts through `page.reload()`, which is how a test restarts the app. */

@@ -39,7 +39,7 @@ export function ReviewScreen({ route: { params } }: ScreenProps<'Review'>): Reac
       <PhotoEditor edits={edits} locked={form.busy} />
       <CoursePicker value={courseId} onChange={setCourseId} />
       <SuggestingFormField control={form.control} name="typedText" {...textBesidePhoto} />
-      <LeaveGuard when={form.formState.isDirty && !form.busy} />
+      <LeaveGuard when={form.unsaved} />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export function TypeQuestionScreen({ route }: ScreenProps<'TypeQuestion'>): Reac
     >
       <MathField control={form.control} name="typedText" {...wholeQuestion} />
       <CoursePicker value={courseId} onChange={setCourseId} />
-      <LeaveGuard when={form.formState.isDirty && !form.busy} />
+      <LeaveGuard when={form.unsaved} />
     </Screen>
   );
 }

@@ -1,17 +1,16 @@
 import { questionImagePath, questionText, type Question } from '@sqo/domain/questions';
 import { useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { Photo } from '../../platform';
 import { useAccount, usePlatform } from '../../session/contexts';
+import { useDraftForm, type DraftForm } from '../../session/useDraftForm';
 import { toast } from '../../ui/Toast';
-import { useSchemaForm, type Submission } from '../../ui/useSchemaForm';
 import { useLeaveCapture } from './useLeaveCapture';
 
 const draft = z.object({ typedText: questionText });
 
 interface NewQuestion {
-  form: UseFormReturn<z.input<typeof draft>, unknown, z.output<typeof draft>> & Submission;
+  form: DraftForm<z.input<typeof draft>, z.output<typeof draft>>;
   courseId: string | null;
   setCourseId: (courseId: string | null) => void;
 }
@@ -27,7 +26,9 @@ export function useNewQuestion(photo: Photo | null, firstCourseId?: string | nul
     firstCourseId === undefined ? lastCourseId(saved().values()) : firstCourseId,
   );
 
-  const form = useSchemaForm(draft, { typedText: '' }, async ({ typedText }) => {
+  // An unsaved photo does not outlast the app, and its text would not suit the next one.
+  const draftId = photo ? null : 'question:new';
+  const form = useDraftForm(draftId, draft, { typedText: '' }, async ({ typedText }) => {
     if (saved().has(id)) return;
     const path = questionImagePath(account.userId, id);
     if (photo) await account.photos.keep(path, (await photos.shrink(photo)).uri);

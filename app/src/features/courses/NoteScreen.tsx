@@ -6,6 +6,7 @@ import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAccount } from '../../session/contexts';
+import { useDraftForm } from '../../session/useDraftForm';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { ErrorText } from '../../ui/ErrorText';
@@ -13,28 +14,32 @@ import { IconButton } from '../../ui/IconButton';
 import { LeaveGuard } from '../../ui/LeaveGuard';
 import { Screen } from '../../ui/Screen';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { useSchemaForm } from '../../ui/useSchemaForm';
 import { SuggestingFormField } from '../words/SuggestingFormField';
 import { useCourse } from './useCourses';
 
-const schema = z.object({ text: noteText, useForExplanations: z.boolean() });
+const schema = z.object({
+  text: noteText,
+  useForExplanations: z.boolean(),
+  /** As it was when typing began: the server tells by it whether another phone changed the note. */
+  baseText: z.string(),
+});
 
 export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactElement {
   const { courseId, id } = route.params;
   const { store, write, newId } = useAccount();
   const course = useCourse(courseId);
-  // As it was when typing began: the server tells by it whether another phone changed the note.
   const [original] = useState(() => (id ? store.getState().tables.notes.get(id) : undefined));
   const [deleting, setDeleting] = useState(false);
 
-  const form = useSchemaForm(
+  const { text = '', useForExplanations = true } = original ?? {};
+  const form = useDraftForm(
+    `note:${id ?? courseId}`,
     schema,
-    { text: original?.text ?? '', useForExplanations: original?.useForExplanations ?? true },
-    async (values) => {
+    { text, useForExplanations, baseText: text },
+    async ({ baseText, ...values }) => {
       const updatedAt = Date.now() + store.getState().clockOffset;
-      await write(
-        ...writesToSave({ id: original?.id ?? newId(), courseId, updatedAt, ...values }, original),
-      );
+      const note = { id: original?.id ?? newId(), courseId, updatedAt, ...values };
+      await write(...writesToSave(note, original && { ...original, text: baseText }));
       navigation.goBack();
     },
   );
@@ -82,7 +87,7 @@ export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactEle
           />
         )}
       />
-      <LeaveGuard when={form.formState.isDirty && !form.busy && !deleting} />
+      <LeaveGuard when={form.unsaved && !deleting} />
       {deleting && original && (
         <ConfirmDialog
           danger

@@ -5,11 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccount, useAccountState } from '../../../session/contexts';
+import { useDraftForm } from '../../../session/useDraftForm';
 import { Button } from '../../../ui/Button';
 import { ErrorText } from '../../../ui/ErrorText';
 import { LeaveGuard } from '../../../ui/LeaveGuard';
 import { Screen } from '../../../ui/Screen';
-import { useSchemaForm } from '../../../ui/useSchemaForm';
 import { MissingRecord } from '../../outbox/MissingRecord';
 import { SuggestingFormField } from '../../words/SuggestingFormField';
 import { QuestionPhoto } from '../QuestionPhoto';
@@ -40,7 +40,8 @@ function Editor({ question, correcting }: EditorProps): ReactElement {
   const { id, imagePath } = opened;
   const reading = opened.correctedText ?? (opened.readAs && asTyped(opened.readAs).trim());
 
-  const form = useSchemaForm(
+  const form = useDraftForm(
+    `${correcting ? 'reading' : 'question'}:${id}`,
     texts,
     {
       typedText: opened.typedText ?? '',
@@ -87,7 +88,7 @@ function Editor({ question, correcting }: EditorProps): ReactElement {
       {correcting && opened.typedText ? (
         <SuggestingFormField control={form.control} name="typedText" {...textBesidePhoto} />
       ) : null}
-      <LeaveGuard when={form.formState.isDirty && !form.busy} />
+      <LeaveGuard when={form.unsaved} />
     </Screen>
   );
 }

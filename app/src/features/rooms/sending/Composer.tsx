@@ -3,7 +3,7 @@ import { messageOf } from '@sqo/domain/refusals';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Account } from '../../../data/account';
+import { useStore } from 'zustand';
 import { sendMessage } from '../../../data/chatActions';
 import { useAccount } from '../../../session/contexts';
 import { IconButton } from '../../../ui/IconButton';
@@ -11,26 +11,17 @@ import { Stack } from '../../../ui/Stack';
 import { space } from '../../../ui/theme';
 import { SuggestingField } from '../../words/SuggestingField';
 import { PhotoButton } from './PhotoButton';
-
-/** What is typed in each room waits there for as long as the app runs. */
-const draftsByAccount = new WeakMap<Account, Map<string, string>>();
-
-function draftsOf(account: Account): Map<string, string> {
-  const drafts = draftsByAccount.get(account) ?? new Map<string, string>();
-  draftsByAccount.set(account, drafts);
-  return drafts;
-}
+import { roomDraft, setRoomDraft } from './roomDraft';
 
 export function Composer({ roomId }: { roomId: string }): ReactElement {
   const account = useAccount();
-  const draft = (): string => draftsOf(account).get(roomId) ?? '';
-  const [text, setText] = useState(draft);
+  const draft = (): string => roomDraft(account, roomId);
+  const text = useStore(account.drafts.store, draft);
   const [problem, setProblem] = useState<string>();
   const parsed = messageText.safeParse(text);
 
   function type(typed: string): void {
-    draftsOf(account).set(roomId, typed);
-    setText(typed);
+    setRoomDraft(account, roomId, typed);
     setProblem(undefined);
   }
 
@@ -60,7 +51,7 @@ export function Composer({ roomId }: { roomId: string }): ReactElement {
         error={parsed.error?.issues[0]?.message ?? problem}
         trailing={
           <Stack gap="none" style={styles.buttons}>
-            <PhotoButton roomId={roomId} onProblem={setProblem} />
+            <PhotoButton roomId={roomId} caption={text} onProblem={setProblem} />
             <IconButton
               icon={SendHorizontal}
               label="Send"

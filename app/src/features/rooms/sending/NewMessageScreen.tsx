@@ -15,6 +15,7 @@ import { PhotoEditor } from '../../capture/PhotoEditor';
 import { usePhotoEdits } from '../../capture/usePhotoEdits';
 import { SuggestingFormField } from '../../words/SuggestingFormField';
 import { CalculatorPreview } from './CalculatorPreview';
+import { roomDraft, setRoomDraft } from './roomDraft';
 import { useAttachment } from './useAttachment';
 
 const draft = z.object({ text: messageText });
@@ -53,6 +54,8 @@ function MessageForm({
     if (sent.current) return;
     await sendMessage(account, roomId, message.text, kept);
     sent.current = true;
+    // A caption that began in the composer has waited there in case the photo was given up.
+    if (roomDraft(account, roomId) === text) setRoomDraft(account, roomId, '');
     navigation.popTo('Room', { id: roomId });
   });
   return (

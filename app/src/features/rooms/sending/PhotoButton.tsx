@@ -14,11 +14,12 @@ const NO_PHOTO = "That photo couldn't be opened. Try again, or choose another.";
 
 interface PhotoButtonProps {
   roomId: string;
+  caption: string;
   onProblem: (problem: string | undefined) => void;
 }
 
 /** Takes or picks a photo, and leads to its preview. */
-export function PhotoButton({ roomId, onProblem }: PhotoButtonProps): ReactElement {
+export function PhotoButton({ roomId, caption, onProblem }: PhotoButtonProps): ReactElement {
   const navigation = useNavigation();
   const { scanner, photos } = usePlatform();
   const [open, setOpen] = useState(false);
@@ -28,7 +29,8 @@ export function PhotoButton({ roomId, onProblem }: PhotoButtonProps): ReactEleme
     picking.then(
       (photo) => {
         if (photo === 'denied') onProblem(ifDenied);
-        else if (photo !== 'cancelled') navigation.navigate('NewMessage', { roomId, photo });
+        else if (photo !== 'cancelled')
+          navigation.navigate('NewMessage', { roomId, photo, text: caption });
       },
       (error: unknown) => onProblem(error instanceof Refusal ? error.message : NO_PHOTO),
     );
