@@ -152,6 +152,19 @@ const KINDS: Record<string, (numbers: Numbers) => string[] | false> = {
     const [low, high] = [a * c + b, a * (c + m) + b].sort((p, q) => p - q);
     return [tex`${low} < ${a}x+${b} < ${high}`, `${c}<x<${c + m}`];
   },
+  'double inequalities around a fraction': ({ a, b, m, n }) => [
+    tex`$${a} < \frac{x+${b}}{${n}} < ${a + m}$`,
+    `${a * n - b}<x<${(a + m) * n - b}`,
+  ],
+  'factoring with a bracket for a letter': ({ a, b, c }) =>
+    [a + b, a + c, b + c].every(Boolean) && [
+      tex`Factor (x+${c})^2+${a + b}(x+${c})+${a * b}`,
+      tex`(x+${a + c})(x+${b + c})`,
+    ],
+  'a function of an expression': ({ a, b, c }) => [
+    tex`If f(x) = ${a}x^2+${b}, find f(t+${c})`,
+    tex`${a}t^2+${2 * a * c}t+${a * c * c + b}`,
+  ],
   'systems of two unknowns': ({ a, b, c, d, e, m, p }) =>
     a * d !== b * c && [
       tex`Solve by ${p > 3 ? 'substitution' : 'elimination'}: ${a}x+${b}y=${a * e + b * m}, ${c}x+${d}y=${c * e + d * m}`,

@@ -26,6 +26,7 @@ import { isIrreducible } from './rules/factoring';
 import { describeSolutions } from './rules/inequalities';
 import { asPercent } from './rules/percentages';
 import { isFractionalPower, isWantedPower, powerAsRoot } from './rules/powerForms';
+import { lowerIndex } from './rules/radicals';
 import { isScientific } from './rules/scientific';
 import type { Task } from './task';
 
@@ -35,7 +36,8 @@ export function isFinished(task: Task, working: Working): boolean {
   const { steps, end } = working;
   if (!steps.some(({ hint }) => hint) || !meetsWishes(task, working)) return false;
   if (wishes.excluded === 'only' || wishes.form === 'power') return true;
-  if (steps.at(-1)?.rule === powerAsRoot) return true;
+  const last = steps.at(-1);
+  if (last?.rule === powerAsRoot || last?.method?.endsWith('division')) return true;
   switch (goal) {
     case 'factor':
       return termOf(end).powers.every(
@@ -53,13 +55,17 @@ export function isFinished(task: Task, working: Working): boolean {
 
 function meetsWishes(task: Task, { steps, end }: Working): boolean {
   const { goal, wishes, complex, unknowns, start } = task;
-  const { method, numbers, positiveLetters, graph, places, form, excluded } = wishes;
+  const { method, numbers, positiveLetters, graph, places, form, excluded, template } = wishes;
   const used = (rule: Rule): boolean => steps.some((step) => step.rule === rule);
   if (method && !steps.some((step) => step.method === method)) return false;
   if (numbers && (goal !== 'solve' || complex !== (numbers === 'complex'))) return false;
   if (excluded && !used(findExcludedValues) && !used(noteExcludedValues)) return false;
   if (wishes.identity && !has(start, 'letter', 'root', 'constant')) return false;
-  if (wishes.template && !fitsTemplate(end, wishes.template, start)) return false;
+  const values = casesOf(end).map((each) => (each.op === 'relation' ? each.args[1] : each));
+  if (template && !values.every((each) => fitsTemplate(each, template, start))) return false;
+  // The square root of x is not the fourth root of x² for a negative x.
+  if (positiveLetters === false && (used(lowerIndex) || contains(start, isFractionalPower)))
+    return false;
   if (positiveLetters && unknowns.length) return false;
   if (end.op === 'verdict') return true;
   if ((graph || form === 'interval') && !used(describeSolutions)) return false;
@@ -68,12 +74,12 @@ function meetsWishes(task: Task, { steps, end }: Working): boolean {
       used(round) && (form ? form === 'decimal' || form === 'percent' : start.op !== 'percent')
     );
 
-  const results = casesOf(end).map(
-    (each) => splitSign(each.op === 'relation' ? each.args[1] : each).size,
-  );
+  const results = values.map((each) => splitSign(each).size);
   switch (form) {
     case 'scientific':
       return isScientific(end);
+    case 'ordered pair':
+      return goal === 'system';
     case 'power':
       return isWantedPower(end, task);
     case 'radical':
@@ -99,7 +105,7 @@ function fitsTemplate(end: Expr, template: Expr, start: Expr): boolean {
   );
   const source = tex(blanked)
     .replace(/[\\^{}()[\]|.]/g, '\\$&')
-    .replace(/[-+](?=#)/g, '[-+]')
+    .replace(/[-+]/g, '[-+]')
     .replaceAll('#', '-?\\d*');
   return new RegExp(`^${source}$`).test(tex(end));
 }

@@ -147,6 +147,7 @@ export const SOLVING: Rule[] = [
   exponentialEquations.takeLogarithms,
   logEquations.equalLogs,
   logarithms.combineLogs,
+  logEquations.gatherLogs,
   logEquations.undoLogarithm,
   absoluteValues.splitAbsoluteValue,
   rationalEquations.crossMultiply,

@@ -4,6 +4,7 @@ import { decline } from './declined';
 import { has, num, substitute, type Expr } from './math/expr';
 import { ONE, ZERO } from './math/terms';
 import { tex } from './math/tex';
+import { unmistakableTex } from './math/unmistakable';
 import type { Move, Working } from './rule';
 import { coefficientsOfLine } from './rules/slopes';
 import type { LineQuestion, Point, Task } from './task';
@@ -16,9 +17,6 @@ const ALLOWED: Partial<Record<NonNullable<Move['effect']>, Change>> = {
   'drops solutions': 'narrower',
 };
 
-/** The verifier could take `P(1 + r)` for a function, which no line of ours holds. */
-const LETTER_BEFORE_BRACKET = /(?<!\\[a-z]*)[a-z](?=(\\left)?\()/gi;
-
 /**
  * Declines unless each line follows from the one before, and the last answers the question.
  * The lines are compared as the TeX that the student will see, by code that shares nothing with
@@ -27,7 +25,7 @@ const LETTER_BEFORE_BRACKET = /(?<!\\[a-z]*)[a-z](?=(\\left)?\()/gi;
 export function prove(task: Task, { steps, end }: Working): void {
   const assume = { positive: task.positive.length > 0, complex: task.complex };
   const written = (line: Expr): string =>
-    tex(substitute(line, task.given), task.notation).replace(LETTER_BEFORE_BRACKET, '$& \\cdot ');
+    unmistakableTex(substitute(line, task.given), task.notation);
 
   function expectToFollow(before: Expr, after: Expr, allowed?: Change): void {
     const [was, is] = [written(before), written(after)];

@@ -42,6 +42,25 @@ describe('the answer', () => {
     ['Factor -x^2+5x-6', '-(x-2)(x-3)'],
     ['Factor x^2+2xy+y^2-9', '(x+y-3)(x+y+3)'],
     ['Factor out the GCF: 4x^3-16x', tex`4x\left(x^{2}-4\right)`],
+    ['Factor 2y(y-3)+7(3-y)', '(y-3)(2y-7)'],
+    ['Factor (n+1)^2-2(n+1)-15', '(n+4)(n-4)'],
+    ['Factor t(t-7)+10', '(t-2)(t-5)'],
+    ['Factor p^2+3pq+5q^2', 'p^{2}+3pq+5q^{2}'],
+    ['Simplify 6^7 ÷ 6^3, leaving your answer in index form', '6^{4}'],
+    ['Write $y^2 \\cdot y^{-7}$ in the form $y^k$', 'y^{-5}'],
+    [tex`Write $\sqrt[7]{m^3}$ with a rational exponent`, tex`m^{\frac{3}{7}}`],
+    ['Write k^(-2/3) in radical form', tex`\frac{1}{\sqrt[3]{k^{2}}}`],
+    [tex`Express $(1-\sqrt{3})^2$ in the form $p+q\sqrt{3}$`, tex`4-2\sqrt{3}`],
+    ['Simplify sqrt(25y^2). Use absolute value bars if needed.', tex`5\left|y\right|`],
+    [tex`Simplify $\sqrt{y^2}$, where $y>0$`, 'y'],
+    [tex`\sqrt{\sqrt[5]{y}}`, tex`\sqrt[10]{y}`],
+    [tex`3^{\log_3 11}`, '11'],
+    ['log_4(64) = n', 'n=3'],
+    ['1 1/2 y = 6', 'y=4'],
+    ['What percent of 7 is 2? Round to the nearest tenth.', tex`28.6\%`],
+    ['Solve p+q=9 and p-q=1. Give the answer as an ordered pair.', tex`\left(5, 4\right)`],
+    ['Find the equation of the vertical line through (5, 2)', 'x=5'],
+    ['Find the line through the origin and (3, 2) in the form ax+by+c=0', '2x-3y=0'],
     ['x^3-8=0', tex`x=2, x=-1-i\sqrt{3}, x=-1+i\sqrt{3}`],
     ['x^4-3x^2-4=0', 'x=-2, x=2, x=-i, x=i'],
     ['Find all real solutions of x^2+4=0', tex`\text{no solution}`],
@@ -115,6 +134,17 @@ test('the hint for a perpendicular line points to the slopes', () => {
   expect(hint).toContain('slopes of perpendicular lines');
 });
 
+test('the check of a logarithmic equation brings both sides to the same number', () => {
+  const check = solved('2log(x) = log(2) + log(x+4)').steps.at(-1);
+  expect(check?.match(/1\.204/g)).toHaveLength(2);
+});
+
+test('the concise answer names no idea that the steps did not use', () => {
+  const { concise } = solved('2log(x) = log(2) + log(x+4)');
+  expect(concise).toMatch(/^Gather the logarithms/);
+  expect(concise).not.toContain('as a power');
+});
+
 test('a false solution is tested and rejected in a step of its own', () => {
   const { steps, finalAnswer } = solved(tex`\sqrt{x+2}=x`);
   expect(steps).toContainEqual(expect.stringMatching(/^Test \\\(x=-1\\\).*rejected/));
@@ -149,6 +179,7 @@ test.each([
   ['x^2+6x+5=0', 'two numbers whose product'],
   ['x^2+6x+5=0\n\nuse the quadratic formula', 'discriminant'],
   ['Solve (x+1)(x+5)=0 by completing the square', 'complete the square'],
+  ['Use logarithms to solve 2^x=32', 'Take the logarithm'],
   ['Solve by substitution: x+y=3, x-y=1', 'in place of'],
   ['Solve by elimination: y=3-x, y=x-1', 'so they cancel'],
 ])('%j is worked by the method that it names, or else the easiest', (question, words) => {

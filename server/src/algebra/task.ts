@@ -22,6 +22,7 @@ export type Form =
   | 'percent'
   | 'scientific'
   | 'interval'
+  | 'ordered pair'
   | 'power'
   | 'radical';
 
@@ -31,7 +32,7 @@ export interface Wishes {
   form?: Form;
   /** What the result must look like, with new letters for its whole numbers: `a + b√5`. */
   template?: Expr;
-  lineForm?: 'slope-intercept' | 'point-slope' | 'standard';
+  lineForm?: 'slope-intercept' | 'point-slope' | 'standard' | 'general';
   /** Round to this many decimal places. */
   places?: number;
   /** `places` counts significant figures instead. */

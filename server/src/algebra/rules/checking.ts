@@ -15,6 +15,7 @@ import { rootsOf } from '../math/relations';
 import { rootOf } from '../math/roots';
 import { alike, tex } from '../math/tex';
 import { listed, say, type Text } from '../math/text';
+import { unmistakableTex } from '../math/unmistakable';
 import type { Move, Rule, Scene } from '../rule';
 import { satisfies } from '../verify/lines';
 import { gathered } from './cases';
@@ -28,13 +29,15 @@ export function sidesAt(
   values: ReadonlyMap<string, Expr>,
   { settle }: Scene,
 ): Relation[] {
-  const isExact = ![...values.values()].some(
+  const isPlain = ![...values.values()].some(
     (value) => has(value, 'log') || (has(line, 'log', 'root') && has(value, 'root', 'constant')),
   );
   return line.args
     .filter((side) => has(side, 'letter'))
     .flatMap((side) => {
       const filled = substitute(side, values);
+      // `2 log 6` and `log 36` would not be seen to agree.
+      const isExact = isPlain && !has(settle(filled), 'log');
       const value = isExact ? settle(filled) : approximately(filled);
       const sign =
         isExact || Math.abs((sizeOf(filled) ?? 0) - (sizeOf(value) ?? 1)) < 1e-12
@@ -82,7 +85,7 @@ export const checkSolutions: Rule = {
     const at = (value: Expr): Map<string, Expr> => new Map([[unknown, value]]);
     const named = (value: Expr): Expr => equation(letter(unknown), value);
     const works = (value: Expr): boolean =>
-      satisfies(tex(original), { [unknown]: tex(value) }) ??
+      satisfies(unmistakableTex(original), { [unknown]: tex(value) }) ??
       decline('a solution that cannot be checked');
 
     let kept = roots;

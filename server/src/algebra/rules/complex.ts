@@ -1,5 +1,6 @@
 import {
   add,
+  bracketed,
   constant,
   contains,
   factorsOf,
@@ -85,7 +86,7 @@ export const divideByI: Rule = {
     if (!factorsOf(splitSign(bottom).size).some(isImaginary)) return null;
     return {
       say: say`Multiply the numerator and the denominator by ${i}. Since ${formula`i^2=-1`}, the denominator becomes real.`,
-      via: [frac(mul(top, i), mul(bottom, i))],
+      via: [frac(mul(top, i), mul(bottom, bracketed(i)))],
       to: frac(productOf(top, i), settle(mul(bottom, i))),
     };
   },

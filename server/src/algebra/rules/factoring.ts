@@ -280,12 +280,14 @@ export const prime: Rule = {
   gist: 'look for a pair of numbers',
   hint: 'Multiply the first and last coefficients. Does any pair of numbers with that product add up to the middle coefficient?',
   apply(line, { parent, steps }) {
-    const [name, ...others] = parent || steps.length ? [] : lettersIn(line);
-    const terms = name && !others.length && polynomialOf(line);
-    if (!terms || degreeOf(terms, letter(name)) !== 2 || !isIrreducible(line)) return null;
-    const at = (degree: number): Fraction => coefficientOf(terms, letter(name), degree);
+    const [first, ...rest] = ordered((!parent && !steps.length && polynomialOf(line)) || []);
+    const [last, middle, another] = rest.toReversed();
+    const between = first && last && exactRootOf(term(1, times(first, last).powers), 2);
+    if (!between || another || !exactRootOf(term(1, first.powers), 2) || !isIrreducible(line))
+      return null;
+    if (middle && kindOf(middle) !== kindOf(between)) return null;
     return {
-      say: say`The terms have no common factor, and no two integers have the product ${at(2).mul(at(0))} and the sum ${at(1)}. So the polynomial is prime: it does not factor over the integers.`,
+      say: say`The terms have no common factor, and no two integers have the product ${first.coefficient.mul(last.coefficient)} and the sum ${middle?.coefficient ?? 0}. So the polynomial is prime: it does not factor over the integers.`,
       to: line,
       last: true,
     };

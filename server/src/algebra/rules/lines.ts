@@ -12,7 +12,7 @@ import {
   type Expr,
 } from '../math/expr';
 import { productOf } from '../math/ratios';
-import { commonFactorOf, scaled, term, termOf, ZERO } from '../math/terms';
+import { commonFactorOf, fromTerms, scaled, term, termOf, ZERO, type Term } from '../math/terms';
 import { alike, tex } from '../math/tex';
 import { formula, formulaBelow, listed, say, type Text } from '../math/text';
 import { tidy } from '../math/tidy';
@@ -49,7 +49,7 @@ function equationThrough(p: Point, m: Fraction | null, { task }: Scene): Move[] 
     const hint = say`Use the slope-intercept form, ${formula`y=mx+b`}. What do its letters stand for?`;
     return [
       {
-        say: say`Put the slope ${m} and the ${Y}-intercept ${p.y} into ${formula`y=mx+b`}.`,
+        say: say`${pointText(p)} lies on the ${Y}-axis, so the ${Y}-intercept is ${p.y}. Put that and the slope ${m} into ${formula`y=mx+b`}.`,
         hint,
         to: final,
         effect: 'starts afresh',
@@ -89,20 +89,26 @@ function standardForm(line: Expr, scene: Scene): Move[] {
   const by = commonFactorOf(terms)
     .coefficient.inverse()
     .mul(terms[0]?.coefficient.s ?? 1);
+  const isGeneral = scene.task.wishes.lineForm === 'general';
+  const written = (all: Term[]): Expr =>
+    isGeneral ? equation(fromTerms(all), num(0)) : arranged(all);
+  const [form, left] = isGeneral
+    ? ['general form', 'every term']
+    : ['standard form', 'both letters'];
   const words = {
-    gist: 'write it in standard form',
-    hint: 'Standard form has both letters on the left and whole numbers throughout.',
+    gist: `write it in ${form}`,
+    hint: `The ${form} has ${left} on the left and whole numbers throughout.`,
   };
   const moves = [
     {
       ...words,
-      say: say`For the standard form, bring both letters to the left and the plain number to the right.`,
-      to: arranged(terms),
+      say: say`For the ${form}, bring ${left} to the left${isGeneral ? '' : ' and the plain number to the right'}.`,
+      to: written(terms),
     },
     {
       ...words,
       say: say`Multiply both sides by ${by}, for the smallest whole numbers with a positive one first.`,
-      to: arranged(terms.map((each) => scaled(each, by))),
+      to: written(terms.map((each) => scaled(each, by))),
     },
   ];
   return moves.filter(({ to }, at) => !alike(to, moves[at - 1]?.to ?? line));
@@ -159,7 +165,7 @@ export const straightLine: Rule = {
       wanted,
       points: [point],
     } = task.line;
-    const isStandard = task.wishes.lineForm === 'standard';
+    const isStandard = task.wishes.lineForm === 'standard' || task.wishes.lineForm === 'general';
     if (['intercepts', 'x-intercept', 'y-intercept'].includes(wanted))
       return intercepts(line, scene);
     if (wanted === 'equation' && !point && isStandard) return standardForm(line, scene);

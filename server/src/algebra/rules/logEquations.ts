@@ -1,6 +1,7 @@
 import {
   bare,
   equation,
+  every,
   mentions,
   nodesOf,
   num,
@@ -61,25 +62,25 @@ export const equalLogs: Rule = {
   }),
 };
 
+export const gatherLogs: Rule = {
+  gist: 'gather the logarithms',
+  hint: 'Gather the logarithms on the same side, where they can be combined.',
+  apply: onEquations((line, unknown) => {
+    const bases = every(
+      unknownPartsOf(line, unknown).map((part) => (part.op === 'log' ? part.args[1] : null)),
+    );
+    const onRight = termsOf(line.args[1]).filter((each) => mentions(fromTerm(each), unknown));
+    if (!bases || bases.length < 2 || distinct(bases).length > 1 || !onRight.length) return null;
+    return takeAway(line, onRight, say`to gather the logarithms on one side`);
+  }),
+};
+
 export const undoLogarithm: Rule = {
   gist: 'write it as a power',
   hint: 'A logarithm is an exponent. Rewrite the equation as a statement about a power.',
   apply: onEquations((line, unknown, scene) => {
-    const parts = unknownPartsOf(line, unknown);
-    const [target] = parts;
-    if (
-      target?.op !== 'log' ||
-      !parts.every((part) => part.op === 'log' && alike(part.args[1], target.args[1]))
-    )
-      return null;
-    if (parts.length > 1) {
-      const onRight = termsOf(line.args[1]).filter((each) => mentions(fromTerm(each), unknown));
-      if (!onRight.length) return null;
-      return {
-        ...takeAway(line, onRight, say`to gather the logarithms on one side`),
-        hint: 'Gather the logarithms on the same side, where they can be combined.',
-      };
-    }
+    const [target, another] = unknownPartsOf(line, unknown);
+    if (target?.op !== 'log' || another) return null;
     const [of, base] = target.args;
     return (
       isolate(line, target, unknown, scene) ?? {

@@ -54,6 +54,7 @@ function slopeBetween(p: Point, q: Point, line: Expr): Slope {
   }
   const move: Move = {
     ...words,
+    gist: 'divide the rise by the run',
     say: say`The slope is the rise over the run, ${formula`m=\frac{y_2-y_1}{x_2-x_1}`}.`,
     via: [
       frac(minus(num(q.y), num(p.y)), minus(num(q.x), num(p.x))),

@@ -14,8 +14,8 @@ import {
 } from '../math/expr';
 import { isSolved } from '../math/relations';
 import { fromTerms } from '../math/terms';
-import { alike } from '../math/tex';
-import { listed, say } from '../math/text';
+import { alike, tex } from '../math/tex';
+import { formula, listed, say } from '../math/text';
 import { tidy } from '../math/tidy';
 import type { Move, Rule, Scene } from '../rule';
 import { inOneStep, solvedAside } from './cases';
@@ -147,6 +147,10 @@ export const solveSystem: Rule = {
       to: and(...solution),
       quiet: true,
     };
-    return moves.length ? [...moves, check] : 'leave';
+    if (!moves.length) return 'leave';
+    if (task.wishes.form !== 'ordered pair') return [...moves, check];
+    const answer = `\\left(${solution.map(({ args }) => tex(args[1], task.notation)).join(', ')}\\right)`;
+    const order = say`List the values in the order ${formula`(${task.unknowns.join(', ')})`}: ${formula`${answer}`}.`;
+    return [...moves, check, { ...check, say: order, aside: [], answer }];
   },
 };

@@ -22,17 +22,20 @@ const THING =
 const IN_TERMS = `(?:in term of (?:${LETTERS}|other variable ))?`;
 const SATISFIES = `(?:satisfy|satisfying|solve|make|will make) ${THING}(?:true )?`;
 const SUCH_THAT = `(?:(?:if|in|from|for|using) |(?:that )?${SATISFIES})?${THING}`;
-const UNKNOWN = `(?:(?:value|number) (?:of |for )?)?(?:(?:variable )?${LETTERS}|(?:both |three )?variable )${IN_TERMS}`;
+const UNKNOWN = `(?:(?:value|number) (?:of |for )?)?(?:(?:variable )?${LETTERS}|(?:three )?variable )${IN_TERMS}`;
 
 /** The ways of saying "solve". Each may name the unknown, and may come before or after the math. */
 const ORDER = [
   `(?:(?:simplify|expand) and )?solve ${THING}`,
   `(?:for|(?:to )?find|(?:to )?isolate) ${UNKNOWN}${SUCH_THAT}`,
-  `find (?:solution|root|answer) (?:(?:of|to|for) ${THING})?`,
+  `find (?:solution|root|answer|(?:value|number)(?! of| for)) (?:(?:of|to|for) ${THING})?`,
   `(?:for )?(?:what|which) value of <L> (?:(?:is|does) (?:solution (?:of|to) )?${THING}|${SATISFIES})`,
-  '<L> $',
+  `(?:find|for) (?:ordered (?:pair|triple) )+${SUCH_THAT}(?=<Q> (?:and )?<Q>)`,
+  '(?:<L>|answer|solution) $',
+  `what (?:does|would) <L> (?:equal|be) ${SUCH_THAT}`,
+  `change subject (?:of ${THING})?|(?<=change subject .*)to <L> `,
   '(?<=(?:make|value of <L>) .*<Q> )(?:is )?true ',
-  `(?:rearrange|transpose|consider) ${THING}`,
+  `(?:rearrange|transpose|consider|using(?=.* find)) ${THING}`,
   `(?:to )?make <L> subject (?:(?:of|in) ${THING})?`,
   `write <L> (?=in term)${IN_TERMS}${SUCH_THAT}`,
 ].join('|');
@@ -62,7 +65,7 @@ export function single(
   // `x = 2/4` and `5 = x` are somebody's answer, not a question.
   const isAnswer =
     start.op === 'relation' && [start, swapped(start)].some((each) => isSolved(each, unknown));
-  if (isAnswer && !named.length) return null;
+  if (isAnswer && !named.length && !has(start, 'log')) return null;
   const asked = letters.length > 1 || given.size ? say` for ${letter(unknown)}` : '';
   const reading = say`Solve ${start}${asked}${given.size ? whenText(given) : ''}`;
   return { goal: 'solve', start, unknowns: [unknown], given, reading };
@@ -113,11 +116,11 @@ function solving(match: Match): Request | null {
 
 export const EQUATION_WORDINGS = [
   wording(
-    `(?<before>${ORDERS})(?:(?:if |in |for )?${THING}(?=(?:<Q> |and )+[a-z]))?(?<math><Q> (?:(?:and |or )?<Q> )*)(?<after>${ORDERS})(?:(?:${GIVEN})?(?<values>${RELATIONS}))?`,
+    `(?<before>${ORDERS})(?:(?:if |in |for )?${THING}(?=(?:<Q> |and )+[a-zL]))?(?<math><Q> (?:(?:and |or )?<Q> )*)(?<after>${ORDERS})(?:(?:${GIVEN})?(?<values>${RELATIONS}))?`,
     solving,
   ),
   wording(
-    'find (?:coordinate of )?(?:point of intersection|intersection(?: point)?) of (?:line )?(?<math><Q> (?:and )?<Q> )',
+    'find (?=.*(?:intersect|meet|cross))(?:coordinate of )?(?:(?:point|of|intersection|if|two|line) )+(?<math><Q> (?:and )?<Q> )(?:intersect |meet |cross )?',
     ({ all }) => (all('math').every(isEquation) ? system(all('math'), ['x', 'y']) : null),
   ),
   wording(

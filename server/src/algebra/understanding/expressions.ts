@@ -22,9 +22,6 @@ import type { Wishes } from '../task';
 import { describes, NOUNS, ORDERS } from './orders';
 import { EXCLUDED, withOperands, wording, type Match, type Request, type Wording } from './wording';
 
-const OR_PRIME = `(?:(?:or|if) (?:(?:find|write|say|so|that|is|not factorable|cannot be factored|prime|if|(?:poly|tri)nomial|expression) )+(?<=prime .*|factorable .*|say so ))?`;
-const FACTOR = `(?:factor|factored|factoring|find (?:factor|factored form|factoring) of|(?:(?:write|factor) ${NOUNS})?(?:in factored form|as product(?: of (?:two |linear )*(?:binomial|factor))?)) ${NOUNS}(?<common>(?:out |by (?:(?:factoring|taking) out )?)?gcf (?:from |(?:out )?of |in )?)?(?:(?:sum|difference|sum or difference) of (?:two )?(?:square|cube) |perfect square )?${NOUNS}${OR_PRIME}`;
-
 export const isPercent = (expr: Expr): boolean => expr.op === 'percent';
 
 /** A calculator takes `80 + 15%` for 92, and a textbook for 80.15. */
@@ -64,16 +61,6 @@ function simplifying(written: Expr, wishes: Wishes, orders = ''): Request | null
   return { goal: divides ? 'divide' : 'simplify', start, reading: say`${verb} ${start}` };
 }
 
-function factoring({ one, words, wishes }: Match): Request | null {
-  const start = bare(one('math'));
-  if (!has(start, 'letter') || !has(start, 'add')) return null;
-  const commonFactorOnly = !!words.common;
-  const reading = commonFactorOnly
-    ? say`Take the greatest common factor out of ${start}`
-    : say`Factor ${start}`;
-  return { goal: 'factor', start, reading, wishes: { ...wishes, commonFactorOnly } };
-}
-
 function excluding({ one, wishes }: Match): Request {
   const start = bare(one('math'));
   const reading = say`Find the excluded values of ${start}`;
@@ -106,8 +93,6 @@ export const EXPRESSION_WORDINGS = [
   wording(`(?<before>${ORDERS})(?<math><E> )(?<after>${ORDERS})`, ({ one, words, wishes }) =>
     simplifying(one('math'), wishes, `${words.before}${words.after}`),
   ),
-  wording(`${FACTOR}(?<math><E> )${OR_PRIME}`, factoring),
-  wording(`(?:write )?(?<math><E> )${FACTOR}`, factoring),
   wording(`${EXCLUDED}(?:(?:of|for|in) ${NOUNS})?(?<math><E> )`, excluding),
   wording(
     `(?=.*undefined)(?:find|for what|for which) value (?:of (?:<L>|variable) )?(?:if|is|that make) ${NOUNS}(?:(?:is )?undefined )?(?<math><E> )(?:(?:is )?undefined )?`,

@@ -1,8 +1,10 @@
 import { equation, has, letter, lettersIn, substitute, type Expr } from '../math/expr';
+import { alike } from '../math/tex';
 import { formula, say, type Text } from '../math/text';
 import { tidy } from '../math/tidy';
 import { single } from './equations';
-import { wording, type Match, type Request } from './wording';
+import { valuesIn } from './substitutions';
+import { GIVEN, wording, type Match, type Request } from './wording';
 
 const RULE =
   '(?:if |for |consider )?(?:function (?:<L> )?(?:is )?(?:defined (?:by|as) )?)?(?<rule><F> )';
@@ -24,8 +26,9 @@ function ofFunction(read: (fn: Definition, match: Match) => Request | null) {
   };
 }
 
-const applying = ofFunction(({ name, input, rule, written }, { one }) => {
-  const value = tidy(one('value'));
+const applying = ofFunction(({ name, input, rule, written }, { all }) => {
+  const value = all('value').map(tidy)[0] ?? valuesIn(all('input'))?.get(input);
+  if (!value || alike(value, letter(input))) return null;
   const given = new Map([[input, value]]);
   const reading = say`Find ${formula`${name}\left(${value}\right)`} for ${written}`;
   if (!has(value, 'letter')) return { goal: 'simplify', start: rule, given, reading };
@@ -54,6 +57,7 @@ export const FUNCTION_WORDINGS = [
   wording(`(?:evaluate function )?${RULE}${FIND}`, applying),
   wording(`${RULE}(?<value><V> )`, applying),
   wording(`${FIND}${RULE}`, applying),
+  wording(`(?:evaluate|find value of) ${RULE}${GIVEN}(?<input><Q> )`, applying),
   wording(
     `${RULE}(?:solve (?:for |equation )?|find (?:value of )?(?<unknown><L> )if )(?<output><O> )`,
     reaching,

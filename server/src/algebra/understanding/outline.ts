@@ -23,6 +23,7 @@ const FORM_NAMES: [RegExp, string][] = [
   [/^a\+(bi|ib)$/, 'rectangular'],
   [/^y=mx\+[bc]$/, 'slope intercept'],
   [/^y-y_\{1\}=m\(x-x_\{1\}\)$/, 'point slope'],
+  [/^ax\+by\+c=0$/i, 'general'],
   [/^ax\+by=c$/i, 'standard'],
 ];
 /** `f(x)` and `P(3)` are functions; `x(x+1)` and `P(1+rt)` are products. */
@@ -30,7 +31,7 @@ const LOOKS_LIKE_FUNCTION =
   /(?<![a-z\\])[fg](?:\^\{-1\})?\(|(?<!\\[a-z]*)[a-z]\(-?(?:[a-z]|[\d.]+)\)/i;
 const FUNCTION_NAME =
   /(?<![a-z\\])(?:max|min|mod|det|arg|re|im|lim|int|sum|avg|sqr|lg|c?tg|sen|gcf|hcf|lcm)(?![a-z])/i;
-const SENTENCE_END = /(?<!\bsig|\bperp)[.?:](?![a-z])|\((?=[A-Z][a-z]+ )|\n\s*(?=$|[A-Z])/;
+const SENTENCE_END = /(?<!\bperp)[.?:](?![a-z])|\((?=[A-Z][a-z]+ )|\n\s*(?=$|[A-Z])/;
 const DERIVATIVE = /\\frac\{d(?:\^\{\d\})?[a-z]?\}\{d(?:[a-z]|\}[a-z])/;
 
 export function outlineOf(question: string): Outline {
@@ -44,7 +45,9 @@ export function outlineOf(question: string): Outline {
       const tight = piece.tex.replace(/\s/g, '');
       const form =
         /\b(form|in|as)\s*$/.test(text) && FORM_NAMES.find(([pattern]) => pattern.test(tight));
-      text += ` ${form ? form[1] : markFor(piece.tex, at, outline)} `;
+      // A template's signs stand for either sign anyway.
+      const tex = /\bform\s*$/.test(text) ? piece.tex.replace('\\pm', '+') : piece.tex;
+      text += ` ${form ? form[1] : markFor(tex, at, outline)} `;
     }
   }
   return {
@@ -71,6 +74,7 @@ function plainSentence(prose: string): string {
   return prose
     .toLowerCase()
     .replace(/&/g, ' and ')
+    .replace(/(?<=[a-z]{3})\/(?=[a-z]{3})/g, ' or ')
     .replace(/what['’]?s\b/g, 'what is')
     .replace(/(?<=[a-z])[-!]|[.,:;?()"“”]|(?<![a-z])['‘]|['’](?![a-z])/g, ' ');
 }
@@ -83,13 +87,14 @@ function markFor(source: string, at: number, outline: Outline): string {
     return kind + at;
   };
 
-  const [, x, y] =
-    /^(?:[A-Z](?:_\{\d\})?=?)?\(([^,]+),([^,]+)\)$/.exec(tight.replace('{,}', ',')) ?? [];
+  const [, name, x, y] =
+    /^(?:([A-Z](?:_\{\d\})?)=?)?\(([^,]+),([^,]+)\)$/.exec(tight.replace('{,}', ',')) ?? [];
+  if (/^\(x,y(,z)?\)$/.test(tight)) return 'ordered pair';
   if (x && y) {
     const coordinate = (part: string): Point['x'] =>
       valueOf(tidy(parseTex(part))) ?? decline('a point that is not two numbers');
     outline.points.set(`P${at}`, { x: coordinate(x), y: coordinate(y) });
-    return `P${at}`;
+    return `${name ? keep('L', parseTex(name)) : ''} P${at}`;
   }
   const [, called, input, result] = /^([a-z]) ?\(([^()]+)\)(?: ?=(.+))?$/i.exec(tex) ?? [];
   if (input && outline.fn && called === outline.fn.name) {

@@ -1,5 +1,6 @@
 import { add, div, has, isNumber, minus, mul, type Expr } from '../math/expr';
 import { say } from '../math/text';
+import type { Wishes } from '../task';
 import { isPercent } from './expressions';
 import { withOperands, wording, type Request, type Wording } from './wording';
 
@@ -13,9 +14,12 @@ function because(reason: string): Request['setUp'] {
   };
 }
 
-function ofTwoNumbers(source: string, read: (a: Expr, b: Expr) => Reading): Wording {
+function ofTwoNumbers(
+  source: string,
+  read: (a: Expr, b: Expr, wishes: Wishes) => Reading,
+): Wording {
   return wording(`(?:solve (?:problem )?)?${withOperands(source)}`, ({ one, wishes }) => {
-    const found = read(one('a'), one('b'));
+    const found = read(one('a'), one('b'), wishes);
     return found && { goal: 'simplify', ...found, wishes: { ...wishes, ...found.wishes } };
   });
 }
@@ -73,6 +77,9 @@ export const PERCENT_WORDINGS = [
   ofTwoNumbers('what percent of b is a ', whatPercent),
   ofTwoNumbers('what percent is a (?:out )?of b ', whatPercent),
   ofTwoNumbers('(?:write |find )?a as percent of b ', whatPercent),
+  ofTwoNumbers('(?:write |find )?a out of b ', (a, b, { form }) =>
+    form === 'percent' ? whatPercent(a, b) : null,
+  ),
   ofTwoNumbers('a is b of (?:what|what number|which number) ', ofWhat),
   ofTwoNumbers('b of (?:what|what number|which number) is a ', ofWhat),
   ofTwoNumbers('increase a by b ', changed('Increase', add)),

@@ -1,5 +1,5 @@
 import { decline } from '../declined';
-import { has, is, lettersIn, num, relation, type Expr } from '../math/expr';
+import { has, is, letter, lettersIn, num, pow, relation, type Expr } from '../math/expr';
 import { alike } from '../math/tex';
 import { tidy } from '../math/tidy';
 import { excludedIn } from '../rules/excludedValues';
@@ -12,6 +12,7 @@ import { AS, clause, LETTERS, type Request } from './wording';
 const TEMPLATE = clause(
   `${AS}form (<E>) (?:(?:if|for) (?:${LETTERS}(?:is|are) (?:positive )?(?:integer|whole number|constant|rational(?: number)?) (?:to be found )?|integer ${LETTERS}))?`,
 );
+const POWER_OF = clause(`${AS}(?:single )?power of (<EL>) `);
 const IN_TERMS_OF_I = clause(
   '(?<=^(?:write|simplify) .*)(?:in term of|using imaginary unit) (<L>) ',
 );
@@ -44,6 +45,7 @@ export function takeProvisos(text: string, { formulas }: Outline): Provisos {
   take(TEMPLATE, (template) => ({
     wishes: template.op === 'pow' ? { template, form: 'power' } : { template },
   }));
+  take(POWER_OF, (base) => ({ wishes: { template: pow(base, letter('n')), form: 'power' } }));
   take(IN_TERMS_OF_I, (name) => (lettersIn(name).join() === 'i' ? {} : null));
   take(UNEQUAL, (first, more) => ({
     conditions: [first, ...more.map((value) => relation(first.args[0] ?? first, '\\ne', value))],

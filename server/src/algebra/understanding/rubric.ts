@@ -9,8 +9,10 @@ const REMINDERS = [
   `(?<!^)(?:and )?check ${anyOf('answer|solution|work|for|to eliminate|extraneous|root|by substitution|by substituting|by multiplying|(?:in|into) original equation')}`,
   '(?:and )?(?:eliminate|reject|discard|(?<=solve .*)find) extraneous (?:solution|root) ',
   `(?:and )?(?:show|explain|justify) ${anyOf('me|clear|algebraic|full|necessary')}(?:work|working|step|reasoning) ${anyOf('out|clearly|of working')}|step by step |with (?:step|work|working) `,
+  `(?<=form (?:general|standard) )if ${LETTERS}are integer (?:to be found )?`,
+  `(?:${PUT}with|write) remainder (?:as fraction|in fraction form) `,
   '(?:without|do not|no) (?:using )?calculator |by hand ',
-  '(?:can|could) you (?:help me )?|help (?:me )?(?:to |with )?|how (?:do (?:i|you)|to) |for me ',
+  '(?:can|could) you help (?:me )?|help (?:me )?|for me |see example <E> ',
   '^(?:in|for) (?:exercise|problem|question) (?:<E> (?=[a-z]))?|^translate and (?=solve)',
   '(?:if|as) (?:possible|necessary|needed|appropriate|required|applicable|you can) |as (?:far|much) as possible ',
   `(?:and )?(?:do not|without) (?:round (?:${ANSWER})?|using mixed (?:number|fraction) )`,
@@ -24,32 +26,36 @@ const LAW_NAMES = anyOf(
 );
 const TOOLS = [
   `${LAW_NAMES}(?:property|rule|law|definition) (?:(?:of|for) (?:exponent|radical|square root|logarithm|equality|inequality) )?`,
-  '(?:appropriate |suitable |best |most convenient |algebraic )?method (?:of choice )?(?!of )',
-  'order of operation |[bp][eio][dm]{2}a |inverse operation |lcd |slope formula |conjugate ',
-  'remove (?:fraction|decimal) (?:first )?',
+  '(?:appropriate |suitable |best |most convenient |algebraic )?method (?:of choice |you (?:like|prefer|choose|want) )?(?!of )',
+  'order of operation |[bp][eio][dm]{2}a |inverse operation |lcd |(?:point )?slope formula |conjugate ',
+  '(?:remove (?:fraction|decimal)|(?:expand|remove) bracket(?= .*<Q>)) (?:first )?',
   // For a pair of equations, cross-multiplication is another method altogether.
   '(?<!<Q> .*<Q> .*)cross (?:multiplying|multiplication|product) (?:property )?(?!.*<Q> .*<Q>)',
 ].join('|');
 
+/** Without one of these, a law is to be applied once: "rewrite using the commutative property". */
+const TO_THE_END =
+  '(?:simplify|evaluate|solve|find|multiply|divide|add|subtract|condense|rationalize|single) ';
+
 /** Forms that every answer has, and laws that the rules use wherever they apply. */
 const HABITS = [
+  `(?:(?<=${TO_THE_END}.*)|(?=.*${TO_THE_END}))${BY}(?:${TOOLS})(?:to )?`,
   `(?:and |(?<!^))(?:simplify|reduce) ${ANSWER}`,
   `${AS}(?:lowest term|(?:simplest|simplified|reduced) (?:radical )?(?:form|term)|exact form) `,
-  `${AS}(?:single (?:logarithm|log)|(?:simplified )?complex number) `,
+  `${AS}(?:single (?:logarithm|log)|logarithm of single quantity|(?:simplified )?complex number) `,
   `${AS}(?:(?:standard )?form rectangular|rectangular(?: form)?) (?:if ${LETTERS}are real (?:number )?)?`,
   `${PUT}with rational denominator |(?:to )?(?:create|write) equivalent expression `,
-  `${BY}(?:${TOOLS})(?:to )?`,
 ];
 
 /** No sentence made of these can ask for another quantity, or narrow down the solutions. */
 const ADVICE = phrase(
   `(?<=\\. )${anyOf(
     'write|using|simplify|reduce|rationalize(?: denominator)?|combine like term|(?:find|circle|box) (?:answer|solution)',
-    'answer|solution|resulting|expression|polynomial|fraction|radical|complex number|exact number|value',
+    'answer|solution|resulting(?: expression)?|polynomial|(?:reduce|simplify) (?:fraction|radical)|exact number|value',
     'exact|simplified|reduced|must|should|be|is|are|you|may|to|and|or|in|as|that',
     'remove perfect square from (?:inside|under) (?:square root|radical)',
-    '(?:with no|without|do not write) (?:radical|fractional exponent) in denominator',
-    'from (?:least|smallest) to (?:greatest|largest)|in space provided',
+    '(?:with no|without|do not write) radical in denominator',
+    'using repeating decimal|from (?:least|smallest) to (?:greatest|largest)|in space provided',
     'if there (?:is|are) (?:more than one|multiple)|separate(?: multiple)?|(?:with |by )?comma(?: separated (?:list|find))?',
     '(?:if (?:there (?:is|are) |(?:equation |system )?has )?)?no solution|say so|so find',
     'assume (?:no denominator (?:is|equal)|(?:denominator|variable) (?:are|is|represent) (?:not|non)) ?(?:equal to )?zero(?: real)?(?: number)?',
@@ -67,5 +73,5 @@ export const withoutHabits = without(HABITS);
 
 /** The words as they stand, and then without the later sentences that only say how to answer. */
 export function readingsOf(text: string): string[] {
-  return [text, `${text}. `.replace(ADVICE, '')].map((each) => each.replaceAll('. ', ''));
+  return [text, `${text}. `.replace(ADVICE, '')].map((each) => each.replace(/^to |\. /g, ''));
 }

@@ -1,7 +1,31 @@
+const CHAT = [
+  'hi|hey|hello|ok|okay|so|please|pl[sz]|(?:quick|math|homework) (?:question|help|problem)',
+  String.raw`(?:i|u|i['’]?m|i am)(?= [a-z]{2})|you|we|me|someone|anyone`,
+  '(?<=how )(?:can|could|would|should)|(?:can|could|would)(?= (?:you|u|someone|anyone) )',
+  String.raw`(?:(?:don['’]?t|do not|can['’]?t) )(?:get|know|understand|figure out)|not sure|stuck(?: on)?`,
+  '(?:the )?steps(?: for)?|(?:my|the) (?:homework|book|question|problem) (?:says|is)|need|want|have|trying|help|how(?= (?:do|to|can|could|would|should|you|u) )|(?<=[a-z] )(?:do|to|with)|explain|(?:show|tell|teach|walk) me(?: through)?',
+].join('|');
+/** What comes before the question proper. Its "i" and "u" would pass for letters. */
+export const SMALL_TALK = new RegExp(String.raw`^\s*(?:(?:${CHAT})[,:!.?]*\s+)+`, 'i');
+
 const UNKNOWN_BEFORE_MATH = /(solve for ([a-z]))(?= +(?:[(|]|[a-z](?![a-z])|-\d*\2))/i;
 const EQUATION_BEFORE_EQUATION = /= ?-?[\d./]+(?= +\d*[a-z](?![a-z])[^\s=,;]* ?=)/gi;
+/** Without spaces, `5-sqrt(2)` is set as prose, like "5-year". */
+const MINUS_BEFORE_NAME = /(?<=\d)-(?=sqrt|cbrt|log|abs)/gi;
 const X_FOR_TIMES = /(?<=[\d)]) x (?=-?[\d(])/gi;
-const POWER_IN_WORDS = /(?<=(?<![a-z])[a-z]) (?:(squared)|cubed)\b/gi;
+/** Not the end of a sum, as in "x + 1 squared", which could be raised as a whole. */
+const FIRST_OPERAND = String.raw`(?<=(?<![-+*/×÷^\w.]|(?:[-+*/×÷]|plus|minus|times|by) )(?:[a-z]|[\d.]+))`;
+const POWER_IN_WORDS = new RegExp(
+  String.raw`(?:(?<=(?<![a-z])[a-z])|${FIRST_OPERAND}) (?:(squared)|cubed)\b`,
+  'gi',
+);
+const TO_THE_POWER = new RegExp(
+  String.raw`${FIRST_OPERAND} to the power(?: of)? (-?\d+)(?= ?=|[.?]*$)`,
+  'gi',
+);
+const VALUE_IN_WORDS = /(?<=(?:when|if|where|and) [a-z]) is (?=-?[\d./]+(?:[,?]| and |$))/gi;
+const ROOT_IN_WORDS = /(?<=^|simplify |what is )root (\d+)$/i;
+const BY_ITSELF = /\bget ([a-z]) (?:by itself|alone|on its own)/i;
 const LOG_IN_WORDS = /\blog base (\d+) of (\d+|[a-z])(?= ?=|[.?]?$)/gi;
 const SIGNS: Record<string, string> = {
   plus: '+',
@@ -29,6 +53,11 @@ export function asIfPrinted(text: string): string {
   const withTimes = text.replace(X_FOR_TIMES, ' × ');
   const printed = (/(?<![a-z])x|[<>]|=\s*[^\s?]/i.test(withTimes) ? text : withTimes)
     .replace(POWER_IN_WORDS, (_, squared?: string) => (squared ? '^2' : '^3'))
+    .replace(TO_THE_POWER, '^$1')
+    .replace(VALUE_IN_WORDS, '=')
+    .replace(MINUS_BEFORE_NAME, ' - ')
+    .replace(ROOT_IN_WORDS, 'sqrt($1)')
+    .replace(BY_ITSELF, 'isolate $1:')
     .replace(LOG_IN_WORDS, 'log_$1($2)')
     .replace(UNKNOWN_BEFORE_MATH, '$1:')
     .replace(EQUATION_BEFORE_EQUATION, '$&,');

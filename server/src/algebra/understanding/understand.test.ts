@@ -25,6 +25,16 @@ test.each([
   'Solve 2x+3=11. You must show all your working. [2]',
   'Directions: Solve for all values of x. Check your solution(s).\n2x+3=11',
   'hi, how do i solve 2x+3=11',
+  'im not sure how to solve 2x+3=11 thx',
+  'what does x equal if 2x+3=11',
+  'In Problems 3-9, determine the solution set of each given equation. 4. $2x+3=11$',
+  '2 (b) *Solve* $2x+3=11$\nAnswer: ______',
+  tex`$$\text{7. Solve: } 2x+3=11$$`,
+  tex`$$(c) \quad 2x+3=11$$`,
+  '- Solve $2x+3=11$\n$x=\\square$',
+  'Part A: Which value of $x$ makes $2x+3=11$ true?',
+  'Solve using the properties of equality, and check by substitution: 2x+3=11',
+  "Solve 2x+3=11. Your result must be exact and reduced. Don't round. Circle your answer.",
 ])('%j is the same equation', (question) => {
   expect(readingOf(question)).toBe('Solve 2x+3=11.');
 });
@@ -52,12 +62,62 @@ test.each([
   ['Make r the subject of C = 2πr', tex`Solve C=2\pi r for r.`],
   ['If f(x) = 2x - 1, find f(3)', 'Find f(3) for f(x)=2x-1.'],
   ['Find y when x = 3 if y = 2x+1', 'Solve y=2x+1 for y when x=3.'],
+  [tex`Evaluate $\log_3 243$`, tex`Work out \log_{3} 243.`],
+  ['4/(3-sqrt(7))', tex`Simplify \frac{4}{3-\sqrt{7}}.`],
+  ['4 times y minus 1 equals 7', 'Solve 4y-1=7.'],
+  ['2 to the power of 6', 'Work out 2^{6}.'],
+  ['5n-1 if n is 3', 'Evaluate 5n-1 when n=3.'],
+  ['Substitute k = 4 into 3k + 2', 'Evaluate 3k+2 when k=4.'],
+  ['Find g(t-1) if g(x) = 4x + 3', 'Find g(t-1) for g(x)=4x+3.'],
+  ['Let h(x) = 5x - 2. Solve h(x) = 8.', 'Solve h(x)=8 for h(x)=5x-2.'],
+  ['Add: $p-q$, $q-r$ and $r+p$', 'Simplify (p-q)+(q-r)+(r+p).'],
+  ['Use a suitable identity to find each product. (y+6)(y-6)', 'Simplify (y+6)(y-6).'],
+  ['Factorise x^2+x+3. If it cannot be factored, say so.', 'Factor x^{2}+x+3.'],
+  ['Express 9 as a percentage of 60', 'Write 9 out of 60 as a percent.'],
+  ['Solve x^2=7, giving your answers to 2 d.p.', 'Solve x^{2}=7 to 2 decimal places.'],
+  [tex`Solve $\frac{6}{x-1}=x$, $x \neq 1$`, tex`Solve \frac{6}{x-1}=x.`],
+  [tex`Solve $x^2+5=1$, $x \in \mathbb{R}$`, 'Solve x^{2}+5=1 among the real numbers.'],
+  ['Change the subject of k = 3m + n to m', 'Solve k=3m+n for m.'],
+  ['Solve:\n- $x+y=5$ ...(i)\n- $x-y=1$ ...(ii)', 'Solve the system x+y=5 and x-y=1.'],
+  [
+    tex`\[\begin{align} x+y&=5 \tag{1} \\[2pt] x-y&=1 \tag{2} \end{align}\]`,
+    'Solve the system x+y=5 and x-y=1.',
+  ],
   ['(x+2)^5=32', 'Solve (x+2)^{5}=32 among the real numbers.'],
 ])('%j is read as %s', (question, reading) => {
   expect(readingOf(question)).toBe(reading);
 });
 
 test.each([
+  'Find the equation of the line with slope 3 through (0, 2)',
+  'A straight line goes through A(0, 2) and has gradient 3. What is its equation?',
+  'Write an equation of the line, given its slope and y-intercept. m = 3, b = 2',
+  'Line $L$ has the y-intercept (0, 2) and a slope of 3. Find the equation of $L$.',
+])('the facts about a line may come in any order: %j', (question) => {
+  expect(readingOf(question)).toBe('Find the equation of the line through (0, 2) with slope 3.');
+});
+
+test.each([
+  ['names an operation that is still to be done', 'Find the square root: 4/100'],
+  ['names an operation that is still to be done', 'Find the square root: 7 + sqrt(4)'],
+  ['names an operation that is still to be done', 'Find the absolute value: 2 - 9'],
+  ['asks for a part of the expression', 'Identify the terms: 4x + x + 1'],
+  ['asks for a remainder among whole numbers', 'Find the quotient and remainder: 23 ÷ 4'],
+  ['asks for one use of a law', 'Use the commutative property to rewrite 4 + 9'],
+  ['asks for a shortcut that no rule takes', 'Work out 98 * 102 using an identity'],
+  ['adds a sentence that is no mere advice', 'Solve x^2=16. Write the larger solution.'],
+  ['forbids a method', "Solve x^2-5x+4=0. Don't use the quadratic formula."],
+  ['excludes a true solution', 'Solve x^2=5x, x ≠ 0'],
+  ['wants a form that the result lacks', tex`Write $\sqrt{32}$ in the form $k\sqrt{8}$`],
+  ['wants two slopes', 'Find the slope of the line and of a line perpendicular to it: y=4x'],
+  ['wants a point', 'Find a point of the line through (0, 1) and (2, 5)'],
+  ['wants another line', 'P(0, 1) and Q(2, 5). Find the slope of $QR$.'],
+  ['may want complex factors', 'Write x^3+9x as a product of linear factors'],
+  ['is calculus', 'x^3(x-2) by the product rule'],
+  ['has two meanings', 'x+2 squared'],
+  ['has two meanings', '5x+1 minus x+4'],
+  ['holds two exercises', 'a) 4x+1=9 b) 5x=20'],
+  ['holds two exercises', 'a. 4x+1=9 b. 5x=20'],
   ['asks for something else', 'Find the sum of the solutions of x^2=5x-6'],
   ['asks for something else', 'If 2x=6, what is x+1?'],
   ['asks for something else', 'Solve 2x+3=11\n\nwhy is it 4?'],

@@ -25,6 +25,7 @@ import { isScientific, scientificOf } from '../rules/scientific';
 import type { Task, Wishes } from '../task';
 import { EQUATION_WORDINGS } from './equations';
 import { EXPRESSION_WORDINGS } from './expressions';
+import { FACTORING_WORDINGS } from './factoring';
 import { FUNCTION_WORDINGS } from './functions';
 import { LINE_WORDINGS } from './lines';
 import { outlineOf, type Outline } from './outline';
@@ -38,6 +39,7 @@ import { requestIn, type Request } from './wording';
 
 const WORDINGS = [
   ...EXPRESSION_WORDINGS,
+  ...FACTORING_WORDINGS,
   ...SUBSTITUTION_WORDINGS,
   ...FUNCTION_WORDINGS,
   ...PERCENT_WORDINGS,
@@ -75,7 +77,7 @@ export function understand(question: string): Task {
 
 function requestOf(outline: Outline): { request: Request; stated: Wishes } {
   const counted = `${outline.text} `.replace(
-    /E\d+(?= (?:decimal place|d ?p|sig|s ?f ))/,
+    /E\d+(?= (?:decimal|significant))/,
     (mark) => `${integerOf(outline.formulas.get(mark) ?? letter(mark))}`,
   );
   const provisos = takeProvisos(inBasicWords(counted), outline);

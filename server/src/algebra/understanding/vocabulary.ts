@@ -4,9 +4,9 @@ import { clause } from './wording';
 
 /** Words that never change what is asked. */
 const PADDING = [
-  '(?:each|all|both) of|the|an?|this|these|each|every|all|any|your|its?|them',
+  'if any|(?:each|all|both) of|the|an?|this|these|each|every|all|any|both(?! side)|missing|your|its?|them',
   'following|below|given(?: that)?|(?:as )?indicated|specified|shown|described',
-  'fully|completely|algebraically|simultaneously|exactly|mentally|then|also|now',
+  'fully|completely|algebraically|simultaneously|exactly|mentally|then|also|now|(?<=by )first',
   '(?:be|make) sure (?:to|you)|remember to|you must|(?:expressed|written)(?= as| in)',
   'please|pl[sz]|thanks|thx|thank you',
 ].join('|');
@@ -15,8 +15,8 @@ const PADDING = [
 const SYNONYMS = {
   find: 'find out|determine|calculate|compute|(?:work|figure) out|write down|state|give|giving|identify|specify|obtain|list(?= [a-z])|what (?:is|are)|how much is',
   write:
-    'writing|express(?:ing)?|re ?write|put|convert|change|turn|enter|type|leave|leaving|complete(?= equation)',
-  using: '(?:by )?(?:using|applying)|use|apply|via|by means of',
+    'writing|express(?:ing)?|re ?write|put|convert|change(?! subject)|turn|enter|type|leave|leaving|complete(?= equation)',
+  using: '(?:by )?(?:using|applying)|use|apply|follow|via|by means of',
   if: 'when(?:ever)?|where(?:ver)?|(?:such|so) that|for which(?! value)|suppose(?: that)?|let',
   that: 'which(?! value| number)',
   'do not': "don['’]?t",
@@ -26,7 +26,7 @@ const SYNONYMS = {
   round: 'round(?:ed|ing)?(?: off)?|approximate',
   solve: 'solving',
   simplify: 'simplifying',
-  expand: 'expanding|multiply out',
+  expand: 'expanding|multiply(?:ing)? out',
   combine: 'combining|collect(?:ing)?',
   remove: 'removing|open|clear(?:ing)?(?= bracket| parenth| fraction| decimal)',
   rationalize: 'rationali[sz](?:e|ing)',
@@ -34,15 +34,17 @@ const SYNONYMS = {
   factored: 'factori[sz]ed',
   factoring: 'factori[sz](?:ing|ation)',
   through:
-    '(?:pass(?:es|ing)?|go(?:es|ing)?) through|contain(?:ing)?(?!s? only| positive| no)|join(?:ing)?|connecting',
+    '(?:pass(?:es|ing)?|go(?:es|ing)?) (?:through|thru)|thru|contain(?:ing)?(?!s? only| positive| no)|join(?:ing)?|connecting|determined by',
   answer: '(?:final |exact )(?:answer|result)|result|ans',
   solution: 'solution set|set of solution|exact solution',
-  value: '(?:set of |range of |exact |numerical |possible )+value',
+  value: '(?:set of |range of |exact |numerical |possible |value or )+value',
   variable: 'unknown(?: variable)?|letter|pronumeral',
   bracket: 'parenthes[ei]s',
   exponent: 'indices|index|expontent',
   radical: 'surd',
   slope: 'gradient',
+  equation: 'eqn?',
+  formula: 'formulae',
   line: 'straight line',
   perpendicular: 'perp',
   percent: 'percentage|per cent|%',

@@ -20,27 +20,33 @@ const METHODS: Record<Method, string> = {
   'the quadratic formula': `${BY}?quadratic formula |(?<=solve .*)${BY}formula (?!<Q> .*<Q>)`,
   'completing the square': `${BY}?complet(?:ing|e) square `,
   'square roots': `${BY}(?:taking |extracting |finding )?square root (?:property |principle )?`,
-  elimination: `${BY}(?:elimination|addition|linear combination) (?!property|and \\w+ property)`,
+  elimination: `${BY}(?:(?:addition or )?elimination|addition|linear combination) (?!property|and \\w+ property)`,
   substitution: `${BY}substitution `,
-  'long division': `${BY}(?:polynomial )?long division `,
-  'synthetic division': `${BY}synthetic division `,
+  'long division': `(?:${BY}|perform )?(?:polynomial )?long division `,
+  'synthetic division': `(?:${BY}|perform )?synthetic division `,
   'a common base': `${BY}(?:finding )?(?:like|common|same) base `,
   logarithms: `${BY}(?:taking )?(?:logarithm|log) (?!property|rule|law)`,
 };
 
 const FORMS: Record<Form, string> = {
-  fraction: `${AS}(?:integer or )?(?:(?:common|simplified|reduced|single|improper) )*fraction |write integer or (?:simplified )?fraction `,
-  'mixed number': `${AS}mixed (?:number|numeral|fraction) `,
+  fraction: `${AS}(?:integer or )?(?:(?:common|simplified|reduced|single|improper) )*fraction (?!or |mixed|whole)|write integer or (?:simplified )?fraction `,
+  'mixed number': `${AS}(?:(?:fraction|whole|number|integer|or|as) )*mixed (?:number|numeral|fraction) `,
   percent: `${AS}percent (?!of )`,
   scientific: `${AS}(?:scientific (?:notation|form)|standard exponent form) `,
   decimal: `${AS}(?:decimal(?: notation| form| number)?|standard notation|ordinary number|usual form) `,
   interval: `(?:${AS}|(?:and )?(?:find|using) )interval notation `,
-  power: `${AS}(?:single (?:power|exponent)|(?:exponent|exponential|power) (?:form|notation)|(?:rational|fractional) exponent) (?!of |to )`,
-  radical: `${AS}radical (?:form|notation|expression) `,
+  'ordered pair': `${AS}(?:ordered (?:pair|triple)|coordinate(?: pair)?) `,
+  power: `${AS}(?:single (?:power|exponent)|(?<=as )power(?! form| notation)|(?:exponent|exponential|power) (?:form|notation)|(?:rational|fractional) exponent) (?!of |to )`,
+  radical: `${AS}radical (?:form |notation |expression )?(?!property|rule|law)`,
 };
 
 /** Special products, which the rules spot among letters but not among plain numbers. */
-const IDENTITY = `(?:(?:appropriate|suitable|special|binomial|perfect|trinomial|sum|difference|product|conjugate|two|square|cube|of|and|or) )*(?:identity|pattern|(?<=square |cube |product )formula|(?<=of |two )(?:square|cube)|(?<=special )product) |distributive (?:property|law) |binomial theorem |(?:foil|grouping|ac|splitting middle term) (?:method )?`;
+const IDENTITY = [
+  '(?:(?:appropriate|suitable|special|binomial|perfect|trinomial|sum|difference|product|conjugate|two|square|cube|of|and|or) )*(?:identity|pattern) ',
+  '(?:(?:sum|difference|sum or difference) of (?:two )?(?:square|cube)|special (?:product|factoring)) (?:formula )?',
+  'distributive (?:property|law) |binomial theorem ',
+  '(?:foil|grouping(?: term)?|ac|splitting middle term) (?:method )?',
+].join('|');
 
 /** Clauses that may stand anywhere in a question. */
 const CLAUSES: [string, Wishes][] = [
@@ -57,19 +63,21 @@ const CLAUSES: [string, Wishes][] = [
     `${ANSWER}should be polynomial in standard form |${AS}(?:trinomial|polynomial) (?!form|long)`,
     { expanded: true },
   ],
-  ...(['slope-intercept', 'point-slope', 'standard'] as const).map((lineForm): [string, Wishes] => {
-    const name = `${lineForm.replace('-', ' ')} `;
-    return [
-      `(?:${AS})?(?:${name}form (?:${name}|of (?=equation))?|form ${name}|${name}(?=equation))(?!rectangular)`,
-      { lineForm },
-    ];
-  }),
+  ...(['slope-intercept', 'point-slope', 'standard', 'general'] as const).map(
+    (lineForm): [string, Wishes] => {
+      const name = `${lineForm.replace('-', ' ')} `;
+      return [
+        `(?:${AS})?(?:${name}form (?:${name}|of (?=equation))?|form ${name}|${name}(?=equation))(?!rectangular)`,
+        { lineForm },
+      ];
+    },
+  ),
   ...PLACES.map((place, places): [string, Wishes] => [
-    `${ROUND}(?:nearest ${place}(?: place| of percent)?${places ? `|${place} place|(?:${COUNTS[places]}|${places}) (?:decimal place|d ?p)` : ''}) `,
+    `${ROUND}(?:nearest ${place}(?: place| of percent)?${places ? `|${place} place|(?:${COUNTS[places]}|${places}) decimal(?: place)?` : ''}) `,
     { places },
   ]),
   ...[1, 2, 3, 4].map((places): [string, Wishes] => [
-    `${ROUND}(?:${COUNTS[places]}|${places}) (?:significant (?:figure|digit)|sig fig|s ?f) `,
+    `${ROUND}(?:${COUNTS[places]}|${places}) significant (?:figure|digit) `,
     { places, significant: true },
   ]),
   [`(?<!^)(?:and )?${EXCLUDED}`, { excluded: 'too' }],
@@ -87,11 +95,11 @@ const CLAUSES: [string, Wishes][] = [
   ],
   ['using absolute value (?:sign|symbol|bar|notation) ', { positiveLetters: false }],
   [
-    `${PUT}(?:with |using )?(?:only )?positive exponent (?:only )?|${PUT}(?:without|with no|no) (?:using )?(?:zero or )?negative exponent `,
+    `${PUT}(?:with |using )?(?:only )?positive exponent (?:only )?|${PUT}(?:without|with no|no|(?:and )?eliminate|do not(?: write)?) (?:using )?(?:zero or )?negative exponent (?:in answer )?`,
     { positiveExponents: true },
   ],
   [
-    `(?:and )?(?:(?<=and |solve .*)graph (?:${ANSWER})?|graph ${ANSWER}|(?:show|represent|illustrate) (?:${ANSWER})?(?=on number line))(?:on number line )?`,
+    `(?:and )?(?:(?<=and |solve .*)graph (?:${ANSWER})?|graph ${ANSWER}|(?:show|represent|illustrate|sketch|draw|plot) (?:${ANSWER})?(?=on number line))(?:on number line )?`,
     { graph: true },
   ],
 ];
@@ -113,6 +121,7 @@ export function takeWishes(outline: string, known: Wishes): { rest: string; wish
     Object.assign(wishes, wish);
     rest = shorter;
   }
+  if (outline.includes('remainder')) wishes.method ??= 'long division';
   return { rest: withoutHabits(rest), wishes };
 }
 
@@ -123,6 +132,7 @@ const FORM_NAMES: Record<Form, string> = {
   percent: 'as a percent',
   scientific: 'in scientific notation',
   interval: 'in interval notation',
+  'ordered pair': 'as a point',
   power: 'as a single power',
   radical: 'in radical form',
 };

@@ -70,7 +70,7 @@ export const GIVEN = '(?:if|for|at|with|using) ';
 export const RELATIONS = '<Q> (?:(?:and )?<Q> )*';
 export const LETTERS = '<L> (?:(?:and )?<L> )*';
 export const EXCLUDED =
-  'find (?:(?:excluded|restricted|non ?permissible) value|(?:domain )?restriction(?: on variable)?|(?:x )?value (?:of <L> )?that (?:are|must be) excluded(?: from (?:solution|domain))?) ';
+  'find (?:(?:excluded|restricted|non ?permissible) value|(?:domain )?restriction(?: on variable)?|(?:x )?(?:value|number) (?:of <L> )?that (?:are|must be) excluded(?: from (?:solution|domain))?) ';
 export const ANSWER = '(?:answer|solution) ';
 export const PUT = `(?:(?:and )?(?:find|write) ${ANSWER}|and write |${ANSWER}(?:should|must) (?:only )?(?:be|contain|have) )?`;
 export const AS = `${PUT}(?:as|in|into|to|using|with) `;
