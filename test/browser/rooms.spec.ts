@@ -44,6 +44,9 @@ test('Acceptance 8: Join a room', async ({ openPhone }) => {
   await messagesTab(a).click();
   await button(a, 'Create room').click();
   await field(a, 'Room name').fill('Algebra');
+  await a.keyboard.press('Enter');
+  await expect(field(a, 'Display name')).toBeFocused();
+  await expect(a.getByRole('alert')).toBeHidden();
   await field(a, 'Display name').fill('User A');
   await button(a, 'Create').click();
   const code = await a.getByText(/^[A-Z2-9]{6}$/).innerText();
@@ -80,15 +83,19 @@ test("a message notifies and counts as unread, unless it is one's own or its roo
   await say(classmate, room, 'While open');
   await expect(bubble(page, 'While open')).toBeVisible();
   await button(page, 'Back').click();
+  await button(page, 'Join with code').click();
+  await field(page, 'Room code').fill('ABC');
 
   await say(account, room, 'From my other phone');
   await say(classmate, room, 'Is it $x^2$?');
   await expect(messagesTab(page)).toHaveAccessibleName('Messages, 1 unread');
   expect(await notifications(page)).toMatchObject([{ title: 'Algebra' }]);
   await banner(page, /Classmate: Is it/).click();
+  await expect(field(page, 'Room code')).toBeHidden();
   await expect(page.getByRole('heading', { name: 'New messages' })).toBeVisible();
   await expect(button(page, /^Is it/).locator('svg')).toBeVisible();
   await button(page, 'Back').click();
+  await expect(field(page, 'Room code')).toHaveValue('ABC');
   await expect(messagesTab(page)).toHaveAccessibleName('Messages');
 });
 

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -26,13 +27,18 @@ export function Overlay({
   onClose,
   onPressOutside,
   children,
-  ...modal
+  visible = true,
+  onDismiss,
 }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  // It waits with its screen while a notification has opened another.
+  const focused = useIsFocused();
+  const [openedInFocus] = useState(focused);
   return (
     <Modal
-      {...modal}
+      visible={visible && (focused || !openedInFocus)}
+      onDismiss={onDismiss}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

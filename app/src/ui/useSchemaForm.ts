@@ -8,6 +8,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import type { InputProps } from './Input';
 import { useAction } from './useAction';
 
 export interface Submission {
@@ -35,4 +36,16 @@ export function useSchemaForm<Values extends FieldValues, Parsed>(
     }
   });
   return { ...form, submit: run, busy, error };
+}
+
+/** Props for a field whose Enter key moves on to another, with the keyboard staying open. */
+export function leadsTo<Values extends FieldValues, Parsed>(
+  form: UseFormReturn<Values, unknown, Parsed>,
+  next: FieldPath<Values>,
+): Pick<InputProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'> {
+  return {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(next),
+  };
 }

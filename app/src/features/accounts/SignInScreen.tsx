@@ -11,7 +11,7 @@ import { Page } from '../../ui/Page';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useSchemaForm } from '../../ui/useSchemaForm';
+import { leadsTo, useSchemaForm } from '../../ui/useSchemaForm';
 import { emailInput, passwordInput } from './inputs';
 import type { AccountScreenProps } from './routes';
 import { shortAddress } from './serverAddress';
@@ -59,9 +59,7 @@ export function SignInScreen({ navigation }: AccountScreenProps<'SignIn'>): Reac
         {...emailInput}
         control={form.control}
         name="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...leadsTo(form, 'password')}
       />
       <FormField
         {...passwordInput}

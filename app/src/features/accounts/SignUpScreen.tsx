@@ -6,7 +6,7 @@ import { ErrorText } from '../../ui/ErrorText';
 import { FormField } from '../../ui/FormField';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { useSchemaForm } from '../../ui/useSchemaForm';
+import { leadsTo, useSchemaForm } from '../../ui/useSchemaForm';
 import { emailInput, newPasswordInput } from './inputs';
 import type { AccountScreenProps } from './routes';
 
@@ -28,9 +28,7 @@ export function SignUpScreen({ navigation, route }: AccountScreenProps<'SignUp'>
         {...emailInput}
         control={form.control}
         name="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...leadsTo(form, 'password')}
       />
       <FormField
         {...newPasswordInput}

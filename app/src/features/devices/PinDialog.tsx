@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button';
 import type { FieldProps } from '../../ui/Field';
 import { FormDialog } from '../../ui/FormDialog';
 import { FormField } from '../../ui/FormField';
-import { useSchemaForm } from '../../ui/useSchemaForm';
+import { leadsTo, useSchemaForm } from '../../ui/useSchemaForm';
 import { passwordInput } from '../accounts/inputs';
 import type { OldPin } from './PinStatus';
 import { useDeviceAction } from './useDeviceAction';
@@ -48,7 +48,7 @@ export function PinDialog({ device, action, onSaved, onClose }: PinDialogProps):
   const proofInput = {
     control: form.control,
     autoFocus: true,
-    onSubmitEditing: asksNew ? () => form.setFocus('newPin') : form.submit,
+    ...(asksNew ? leadsTo(form, 'newPin') : { onSubmitEditing: form.submit }),
   };
 
   return (

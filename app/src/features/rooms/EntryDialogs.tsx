@@ -14,7 +14,8 @@ import { useAccount, useAccountState } from '../../session/contexts';
 import { useUser } from '../../session/useUser';
 import { FormDialog } from '../../ui/FormDialog';
 import { FormField } from '../../ui/FormField';
-import { useSchemaForm } from '../../ui/useSchemaForm';
+import type { InputProps } from '../../ui/Input';
+import { leadsTo, useSchemaForm } from '../../ui/useSchemaForm';
 import { SuggestingFormField } from '../words/SuggestingFormField';
 
 interface Closing {
@@ -56,11 +57,12 @@ export function CreateDialog({ onClose }: Closing): ReactElement {
   );
 }
 
-interface Wiring {
+interface Wiring extends Pick<
+  InputProps,
+  'autoFocus' | 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'
+> {
   control: Control<Record<string, string>>;
   name: string;
-  autoFocus: boolean;
-  onSubmitEditing: () => void;
 }
 
 interface EntryDialogProps extends Closing {
@@ -96,7 +98,7 @@ function EntryDialog({ name, schema, field, enter, ...dialog }: EntryDialogProps
   const wiring = { control: form.control, onSubmitEditing: form.submit };
   return (
     <FormDialog {...dialog} form={form} disabled={!online && 'Offline'}>
-      {field({ ...wiring, name, autoFocus: true })}
+      {field({ ...wiring, name, autoFocus: true, ...(asksName && leadsTo(form, 'displayName')) })}
       {asksName && (
         <FormField
           {...wiring}
