@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 
 test('Acceptance 7: search and filter', async ({ openPhone, server }) => {
   const account = await server.signUp();
-  const physics = await addCourse(account, 'Physics');
+  const physics = await addCourse(account, 'Physics for engineers and scientists, second term');
   const biology = await addCourse(account, 'Biology');
   await account.saveQuestion({ typedText: 'Define kinetic energy', courseId: physics });
   await account.saveQuestion({ typedText: 'Define momentum', courseId: physics });
@@ -16,7 +16,8 @@ test('Acceptance 7: search and filter', async ({ openPhone, server }) => {
   await page.getByRole('searchbox').fill('ENERGY');
   await expect(rows).toHaveCount(2);
   await button(page, 'Course').click();
-  await radio(page, 'Physics').click();
+  await radio(page, /^Physics/).click();
+  await expect(button(page, 'Status')).toBeInViewport();
   await expect(rows).toHaveText([/kinetic energy/]);
 
   await button(page, 'Source').click();

@@ -3,9 +3,13 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
+import { shortened } from './shortened';
 import { Text } from './Text';
 import { radius, space, TARGET, useTheme } from './theme';
 import { Touchable, type Repeating } from './Touchable';
+
+/** Of the choice that a `menu` shows, so that a long name leaves room for the chips beside it. */
+const CHOICE_LENGTH = 24;
 
 interface ChipProps extends Repeating {
   label: string;
@@ -52,7 +56,7 @@ export function Chip({
       >
         {leading}
         <Text variant="detail" color={ink}>
-          {label}
+          {kind === 'menu' ? shortened(label, CHOICE_LENGTH) : label}
         </Text>
         {checkable && selected && <Icon icon={Check} size={16} color={ink} />}
         {kind === 'menu' && <Icon icon={ChevronDown} size={16} color={selected ? ink : 'muted'} />}

@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { space } from './theme';
 
 /** The header never scrolls away, so it shows only the first words of a long name. */
-const NAME_LENGTH = 36;
+const NAME_LENGTH = 30;
 /** A longer title is set smaller. */
 const SHORT_TITLE = 20;
 

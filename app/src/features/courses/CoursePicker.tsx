@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { Chip } from '../../ui/Chip';
 import { Row } from '../../ui/Row';
-import { shortened } from '../../ui/shortened';
 import { Swatch } from '../../ui/Swatch';
 import { CourseChooser, type CourseChoice } from './CourseChooser';
 import { NO_COURSE, useCourse } from './useCourses';
-
-const NAME_LENGTH = 24;
 
 /** A question's course as a chip, which opens the choice of another. */
 export function CoursePicker(choice: CourseChoice): ReactElement {
@@ -18,7 +15,7 @@ export function CoursePicker(choice: CourseChoice): ReactElement {
         <Row>
           <Chip
             kind="menu"
-            label={shortened(name, NAME_LENGTH)}
+            label={name}
             spoken={`Course: ${name}`}
             leading={<Swatch color={course?.color} />}
             onPress={open}
