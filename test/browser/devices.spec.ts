@@ -82,6 +82,7 @@ test('Acceptance 11: Calculator text size', async ({ server, openPhone }) => {
   await expect(page.getByRole('img', { name: /at size L, page 2 of/ })).toBeVisible();
 
   await button(page, 'Use this size on calculator').click();
+  await expect(page.getByText('Size L saved')).toBeInViewport();
   await expect(page.getByText('Size L is saved, not applied yet')).toBeVisible();
   expect(await stored()).toEqual({ deviceTextSize: 'L', appliedAt: null });
   expect((await calculator.openAnswer(id)).size).toBe('L');

@@ -16,6 +16,7 @@ import { ErrorText } from '../../../ui/ErrorText';
 import { Segmented } from '../../../ui/Segmented';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { toast } from '../../../ui/Toast';
 import { useAction } from '../../../ui/useAction';
 import { useDeviceAction } from '../useDeviceAction';
 import { PageView } from './PageView';
@@ -36,9 +37,10 @@ export function CalculatorPreview({
   const display = useAccountState((state) => state.tables.answerDisplays.get(id));
   const linked = useAccountState((state) => state.tables.devices.size > 0);
   const [size = display?.deviceTextSize ?? DEFAULT_TEXT_SIZE, setSize] = useState<TextSize>();
-  const save = useAction(() =>
-    call(deviceEndpoints.chooseSize, { params: { id }, body: { size } }),
-  );
+  const save = useAction(async () => {
+    await call(deviceEndpoints.chooseSize, { params: { id }, body: { size } });
+    toast(`Size ${size} saved`);
+  });
   return (
     <Stack>
       <PageView key={section} id={id} section={section} size={size} />
