@@ -8,13 +8,19 @@ interface ChipRowProps {
   label: string;
   /** Shows every chip on as many lines as it takes, in place of one line that scrolls. */
   wrap?: boolean;
+  /** Sets them close together, like keys. */
+  dense?: boolean;
   children: ReactNode;
 }
 
-export function ChipRow({ label, wrap, children }: ChipRowProps): ReactElement {
+export function ChipRow({ label, wrap, dense, children }: ChipRowProps): ReactElement {
   const wraps = useLargeText() || wrap;
   const chips = (
-    <View role="group" aria-label={label} style={[styles.chips, wraps && styles.wrap]}>
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.chips, wraps && styles.wrap, dense && styles.dense]}
+    >
       {children}
     </View>
   );
@@ -35,6 +41,7 @@ export function ChipRow({ label, wrap, children }: ChipRowProps): ReactElement {
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', minHeight: TARGET, columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
+  dense: { columnGap: space.xs },
   edgeToEdge: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.edge },
   inset: { paddingHorizontal: space.edge },
 });

@@ -1,6 +1,8 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { Divider } from './Divider';
 import { PLUS_BUTTON_ROOM } from './PlusButton';
 import { SCROLL_TAB_INDEX } from './Scroller';
 import { Stack } from './Stack';
@@ -16,23 +18,33 @@ type ListProps<Item> = LegendListProps<Item> & {
 /** A list of any length, for a screen with `scroll={false}`. */
 export function List<Item>({ ListEmptyComponent: empty, ...props }: ListProps<Item>): ReactElement {
   const { height } = useWindowDimensions();
+  // Not state, which would draw the list again just as it starts to move.
+  const [scrolled] = useState(() => createStore(() => false));
   return (
-    <LegendList
-      keyboardShouldPersistTaps="handled"
-      tabIndex={SCROLL_TAB_INDEX}
-      recycleItems={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-      ListEmptyComponent={
-        empty && (
-          <Stack padded style={{ minHeight: height * EMPTY_SHARE }}>
-            {empty}
-          </Stack>
-        )
-      }
-      {...props}
-    />
+    <>
+      <TopEdge scrolled={scrolled} />
+      <LegendList
+        onScroll={({ nativeEvent }) => scrolled.setState(nativeEvent.contentOffset.y > 0)}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={SCROLL_TAB_INDEX}
+        recycleItems={false}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={
+          empty && (
+            <Stack padded style={{ minHeight: height * EMPTY_SHARE }}>
+              {empty}
+            </Stack>
+          )
+        }
+        {...props}
+      />
+    </>
   );
+}
+
+function TopEdge({ scrolled }: { scrolled: StoreApi<boolean> }): ReactElement {
+  return <Divider hidden={!useStore(scrolled)} />;
 }
 
 const styles = StyleSheet.create({

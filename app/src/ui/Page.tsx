@@ -71,9 +71,7 @@ export function Page({
           {header}
           {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         </MaxTextScale>
-        <View style={{ opacity: scroll && scrolled ? 1 : 0 }}>
-          <Divider />
-        </View>
+        {scroll && <Divider hidden={!scrolled} />}
         {scroll ? (
           <Scroller
             contentStyle={styles.content}

@@ -24,7 +24,7 @@ export function Failure({ question, reason, message }: FailureProps): ReactEleme
       <Banner
         tone="danger"
         title="No explanation this time"
-        message={`${message} This try was refunded.`}
+        message={`${message} Your allowance was refunded.`}
         actions={
           <>
             {imagePath && HELPED_BY_CROPPING.includes(reason) ? (

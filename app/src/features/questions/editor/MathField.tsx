@@ -65,7 +65,7 @@ export function MathField<Values extends FieldValues, Parsed>({
         }}
         strip={
           <MaxTextScale value={BAR_TEXT_SCALE}>
-            <ChipRow label="Math keys">
+            <ChipRow label="Math keys" dense>
               {MATH_KEYS.map((key) => (
                 <Chip
                   key={key.label}

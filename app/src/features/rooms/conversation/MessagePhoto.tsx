@@ -4,7 +4,7 @@ import { Image, StyleSheet } from 'react-native';
 import { usePicture } from '../../../session/usePicture';
 import { Icon } from '../../../ui/Icon';
 import { PhotoViewer } from '../../../ui/PhotoViewer';
-import { useTheme } from '../../../ui/theme';
+import { radius, space, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 
 const [TALLEST, WIDEST] = [3 / 4, 4];
@@ -54,5 +54,12 @@ export function MessagePhoto({
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', alignItems: 'center' },
+  // The bubble shows around it, or a white page would have no edge.
+  frame: {
+    alignItems: 'center',
+    overflow: 'hidden',
+    margin: space.xs,
+    marginBottom: 0,
+    borderRadius: radius.control,
+  },
 });
