@@ -96,6 +96,13 @@ p {
   }
 }
 
+/* Beside two phones only one more thing fits, and the tools hold the switch that was just pressed. */
+@media (800px <= width < 1620px) {
+  .page:has(.phone + .phone) .calculator {
+    order: 1;
+  }
+}
+
 /* The phone takes the window, and the rest slides over it from a handle at its edge. */
 @media (width < 800px) {
   body::before,

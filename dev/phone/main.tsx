@@ -4,6 +4,7 @@ import { applyLook } from '../look';
 import { setOffline, switches } from '../switches';
 import { notices } from './notifications';
 import { browserPlatform } from './platform';
+import { turnWheelSideways } from './sidewaysWheel';
 
 const address = new URLSearchParams(location.search);
 const name = address.get('name') ?? 'a';
@@ -17,6 +18,9 @@ window.phone = {
 };
 
 applyLook();
+// Scrolling has to wait for this listener, so a touch screen is spared it.
+if (matchMedia('(pointer: fine)').matches)
+  addEventListener('wheel', turnWheelSideways, { passive: false });
 createRoot(document.getElementById('root') as HTMLElement).render(
   <App platform={window.phone.platform} />,
 );

@@ -20,6 +20,19 @@ body {
   scrollbar-width: none;
 }
 
+/* Inside the control, where neither the screen's edge nor the next row cuts it off. */
+button:focus-visible,
+[role]:not(input):focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px var(--ground);
+}
+
+/* A phone's keyboard types codes in capitals. */
+[autocapitalize='characters'] {
+  text-transform: uppercase;
+}
+
 .text-probe {
   position: fixed;
   top: 0;

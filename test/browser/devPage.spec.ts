@@ -71,6 +71,10 @@ test('the dev page signs two phones in to different accounts, and cuts off each 
   await page.getByRole('button', { name: 'Use the sample account' }).click();
   await page.getByRole('switch', { name: 'Second phone' }).check();
   const phones = [phoneOn(page), phoneOn(page, 'Second phone')] as const;
+  await expect(page.getByRole('switch', { name: 'Second phone', exact: true })).toBeInViewport();
+  await phones[0].getByRole('button', { name: 'Status' }).hover();
+  await page.mouse.wheel(0, 300);
+  await expect(phones[0].getByRole('button', { name: 'Source' })).toBeInViewport({ ratio: 0.9 });
   for (const phone of phones) await phone.getByRole('tab', { name: 'Profile' }).click();
   await expect(phones[0]).toContainText(email!);
   await expect(phones[1]).toContainText('classmate@example.com');
