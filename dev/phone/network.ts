@@ -40,7 +40,7 @@ function openSocket(
 ): Socket {
   if (cut.aborted) {
     setTimeout(() => listener.onClose());
-    return { close() {} };
+    return { send() {}, close() {} };
   }
   const socket = new WebSocket(url, protocols);
   const close = (): void => socket.close();
@@ -51,5 +51,5 @@ function openSocket(
     cut.removeEventListener('abort', close);
     listener.onClose();
   };
-  return { close };
+  return socket;
 }

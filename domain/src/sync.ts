@@ -64,6 +64,9 @@ export function ruleOf(type: WriteType): WriteRule<z.ZodType, Tables> {
 
 export const SYNC_PAGE = { writes: 100, changes: 500, bytes: 8_000_000 } as const;
 
+export const sentWrite = z.object({ id, type: z.string(), args: z.unknown() });
+export type SentWrite = z.infer<typeof sentWrite>;
+
 const change = z.object({
   collection: z.string(),
   id: z.string(),
@@ -84,10 +87,7 @@ export const sync = {
       .regex(/^\w{1,32}:\d{1,15}$/)
       .nullable()
       .default(null),
-    writes: z
-      .array(z.object({ id, type: z.string(), args: z.unknown() }))
-      .max(SYNC_PAGE.writes)
-      .default([]),
+    writes: z.array(sentWrite).max(SYNC_PAGE.writes).default([]),
     limit: z.int().min(1).max(SYNC_PAGE.changes).default(SYNC_PAGE.changes),
   }),
   reply: z.object({
@@ -100,10 +100,14 @@ export const sync = {
   }),
 } as const satisfies Endpoint;
 
+/** Of one account. */
+export const SOCKET_WRITES = { perMinute: 120, bytes: 64_000 } as const;
+
 export const socket = {
   method: 'GET',
   path: '/socket',
-  summary: 'A WebSocket of JSON events. Offer the subprotocols `bearer` and the session token',
+  summary:
+    'A WebSocket of JSON events, which also takes single writes and does not answer them. Offer the subprotocols `bearer` and the session token',
   access: 'session',
   reply: 'application/json',
 } as const satisfies Endpoint;

@@ -27,6 +27,7 @@ import { createPull, type Feeds } from './sync/pull';
 import { createPush, type WriteHandlers } from './sync/push';
 import { forgetOldReceipts } from './sync/receipts';
 import { serveSync } from './sync/route';
+import { socketWrites } from './sync/socketWrites';
 import type { ExplanationProvider } from './tutor/provider';
 
 /** What an entry point hands in. It closes them itself, after the server. */
@@ -91,7 +92,7 @@ async function serveApi(
     features.reduce<Feeds>((all, { feeds }) => ({ ...all, ...feeds }), {}),
   );
   serveSync(router, push, pull, clock);
-  sockets.serve(router);
+  sockets.serve(router, socketWrites(push));
   for (const feature of features) feature.routes?.(router, pull);
   return router.endpoints;
 }

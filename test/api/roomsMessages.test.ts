@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MESSAGE_LENGTH, messageImagePath, MESSAGES_PER_MINUTE } from '@sqo/domain/messages';
 import { calculatorCopyPath, thumbnailPath } from '@sqo/domain/photos';
+import { SOCKET_WRITES } from '@sqo/domain/sync';
 import { DAY, MINUTE } from '@sqo/server/clock';
 import { MESSAGE_PHOTOS } from '@sqo/server/features/rooms/photos';
 import { sweep } from '@sqo/server/features/uploads/sweep';
@@ -28,11 +29,13 @@ const filesOf = (id, path = messageImagePath(room.id, id)) => [
   thumbnailPath(path),
   calculatorCopyPath(path),
 ];
-const send = (user, id, content = {}) =>
-  user.write({
-    type: 'message.send',
-    args: { id, roomId: room.id, text: 'Again', hasPhoto: false, sentAt: 0, ...content },
-  });
+const sending = (id, content) => ({
+  type: 'message.send',
+  args: { id, roomId: room.id, text: 'Again', hasPhoto: false, sentAt: 0, ...content },
+});
+const send = (user, id, content = {}) => user.write(sending(id, content));
+const sendOver = (socket, content) =>
+  socket.send(JSON.stringify({ id: randomUUID(), ...sending(randomUUID(), content) }));
 
 test('two users on different server processes hear each other, in one order', async () => {
   const other = await startServerProcess(server.site);
@@ -115,6 +118,20 @@ test('a blank or oversized message and a flood are refused clearly, and leave no
   server.clock.advance(MINUTE);
   await say(a, room, 'x'.repeat(MESSAGE_LENGTH));
   expect(await historyOf(a, room)).toHaveLength(MESSAGES_PER_MINUTE + 2);
+});
+
+test("over the socket, nonsense, a stranger's room and more than the limit do nothing", async () => {
+  const stranger = await server.addAccount();
+  const foreign = await roomOf([stranger]);
+  const { socket, events } = await a.listen();
+  sendOver(socket, { roomId: foreign.id });
+  for (let count = 2; count < SOCKET_WRITES.perMinute; count++) socket.send(count % 2 ? '{' : '{}');
+  sendOver(socket, { text: 'Last' });
+  sendOver(socket, { text: 'Too many' });
+  await expect.poll(() => textsOf(events)).toContain('Last');
+  await say(a, room, 'By a sync');
+  expect(await historyOf(stranger, foreign)).toEqual([]);
+  expect(await historyOf(b, room)).toMatchObject([{ text: 'Last' }, { text: 'By a sync' }]);
 });
 
 test('history pages back to the first message, with none missed or repeated', async () => {

@@ -40,8 +40,8 @@ async function rest(phone) {
   await phone.account.chat.catchUp();
 }
 
-async function phoneOf(user) {
-  const phone = await startTestPhone(server.url, user);
+async function phoneOf(user, pace?) {
+  const phone = await startTestPhone(server.url, user, pace);
   onTestFinished(() => phone.close());
   await rest(phone);
   return phone;
@@ -128,6 +128,32 @@ test('a slow photo, then a, then b, keep their order when the reply for a is los
   expect(lost).toBe(1);
   await expect.poll(() => textsOn(reader, room)).toEqual(['photo', 'a', 'b']);
   expect(seen).toEqual(['photo', 'photo a', 'photo a b']);
+});
+
+test('text messages go over the socket in their order, and need no request', async () => {
+  const phone = await phoneOf(a, { retryMs: MINUTE, idleMs: MINUTE });
+  const seen = watch(phone);
+  const requests = [];
+  phone.host.wire = (request) => (requests.push(request.url), fetch(request));
+  for (const text of 'abc') await sayOn(phone, room, text);
+  await expect.poll(() => phone.state.outbox).toEqual([]);
+  expect((await historyOf(b, room)).map(({ text }) => text)).toEqual([...'abc']);
+  expect([seen, requests]).toEqual([['a', 'a b', 'a b c'], []]);
+});
+
+test('a message that sticks in the socket goes by a sync, and its late copy does nothing', async () => {
+  const phone = await phoneOf(a);
+  const stuck = [];
+  phone.host.socketWire = (pass) => stuck.push(pass);
+  for (const text of 'ab') await sayOn(phone, room, text);
+  await phone.settle();
+  expect(stuck).not.toEqual([]);
+
+  phone.host.wire = () => Promise.reject(new TypeError('Only the socket works'));
+  phone.host.socketWire = (pass) => [...stuck, pass].forEach((late) => late());
+  await sayOn(phone, room, 'c');
+  await expect.poll(() => phone.state.outbox).toEqual([]);
+  expect((await historyOf(b, room)).map(({ text }) => text)).toEqual([...'abc']);
 });
 
 test('with no socket, a sent or deleted message never flickers while it is confirmed', async () => {

@@ -20,6 +20,8 @@ export type Wire = (request: Request) => Promise<Response>;
 export interface TestHost extends Host {
   storage: MemoryStorage;
   wire: Wire;
+  /** Likewise for what the phone sends over its socket, which `pass` passes on. */
+  socketWire: (pass: () => void) => void;
   setOnline(online: boolean): void;
   dropSockets(): void;
 }
@@ -40,7 +42,10 @@ export function createTestHost(): TestHost {
         .on('error', () => {})
         .on('close', () => sockets.delete(socket) && listener.onClose());
       sockets.add(socket);
-      return { close: () => socket.terminate() };
+      return {
+        send: (text) => host.socketWire(() => socket.send(text)),
+        close: () => socket.terminate(),
+      };
     },
     watch(_serverUrl, onChange) {
       watchers.add(onChange);
@@ -55,6 +60,7 @@ export function createTestHost(): TestHost {
     keychain: { read: async () => secret, write: async (value) => void (secret = value) },
     newId: randomUUID,
     wire: fetch,
+    socketWire: (pass) => pass(),
     setOnline(value) {
       online = value;
       watchers.forEach((watcher) => watcher(online));

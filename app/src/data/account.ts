@@ -77,7 +77,15 @@ export async function openAccount({
   });
   const chat = createChat({ api, ledger, events, pace });
   const sync = createSync(
-    { userId, api, store, replica, photos, beforeSettling: chat.confirm },
+    {
+      userId,
+      api,
+      store,
+      replica,
+      photos,
+      sendOverSocket: events.send,
+      beforeSettling: chat.confirm,
+    },
     pace,
     () => {
       chat.afterSync(store.getState().live);

@@ -4,8 +4,8 @@ import type { ArgsOf, Tables } from '@sqo/domain/sync';
 import type { Api } from './api';
 import { earlierEdits, liveEdits, newsEdits, pruningEdits, readEdits, startOf } from './chatEdits';
 import type { Events } from './events';
-import type { Edit, Ledger } from './ledger';
-import type { OutboxEntry } from './outbox';
+import { drop, type Edit, type Ledger } from './ledger';
+import { entryOf, type OutboxEntry } from './outbox';
 import type { Pace } from './pace';
 
 interface ChatParts {
@@ -72,7 +72,11 @@ export function createChat({ api, ledger, events, pace }: ChatParts): Chat {
   const catchUp = (): Promise<void> => (nextCatchUp ??= inTurn(fetchNews));
 
   async function hear(message: SentMessage): Promise<void> {
-    await change((tables) => liveEdits(tables, message));
+    await ledger.change(({ outbox }) => {
+      const edits = liveEdits(stored(), message);
+      const confirmed = edits.length > 0 && entryOf([...outbox.values()], message.id);
+      return confirmed ? [...edits, drop('outbox', confirmed.id)] : edits;
+    });
     const reached = stored().channels.get(message.roomId)?.number ?? 0;
     if (reached < message.number) await catchUp();
   }

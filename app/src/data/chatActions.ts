@@ -1,9 +1,8 @@
 import type { Message } from '@sqo/domain/messages';
 import { Refusal } from '@sqo/domain/refusals';
 import { roomEndpoints } from '@sqo/domain/rooms';
-import type { ArgsOf } from '@sqo/domain/sync';
 import type { Account } from './account';
-import type { OutboxEntry } from './outbox';
+import { entryOf } from './outbox';
 
 /** A photo that the phone keeps already, under the id that its message will have. */
 export interface KeptPhoto {
@@ -29,16 +28,6 @@ export function sendMessage(
       sentAt: Date.now() + account.store.getState().clockOffset,
     },
   });
-}
-
-/** The outbox entry of a message that the server has yet to confirm. */
-export function entryOf(
-  outbox: readonly OutboxEntry[],
-  messageId: string,
-): OutboxEntry | undefined {
-  return outbox.find(
-    ({ type, args }) => type === 'message.send' && (args as ArgsOf<typeof type>).id === messageId,
-  );
 }
 
 /** An unconfirmed message is deleted on the server too, since only its reply may have been lost. */

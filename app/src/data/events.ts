@@ -1,4 +1,9 @@
-import { HEARTBEAT_MS, socket as endpoint, type ServerEvent } from '@sqo/domain/sync';
+import {
+  HEARTBEAT_MS,
+  socket as endpoint,
+  type SentWrite,
+  type ServerEvent,
+} from '@sqo/domain/sync';
 import type { Network, Socket } from './host';
 import { backoff, type Pace } from './pace';
 
@@ -6,6 +11,8 @@ import { backoff, type Pace } from './pace';
 export interface Events {
   /** Returns a way to stop listening. */
   listen: (listener: (event: ServerEvent) => void) => () => void;
+  /** False if the socket is not open. True does not mean that the write will arrive. */
+  send: (write: SentWrite) => boolean;
   setConnected(connected: boolean): void;
 }
 
@@ -20,6 +27,7 @@ interface EventParts {
 export function createEvents({ network, serverUrl, token, pace, onLive }: EventParts): Events {
   const listeners = new Set<(event: ServerEvent) => void>();
   let current: Socket | undefined;
+  let isOpen = false;
   let failures = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -31,6 +39,7 @@ export function createEvents({ network, serverUrl, token, pace, onLive }: EventP
   function hangUp(): void {
     const socket = current;
     current = undefined;
+    isOpen = false;
     clearTimeout(timer);
     socket?.close();
     onLive(false);
@@ -47,6 +56,7 @@ export function createEvents({ network, serverUrl, token, pace, onLive }: EventP
     const socket = network.openSocket(url, ['bearer', token], {
       onOpen() {
         if (socket !== current) return;
+        isOpen = true;
         failures = 0;
         onLive(true);
       },
@@ -68,6 +78,10 @@ export function createEvents({ network, serverUrl, token, pace, onLive }: EventP
     listen(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
+    },
+    send(write) {
+      if (isOpen) current?.send(JSON.stringify(write));
+      return isOpen;
     },
     setConnected(connected) {
       if (!connected) hangUp();

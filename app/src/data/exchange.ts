@@ -1,7 +1,8 @@
 import { health } from '@sqo/domain/endpoints';
 import { Refusal, type RefusalBody, type RefusalCode } from '@sqo/domain/refusals';
-import { ruleOf, sync, SYNC_PAGE } from '@sqo/domain/sync';
+import { ruleOf, sync, SYNC_PAGE, type SentWrite } from '@sqo/domain/sync';
 import type { Api } from './api';
+import type { Events } from './events';
 import { photoOf, sendable, type OutboxEntry } from './outbox';
 import type { PhotoCache } from './photoCache';
 import type { Replica } from './replica';
@@ -14,24 +15,35 @@ export interface ExchangeParts {
   store: AccountStore;
   replica: Replica;
   photos: PhotoCache;
+  sendOverSocket: Events['send'];
   /** Fetches the effects that the feed does not carry, before these writes leave the outbox. */
   beforeSettling: (accepted: OutboxEntry[]) => Promise<void>;
 }
 
-/** The two kinds of request that empty the outbox. Each rejects if the server is out of reach. */
+/** The ways of emptying the outbox. A request rejects if the server is out of reach. */
 export interface Exchange {
   /** Pushes and pulls until there is no more of either. */
   pushAndPull(): Promise<void>;
   /** Deals with one photo that a write waits for. False if there was none. */
   uploadNext(): Promise<boolean>;
+  /**
+   * Gives each new text message that is first in its room one try over the socket, which is quicker.
+   * Its delivery to this phone confirms it. If that does not come soon, a sync takes it like any write.
+   */
+  hurryMessages(): void;
   hasWritesReady(): boolean;
 }
 
 const PASSING: RefusalCode[] = ['server_error', 'photo_missing'];
 const ABOUT_THE_PHOTO: RefusalCode[] = ['bad_photo', 'too_large', 'over_limit'];
 
+function asSent({ id, type, args }: OutboxEntry): SentWrite {
+  return { id, type, args };
+}
+
 export function createExchange(parts: ExchangeParts, retries: Retries): Exchange {
   const { userId, api, store, replica, photos } = parts;
+  const tried = new WeakSet<OutboxEntry>();
 
   function needsUpload(entry: OutboxEntry): boolean {
     const photo = photoOf(entry, userId);
@@ -53,7 +65,8 @@ export function createExchange(parts: ExchangeParts, retries: Retries): Exchange
 
   /** Returns whether the server has more changes. */
   async function syncOnce(batch: OutboxEntry[]): Promise<boolean> {
-    const writes = batch.map(({ id, type, args }) => ({ id, type, args }));
+    for (const entry of batch) tried.add(entry);
+    const writes = batch.map(asSent);
     const page = await api.call(
       sync,
       { body: { cursor: replica.cursor(), writes } },
@@ -79,6 +92,18 @@ export function createExchange(parts: ExchangeParts, retries: Retries): Exchange
 
   return {
     hasWritesReady: () => nextBatch().length > 0,
+
+    hurryMessages() {
+      const lanes = new Set<string>();
+      for (const entry of nextBatch()) {
+        const isText = entry.type === 'message.send' && !photoOf(entry, userId);
+        const isNext = isText && !tried.has(entry) && !lanes.has(entry.lane);
+        lanes.add(entry.lane);
+        if (!isNext || !parts.sendOverSocket(asSent(entry))) continue;
+        tried.add(entry);
+        retries.rest(entry);
+      }
+    },
 
     async pushAndPull() {
       while ((await syncOnce(nextBatch())) || nextBatch().length);

@@ -70,5 +70,7 @@ export interface SocketListener {
 }
 
 export interface Socket {
+  /** Only once it is open. */
+  send(text: string): void;
   close(): void;
 }

@@ -1,4 +1,4 @@
-import { ruleOf, type WriteType } from '@sqo/domain/sync';
+import { ruleOf, type ArgsOf, type WriteType } from '@sqo/domain/sync';
 
 /** A write that the server has yet to confirm. Stored as it is, so later releases must read it. */
 export interface OutboxEntry {
@@ -18,6 +18,16 @@ export function photoOf(entry: OutboxEntry, userId: string): { id: string; path:
 
 export function describeEntry(entry: OutboxEntry): { title: string; text?: string | null } {
   return ruleOf(entry.type).describe(entry.args);
+}
+
+/** The entry of a message that the server has yet to confirm. */
+export function entryOf(
+  outbox: readonly OutboxEntry[],
+  messageId: string,
+): OutboxEntry | undefined {
+  return outbox.find(
+    ({ type, args }) => type === 'message.send' && (args as ArgsOf<typeof type>).id === messageId,
+  );
 }
 
 /** The entries that can go now: in each lane, those before the first that has failed or must wait. */

@@ -24,7 +24,7 @@ export interface Sync {
 
 export function createSync(parts: ExchangeParts, pace: Pace, onSynced: () => void): Sync {
   const { store } = parts;
-  const retries = createRetries(parts.replica, pace, soon);
+  const retries = createRetries(parts.replica, pace, sendWhatIsReady);
   const exchange = createExchange(parts, retries);
   let connected = true;
   let failures = 0;
@@ -77,6 +77,12 @@ export function createSync(parts: ExchangeParts, pace: Pace, onSynced: () => voi
     if (!failures) void upload();
   }
 
+  function sendWhatIsReady(): void {
+    exchange.hurryMessages();
+    if (exchange.hasWritesReady()) soon();
+    else if (!failures) void upload();
+  }
+
   return {
     now,
     soon,
@@ -97,10 +103,7 @@ export function createSync(parts: ExchangeParts, pace: Pace, onSynced: () => voi
         look();
       });
     },
-    sendWhatIsReady() {
-      if (exchange.hasWritesReady()) soon();
-      else if (!failures) void upload();
-    },
+    sendWhatIsReady,
     setConnected(value) {
       connected = value;
       if (connected) soon();

@@ -6,6 +6,7 @@ import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { INCOMING_PHOTO } from '@sqo/domain/photos';
 import { parseOrRefuse, Refusal, REFUSAL_STATUS } from '@sqo/domain/refusals';
+import { SOCKET_WRITES } from '@sqo/domain/sync';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
@@ -55,7 +56,7 @@ export async function registerPlugins(app: FastifyInstance, settings: Settings):
     throwFileSizeLimit: false,
     limits: { files: 1, fields: 10, fieldSize: 1000, fileSize: INCOMING_PHOTO.bytes },
   });
-  await app.register(websocket, { options: { maxPayload: 1024 } });
+  await app.register(websocket, { options: { maxPayload: SOCKET_WRITES.bytes } });
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

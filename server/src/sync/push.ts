@@ -1,5 +1,12 @@
 import { notAllowed, parseOrRefuse } from '@sqo/domain/refusals';
-import { ruleOf, writeType, type ArgsOf, type WriteResult, type WriteType } from '@sqo/domain/sync';
+import {
+  ruleOf,
+  writeType,
+  type ArgsOf,
+  type SentWrite,
+  type WriteResult,
+  type WriteType,
+} from '@sqo/domain/sync';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import type { Db, Tx } from '../db/connection';
@@ -24,12 +31,6 @@ interface Handler<Args> {
 }
 
 export type WriteHandlers = { [Type in WriteType]?: Handler<ArgsOf<Type>> };
-
-interface SentWrite {
-  id: string;
-  type: string;
-  args: unknown;
-}
 
 export type Push = (userId: string, writes: SentWrite[]) => Promise<WriteResult[]>;
 

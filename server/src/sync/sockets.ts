@@ -11,11 +11,13 @@ const USER_EVENT: Topic<{ userId: string; event: ServerEvent }> = { name: 'user_
 /** A phone this far behind is cut off. It catches up when it reconnects. */
 const BACKLOG_BYTES = 1_000_000;
 
+type Hear = (userId: string, text: string) => void;
+
 /** The phones connected to this process. */
 export interface Sockets {
   send(userIds: readonly string[], event: ServerEvent): void;
   count(): number;
-  serve(router: Router): void;
+  serve(router: Router, hear: Hear): void;
 }
 
 /** Sends an event of ids to the user's phones, on whichever process, once `tx` commits. */
@@ -52,13 +54,18 @@ export function createSockets(bus: Bus, sessions: Sessions): Sockets {
     if (!(await sessions.userOf(token).catch(() => null))) socket.close();
   }
 
-  function welcome(socket: WebSocket, userId: string, token: string): void {
+  function welcome(socket: WebSocket, userId: string, token: string, hear: Hear): void {
     const own = phones.get(userId) ?? new Map<WebSocket, string>();
     phones.set(userId, own.set(socket, token));
     socket.on('close', () => own.delete(socket) && !own.size && phones.delete(userId));
     // Past one for each session, the oldest are those that a phone left behind on another network.
     for (const oldest of [...own.keys()].slice(0, -SESSIONS_PER_ACCOUNT)) oldest.terminate();
     keepAlive(socket);
+    // The socket of an ended session is closing, and could still bring messages.
+    socket.on(
+      'message',
+      (text: Buffer) => socket.readyState === socket.OPEN && hear(userId, text.toString()),
+    );
     // The session may have ended between the guard and now, unheard by this socket.
     void closeIfEnded([socket, token]);
   }
@@ -74,13 +81,16 @@ export function createSockets(bus: Bus, sessions: Sessions): Sockets {
   return {
     send,
     count: () => [...phones.values()].reduce((sum, own) => sum + own.size, 0),
-    serve: (router) =>
+    serve: (router, hear) =>
       router.add(
         endpoint,
         () => {
           throw new Refusal('invalid', 'This is a WebSocket. A proxy has to pass Upgrade on.');
         },
-        { wsHandler: (socket, request) => welcome(socket, request.caller, bearerToken(request)) },
+        {
+          wsHandler: (socket, request) =>
+            welcome(socket, request.caller, bearerToken(request), hear),
+        },
       ),
   };
 }

@@ -28,3 +28,10 @@ export function badWire(dice, strays) {
     return dice.pick(Object.values(faults))(() => new Request(url, { method, headers, body }));
   };
 }
+
+/** The same for what a phone sends over its socket. */
+export function badSocketWire(dice, strays) {
+  const late = (pass) => strays.push(sleep(dice.below(60)).then(pass));
+  const faults = [() => {}, late, (pass) => (pass(), late(pass))];
+  return (pass) => (dice.below(100) >= 35 ? pass() : dice.pick(faults)(pass));
+}

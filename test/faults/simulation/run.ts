@@ -4,7 +4,7 @@ import { createDice } from '../../support/dice';
 import { startTestPhone } from '../../support/phone';
 import { roomOf } from '../../support/rooms';
 import { COUNTED_WORD, newPromises, USES } from './actions';
-import { badWire } from './badWire';
+import { badSocketWire, badWire } from './badWire';
 import { inspectRoom } from './inspectRoom';
 
 const TURNS = 60;
@@ -91,9 +91,11 @@ export async function simulate(server, seed, photo, inspect) {
 
   try {
     const strays = [];
-    phones.forEach(
-      (phone, index) => (phone.host.wire = badWire(createDice(`${seed}/${index}`), strays)),
-    );
+    phones.forEach(({ host }, index) => {
+      const luck = createDice(`${seed}/${index}`);
+      host.wire = badWire(luck, strays);
+      host.socketWire = badSocketWire(luck, strays);
+    });
     for (let turn = 0; turn < TURNS; turn++) {
       const phone = dice.pick(phones);
       if (dice.below(5)) await act(phone);

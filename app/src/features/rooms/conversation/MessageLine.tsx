@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { entryOf } from '../../../data/chatActions';
+import { entryOf } from '../../../data/outbox';
 import { useAccountState } from '../../../session/contexts';
 import { dayName } from '../../../ui/dates';
 import { Row } from '../../../ui/Row';
