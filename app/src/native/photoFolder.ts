@@ -1,9 +1,17 @@
-import { copyFile, exists, mkdir, moveFile, readdir } from '@dr.pogodin/react-native-fs';
+import {
+  copyFile,
+  exists,
+  mkdir,
+  moveFile,
+  readdir,
+  readFile,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import { v4 as uuid } from 'uuid';
-import type { PhotoFolder } from '../data/host';
 import { download, makeEmptyFolder, pathOf, removeIfPresent, uriOf } from './files';
+import type { CopyableFolder } from './spareCopies';
 
-export async function openPhotoFolder(accountFolder: string): Promise<PhotoFolder> {
+export async function openPhotoFolder(accountFolder: string): Promise<CopyableFolder> {
   const photos = `${accountFolder}/photos`;
   const unfinished = `${accountFolder}/unfinished`;
   await mkdir(photos);
@@ -44,6 +52,8 @@ export async function openPhotoFolder(accountFolder: string): Promise<PhotoFolde
       form.append('photo', { uri, name, type: 'image/jpeg' });
       return form;
     },
+    readBase64: (name) => readFile(`${photos}/${name}`, 'base64'),
+    writeBase64: (name, base64) => add(name, (path) => writeFile(path, base64, 'base64')),
     list: () => readdir(photos),
     remove,
   };

@@ -3,6 +3,7 @@ import type { Storage } from '../data/host';
 import { removeIfPresent } from './files';
 import { openPhotoFolder } from './photoFolder';
 import { openRecords } from './records';
+import { withSpareCopies } from './spareCopies';
 import { clearTemporary } from './temporary';
 
 export const storage: Storage = {
@@ -10,14 +11,19 @@ export const storage: Storage = {
     // iOS moves the app's container on an update, so no path is ever stored.
     const folder = `${DocumentDirectoryPath}/accounts/${accountId}`;
     await mkdir(folder, { NSURLIsExcludedFromBackupKey: true });
-    const photos = await openPhotoFolder(folder);
+    const files = await openPhotoFolder(folder);
     const records = await openRecords(folder);
+    const photos = await withSpareCopies(files, records);
+    function close(): Promise<void> {
+      photos.close();
+      return records.close();
+    }
     return {
       records,
       photos,
-      close: () => records.close(),
+      close,
       async destroy() {
-        await records.close();
+        await close();
         await removeIfPresent(folder);
         await clearTemporary();
       },
