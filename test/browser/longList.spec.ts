@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { fillAccount } from '../support/term';
 import { openQuestion, questionRows } from './questions/steps';
 import { button, shown } from './support/controls';
@@ -23,4 +24,26 @@ test('a long list rests while it is covered, and shows what changed on return', 
 
   await button(page, 'Back').click();
   await expect(questionRows(page).first()).toContainText('Saved on another phone');
+});
+
+test('a search that begins before the text is prepared says so, and then finds the oldest question', async ({
+  openPhone,
+  server,
+}) => {
+  const account = await server.addAccount();
+  await fillAccount(server.services, account.userId, 400);
+  const oldest = { id: randomUUID(), courseId: null, hasPhoto: false, createdAt: 1 };
+  await account.write({ type: 'question.create', args: { ...oldest, typedText: 'On Jupiter' } });
+  const { page } = await openPhone({ account });
+  await expect(questionRows(page).first()).toBeVisible();
+
+  // Text is prepared on timers, which now stand still.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.reload();
+  await page.getByRole('searchbox').fill('jupiter');
+  await expect(page.getByText('Searching…')).toBeAttached();
+  await expect(page.getByText('Nothing matches')).toBeHidden();
+  await page.clock.resume();
+  await expect(shown(page, 'On Jupiter')).toBeVisible();
+  await expect(page.getByText('Searching…')).toBeHidden();
 });

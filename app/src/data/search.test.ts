@@ -76,6 +76,16 @@ test('a note is found as itself, within the course filter', () => {
   expect(createSearch().questions(tables, 'exam')).toEqual([]);
 });
 
+test('a query right after a start finds the newest at once, and the rest once they are prepared', async () => {
+  const term = tablesOf({ questions: Array(1000).fill({ typedText: 'Dérivée' }) });
+  const search = createSearch();
+  const early = search.questions(term, 'de');
+  expect([early[0]?.id, early.length < 1000, search.isPrepared()]).toEqual(['999', true, false]);
+  await search.prepare(term);
+  expect(search.questions(term, 'der')).toHaveLength(1000);
+  expect(search.isPrepared()).toBe(true);
+});
+
 test('after any edits, a search that has been in use agrees with a new one', async () => {
   const text = fc.constantFrom('a', 'b', 'ab');
   const edit = fc.record({

@@ -1,6 +1,6 @@
 import { latestNoteFirst, type Note } from '@sqo/domain/courses';
 import type { Question, QuestionSource, QuestionStatus } from '@sqo/domain/questions';
-import { EMPTY_INDEX, textAt, updatedIndex, type SearchIndex } from './searchIndex';
+import { EMPTY_INDEX, prepareTexts, updatedIndex, type SearchIndex } from './searchIndex';
 import { searchTerms, searchText } from './searchText';
 import { inSlices } from './slices';
 import type { ShownTables } from './state';
@@ -20,9 +20,14 @@ export interface Filters {
 export interface Search {
   /** Newest first: those with each word of the query in their text, answer or course name. */
   questions(tables: Searched, query: string, filters?: Filters): readonly Question[];
+  /**
+   * Until then, which is just after a start or a large sync, a query passes over the questions whose
+   * text is yet to be prepared. Ask again after `prepare`.
+   */
+  isPrepared(): boolean;
   /** None without a query, or with a filter that only questions can pass. */
   notes(tables: Searched, query: string, filters?: Filters): Note[];
-  /** Prepares text in short slices, so that the first keystroke need not. A later call takes over. */
+  /** Prepares text in short slices. A later call takes over. */
   prepare(tables: Searched): Promise<void>;
 }
 
@@ -34,11 +39,15 @@ interface Matches {
   places: number[];
 }
 
+/** A keystroke has time for so many. */
+const PREPARED_AT_ONCE = 100;
+
 export function createSearch(): Search {
   let index = EMPTY_INDEX;
   let last: Matches | undefined;
   let preparing: Searched | undefined;
   const prepared = new WeakMap<object, string>();
+  const isPrepared = (): boolean => !index.texts.includes(undefined);
 
   function textOfRow(row: object, source: string): string {
     const text = prepared.get(row) ?? searchText(source);
@@ -47,8 +56,9 @@ export function createSearch(): Search {
   }
 
   function matching(terms: string[], courses: Searched['courses']): readonly Question[] {
-    const { listed } = index;
+    const { listed, texts } = index;
     if (!terms.length) return listed;
+    prepareTexts(index, PREPARED_AT_ONCE);
     // Typing on can only narrow what the last keystroke found.
     const start =
       last?.index === index &&
@@ -64,11 +74,10 @@ export function createSearch(): Search {
       }
       places = places.filter(
         (place) =>
-          (named.size > 0 && named.has(listed[place]?.courseId)) ||
-          textAt(index, place).includes(term),
+          (named.size > 0 && named.has(listed[place]?.courseId)) || texts[place]?.includes(term),
       );
     }
-    last = { index, courses, terms, places };
+    last = isPrepared() ? { index, courses, terms, places } : undefined;
     return places.map((place) => listed[place] as Question);
   }
 
@@ -84,6 +93,8 @@ export function createSearch(): Search {
       return found;
     },
 
+    isPrepared,
+
     notes({ notes }, query, { courseId, status, source, hasExplanation } = {}) {
       const terms = searchTerms(query);
       if (!terms.length || status || source || hasExplanation) return [];
@@ -97,14 +108,12 @@ export function createSearch(): Search {
       index = updatedIndex(index, tables);
       preparing = tables;
       const notes = tables.notes.values();
-      let place = 0;
       await inSlices(() => {
         if (preparing !== tables) return false;
-        place = index.texts.indexOf(undefined, place);
-        if (place >= 0) textAt(index, place);
+        const hasMore = prepareTexts(index, 10);
         const { value: note } = notes.next();
         if (note) textOfRow(note, note.text);
-        return place >= 0 || note !== undefined;
+        return hasMore || note !== undefined;
       });
     },
   };

@@ -71,9 +71,15 @@ export function updatedIndex(
   return { questions, explanations, listed, texts };
 }
 
-export function textAt({ listed, texts, explanations }: SearchIndex, place: number): string {
-  const question = listed[place] as Question;
-  return (texts[place] ??= textOf(question, explanations.get(question.id)));
+/** Prepares up to `count` more, newest first. Returns whether any is left. */
+export function prepareTexts({ listed, texts, explanations }: SearchIndex, count: number): boolean {
+  let place = texts.indexOf(undefined);
+  for (let done = 0; done < count && place >= 0; done++) {
+    const question = listed[place] as Question;
+    texts[place] = textOf(question, explanations.get(question.id));
+    place = texts.indexOf(undefined, place);
+  }
+  return place >= 0;
 }
 
 function textOf(question: Question, explanation: Explanation | undefined): string {

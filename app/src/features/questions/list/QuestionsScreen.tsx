@@ -8,6 +8,7 @@ import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { IconButton } from '../../../ui/IconButton';
 import { List } from '../../../ui/List';
+import { Loading } from '../../../ui/Loading';
 import { PlusButton } from '../../../ui/PlusButton';
 import { Row } from '../../../ui/Row';
 import { TabScreen } from '../../../ui/TabScreen';
@@ -26,7 +27,8 @@ import { useTicked } from './useTicked';
 
 export function QuestionsScreen(): ReactElement {
   const navigation = useNavigation();
-  const { query, setQuery, filters, setFilters, narrowed, questions, found } = useSearch();
+  const { query, setQuery, filters, setFilters, narrowed, unfinished, questions, found } =
+    useSearch();
   const paged = usePaged(found);
   const list = useRef<LegendListRef>(null);
   useEffect(() => {
@@ -109,7 +111,8 @@ export function QuestionsScreen(): ReactElement {
             {!narrowed && !selected && <DueRow />}
           </>
         }
-        ListEmptyComponent={empty}
+        ListEmptyComponent={unfinished ? undefined : empty}
+        ListFooterComponent={unfinished ? <Loading label="Searching…" /> : null}
       />
       {!selected && (
         <PlusButton

@@ -12,6 +12,8 @@ interface Searching {
   setFilters: (filters: Filters) => void;
   /** Whether a query or a filter is in force. */
   narrowed: boolean;
+  /** More questions may yet be found. */
+  unfinished: boolean;
   questions: readonly Question[];
   /** The questions, and after them the notes that match. */
   found: (Question | Note)[];
@@ -23,7 +25,7 @@ function searched({ tables: { questions, explanations, courses, notes } }: Accou
 
 export function useSearch(): Searching {
   const tables = useStateInFocus(searched);
-  const [search] = useState(createSearch);
+  const [search, setSearch] = useState(createSearch);
   useEffect(() => void search.prepare(tables), [search, tables]);
 
   const [query, setQuery] = useState('');
@@ -34,8 +36,13 @@ export function useSearch(): Searching {
   const sought = useDeferredValue(query.trim());
   const results = useMemo(() => {
     const questions = search.questions(tables, sought, filters);
-    return { questions, found: [...questions, ...search.notes(tables, sought, filters)] };
+    const found = [...questions, ...search.notes(tables, sought, filters)];
+    return { questions, found, unfinished: sought !== '' && !search.isPrepared() };
   }, [search, tables, sought, filters]);
+  useEffect(() => {
+    // As a new object, the same search is asked again.
+    if (results.unfinished) void search.prepare(tables).then(() => setSearch({ ...search }));
+  }, [search, tables, results.unfinished]);
 
   const narrowed = sought !== '' || Object.values(filters).some((value) => value !== undefined);
   return { query, setQuery, filters, setFilters, narrowed, ...results };
