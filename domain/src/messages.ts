@@ -5,6 +5,10 @@ import { writeRule } from './writes';
 export const MESSAGE_LENGTH = 4000;
 /** By one member in one room. */
 export const MESSAGES_PER_MINUTE = 60;
+/** In a room's whole life. Deleting a message counts as another, since it too is kept. */
+export const MESSAGES_PER_ROOM = 1_000_000;
+/** In all of its rooms together. */
+export const MESSAGE_PHOTOS_PER_ACCOUNT = 20_000;
 /** How many messages one request brings. */
 export const MESSAGE_PAGE = 100;
 

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { MESSAGE_LENGTH, messageImagePath, MESSAGES_PER_MINUTE } from '@sqo/domain/messages';
+import {
+  MESSAGE_LENGTH,
+  MESSAGE_PHOTOS_PER_ACCOUNT,
+  messageImagePath,
+  MESSAGES_PER_MINUTE,
+  MESSAGES_PER_ROOM,
+} from '@sqo/domain/messages';
 import { calculatorCopyPath, thumbnailPath } from '@sqo/domain/photos';
 import { SOCKET_WRITES } from '@sqo/domain/sync';
 import { DAY, MINUTE } from '@sqo/server/clock';
@@ -132,6 +138,20 @@ test("over the socket, nonsense, a stranger's room and more than the limit do no
   await say(a, room, 'By a sync');
   expect(await historyOf(stranger, foreign)).toEqual([]);
   expect(await historyOf(b, room)).toMatchObject([{ text: 'Last' }, { text: 'By a sync' }]);
+});
+
+test("a room's last message and an account's last photo are taken, and the next refused", async () => {
+  const { db } = server;
+  const photo = await plainJpeg();
+  await fillRoom(db, room, a, MESSAGE_PHOTOS_PER_ACCOUNT - 1);
+  await db.updateTable('messages').set({ imagePath: '' }).where('roomId', '=', room.id).execute();
+  await say(a, room, '', photo);
+  await expect(say(a, room, '', photo)).rejects.toThrow('holds 20,000 photos in rooms');
+
+  const lastNumber = MESSAGES_PER_ROOM - 1;
+  await db.updateTable('rooms').set({ lastNumber }).where('id', '=', room.id).execute();
+  await say(a, room, 'Last');
+  await expect(say(b, room, 'Next')).rejects.toThrow('A room holds 1,000,000 messages');
 });
 
 test('history pages back to the first message, with none missed or repeated', async () => {

@@ -67,7 +67,7 @@ CREATE FUNCTION public.pin_change(in_force text, wanted text) RETURNS text
 $$;
 
 
-CREATE FUNCTION public.post_message(message uuid, room uuid, sender uuid, body text, photo text, device_photo text, moment timestamp with time zone, per_minute integer) RETURNS text
+CREATE FUNCTION public.post_message(message uuid, room uuid, sender uuid, body text, photo text, device_photo text, moment timestamp with time zone, per_minute integer, per_room integer) RETURNS text
     LANGUAGE plpgsql
     SET enable_seqscan TO 'off'
     AS $$
@@ -83,6 +83,8 @@ begin
   elsif earlier_sender is not null
     or not exists (select from room_members where room_id = room and user_id = sender) then
     return 'refused';
+  elsif taken > per_room then
+    return 'full';
   end if;
 
   update room_members
@@ -537,43 +539,43 @@ CREATE TABLE public.words (
 );
 
 
-INSERT INTO public.attempts OVERRIDING SYSTEM VALUE VALUES (1, '53d49150-50fc-4b89-8685-292c62b5ff77', 'b3358a13-f07e-47df-a090-9ef68bd782c3', '2027-01-09 00:00:00+00', false, NULL, 'explained', 1, NULL, false, NULL, '2027-01-08 02:35:05.019+00', '2027-01-08 02:34:35.027+00');
+INSERT INTO public.attempts OVERRIDING SYSTEM VALUE VALUES (1, 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'be32a33a-b1ca-44fd-bc94-e76c4302c3c1', '2027-01-09 00:00:00+00', false, NULL, 'explained', 1, NULL, false, NULL, '2027-01-08 03:39:31.07+00', '2027-01-08 03:39:01.048+00');
 
 
-INSERT INTO public.calculators VALUES ('67045383-1bb3-4abd-bed6-dfa2e4eab9d0', '\xba849cba61b5d5b6954ca8946b6d9845d6dca9507325c7b5e0d834bbe4b7e067', NULL, NULL, NULL, true, '{1799375675173}', '2027-01-08 02:34:35.104+00');
+INSERT INTO public.calculators VALUES ('25384da5-33d9-4ae3-af00-dec309fe7a14', '\x8f28d506b3da523a028ca9d04553422c8a6c6a5fe490897d819fbe9e4a97b5f6', NULL, NULL, NULL, true, '{1799379542294}', '2027-01-08 03:39:01.926+00');
 
 
-INSERT INTO public.cards VALUES ('25d64b2c-da7b-4d0b-9235-f76d38e259da', '53d49150-50fc-4b89-8685-292c62b5ff77', 'refreshCard', 'Free shell, keycap and silicone pad refresh', 'available', 0, NULL, NULL, NULL, NULL, NULL, '2027-01-08 02:34:35.119+00');
-INSERT INTO public.cards VALUES ('e18d5d6a-363f-48df-8cc1-11cc37aed60e', '53d49150-50fc-4b89-8685-292c62b5ff77', 'coupon', 'Exam week', 'available', 5, '\x59126a71bb2ac08e34b0b875a2531dec53d06965f393fee9f997938bfe4d6b76', NULL, NULL, NULL, NULL, '2027-01-08 02:34:35.187+00');
+INSERT INTO public.cards VALUES ('244d80f4-6854-4d22-818c-c931c8499fd3', 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'refreshCard', 'Free shell, keycap and silicone pad refresh', 'available', 0, NULL, NULL, NULL, NULL, NULL, '2027-01-08 03:39:02.144+00');
+INSERT INTO public.cards VALUES ('405f0ffc-174a-4ef4-aff8-edfde746d7dd', 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'coupon', 'Exam week', 'available', 5, '\x93990e37e8f522951221666f427bf4349537a7890524c83ef29f5e9ac79b05b1', NULL, NULL, NULL, NULL, '2027-01-08 03:39:02.392+00');
 
 
-INSERT INTO public.changes VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'courses', '91f21ac9-de1b-426a-ab1e-726a0962f2c6', 2);
-INSERT INTO public.changes VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'notes', '837a1f45-8d92-48dc-85e9-cb8cfbd6d11b', 3);
-INSERT INTO public.changes VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'words', '00853a1f-724d-4afb-b6b4-9298ebb9e725', 4);
-INSERT INTO public.changes VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'users', '53d49150-50fc-4b89-8685-292c62b5ff77', 6);
-INSERT INTO public.changes VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'explanations', 'b3358a13-f07e-47df-a090-9ef68bd782c3', 11);
-INSERT INTO public.changes VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'attempts', 'b3358a13-f07e-47df-a090-9ef68bd782c3', 12);
-INSERT INTO public.changes VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'questions', 'b3358a13-f07e-47df-a090-9ef68bd782c3', 13);
-INSERT INTO public.changes VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'reviewLogs', 'b3358a13-f07e-47df-a090-9ef68bd782c3', 14);
-INSERT INTO public.changes VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'rooms', '7a470dcc-4ad1-4cd3-b58a-c00c616b03eb', 15);
-INSERT INTO public.changes VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'cards', '25d64b2c-da7b-4d0b-9235-f76d38e259da', 17);
-INSERT INTO public.changes VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'devices', '67045383-1bb3-4abd-bed6-dfa2e4eab9d0', 21);
-INSERT INTO public.changes VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'cards', 'e18d5d6a-363f-48df-8cc1-11cc37aed60e', 22);
+INSERT INTO public.changes VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'courses', '0bd08581-0ec4-47fc-a880-d3b0af99047e', 2);
+INSERT INTO public.changes VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'notes', '232bd5b0-b4c7-4321-ad3d-46fd466f5a15', 3);
+INSERT INTO public.changes VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'words', 'e39e6983-b557-44bb-8292-523273b2f8c1', 4);
+INSERT INTO public.changes VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'users', 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 6);
+INSERT INTO public.changes VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'explanations', 'be32a33a-b1ca-44fd-bc94-e76c4302c3c1', 11);
+INSERT INTO public.changes VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'attempts', 'be32a33a-b1ca-44fd-bc94-e76c4302c3c1', 12);
+INSERT INTO public.changes VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'questions', 'be32a33a-b1ca-44fd-bc94-e76c4302c3c1', 13);
+INSERT INTO public.changes VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'reviewLogs', 'be32a33a-b1ca-44fd-bc94-e76c4302c3c1', 14);
+INSERT INTO public.changes VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'rooms', '135d1105-d713-4e9b-83b8-b89678e31bdc', 15);
+INSERT INTO public.changes VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'cards', '244d80f4-6854-4d22-818c-c931c8499fd3', 17);
+INSERT INTO public.changes VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'devices', '25384da5-33d9-4ae3-af00-dec309fe7a14', 21);
+INSERT INTO public.changes VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'cards', '405f0ffc-174a-4ef4-aff8-edfde746d7dd', 22);
 
 
-INSERT INTO public.coupons VALUES ('\x59126a71bb2ac08e34b0b875a2531dec53d06965f393fee9f997938bfe4d6b76', 'Exam week', 5, 0, NULL);
+INSERT INTO public.coupons VALUES ('\x93990e37e8f522951221666f427bf4349537a7890524c83ef29f5e9ac79b05b1', 'Exam week', 5, 0, NULL);
 
 
-INSERT INTO public.course_notes VALUES ('837a1f45-8d92-48dc-85e9-cb8cfbd6d11b', '91f21ac9-de1b-426a-ab1e-726a0962f2c6', '53d49150-50fc-4b89-8685-292c62b5ff77', 'Factor first', true, '2027-01-08 02:34:34.92+00');
+INSERT INTO public.course_notes VALUES ('232bd5b0-b4c7-4321-ad3d-46fd466f5a15', '0bd08581-0ec4-47fc-a880-d3b0af99047e', 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'Factor first', true, '2027-01-08 03:39:00.104+00');
 
 
-INSERT INTO public.courses VALUES ('91f21ac9-de1b-426a-ab1e-726a0962f2c6', '53d49150-50fc-4b89-8685-292c62b5ff77', 'Algebra', 'teal', '2027-01-08 02:34:34.92+00');
+INSERT INTO public.courses VALUES ('0bd08581-0ec4-47fc-a880-d3b0af99047e', 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'Algebra', 'teal', '2027-01-08 03:39:00.104+00');
 
 
-INSERT INTO public.devices VALUES ('67045383-1bb3-4abd-bed6-dfa2e4eab9d0', '53d49150-50fc-4b89-8685-292c62b5ff77', '534733e2-7448-4ce9-97a9-13136020b73f', 'Calculator', '2027-01-08 02:34:35.116+00', 72, -58, 31.5, '2027-01-08 02:34:35.172+00', '$argon2id$v=19$m=19456,t=2,p=1$t9ymVV0Jdu3/g3ZMqWPnLw$fBZIPm3YsNblS67lEQn2/T3B9x5VmI7aUWXCM0PTFAc', 1, NULL, NULL, 1, DEFAULT, DEFAULT);
+INSERT INTO public.devices VALUES ('25384da5-33d9-4ae3-af00-dec309fe7a14', 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', '3a95f3f9-5989-44bb-9275-8b5290cb0b37', 'Calculator', '2027-01-08 03:39:02.122+00', 72, -58, 31.5, '2027-01-08 03:39:02.287+00', '$argon2id$v=19$m=19456,t=2,p=1$D7eHm6AKU8WHog40N1myyg$lmsulahLW0CK54oEm0JRqcXy5Y1GEvjk7us+/26QTnw', 1, NULL, NULL, 1, DEFAULT, DEFAULT);
 
 
-INSERT INTO public.explanations VALUES ('03ac1c05-9b66-417e-a3bc-6454683f102e', 'b3358a13-f07e-47df-a090-9ef68bd782c3', '53d49150-50fc-4b89-8685-292c62b5ff77', 'steps', '{"typedText": "Saved on the server", "correctedText": null}', 'Saved on the server', '**This is a sample, not about this question.**
+INSERT INTO public.explanations VALUES ('144d1bda-5836-4b27-9b2f-a73ab1844e67', 'be32a33a-b1ca-44fd-bc94-e76c4302c3c1', 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'steps', '{"typedText": "Saved on the server", "correctedText": null}', 'Saved on the server', '**This is a sample, not about this question.**
 
 ## Look for factors
 
@@ -629,61 +631,61 @@ $$x=\frac{5\pm\sqrt{25-24}}{2}$$
 
 ## Result
 
-$x^2-5x+6=0$ has **two solutions**: $x=2$ and $x=3$.', 'x=2, x=3', 'sample', 'Sample', '{"steps": [{"detail": null, "verdict": "unchecked"}, {"detail": null, "verdict": "unchecked"}, {"detail": null, "verdict": "unchecked"}], "answer": {"detail": null, "verdict": "unchecked"}}', '[]', '[{"id": "837a1f45-8d92-48dc-85e9-cb8cfbd6d11b", "excerpt": "Factor first"}]', '{}', 0, '2027-01-08 02:34:35.027+00');
+$x^2-5x+6=0$ has **two solutions**: $x=2$ and $x=3$.', 'x=2, x=3', 'sample', 'Sample', '{"steps": [{"detail": null, "verdict": "unchecked"}, {"detail": null, "verdict": "unchecked"}, {"detail": null, "verdict": "unchecked"}], "answer": {"detail": null, "verdict": "unchecked"}}', '[]', '[{"id": "232bd5b0-b4c7-4321-ad3d-46fd466f5a15", "excerpt": "Factor first"}]', '{}', 0, '2027-01-08 03:39:01.048+00');
 
 
-INSERT INTO public.kysely_migration VALUES ('0001_accounts.sql', '2027-01-08T02:34:34.532Z');
-INSERT INTO public.kysely_migration VALUES ('0002_sync.sql', '2027-01-08T02:34:34.540Z');
-INSERT INTO public.kysely_migration VALUES ('0003_questions.sql', '2027-01-08T02:34:34.555Z');
-INSERT INTO public.kysely_migration VALUES ('0004_explanations.sql', '2027-01-08T02:34:34.565Z');
-INSERT INTO public.kysely_migration VALUES ('0005_rooms.sql', '2027-01-08T02:34:34.587Z');
-INSERT INTO public.kysely_migration VALUES ('0006_devices.sql', '2027-01-08T02:34:34.600Z');
-INSERT INTO public.kysely_migration VALUES ('0007_cards.sql', '2027-01-08T02:34:34.607Z');
-INSERT INTO public.kysely_migration VALUES ('0008_study.sql', '2027-01-08T02:34:34.611Z');
+INSERT INTO public.kysely_migration VALUES ('0001_accounts.sql', '2027-01-08T03:38:58.334Z');
+INSERT INTO public.kysely_migration VALUES ('0002_sync.sql', '2027-01-08T03:38:58.357Z');
+INSERT INTO public.kysely_migration VALUES ('0003_questions.sql', '2027-01-08T03:38:58.426Z');
+INSERT INTO public.kysely_migration VALUES ('0004_explanations.sql', '2027-01-08T03:38:58.465Z');
+INSERT INTO public.kysely_migration VALUES ('0005_rooms.sql', '2027-01-08T03:38:58.577Z');
+INSERT INTO public.kysely_migration VALUES ('0006_devices.sql', '2027-01-08T03:38:58.628Z');
+INSERT INTO public.kysely_migration VALUES ('0007_cards.sql', '2027-01-08T03:38:58.686Z');
+INSERT INTO public.kysely_migration VALUES ('0008_study.sql', '2027-01-08T03:38:58.726Z');
 
 
 INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
 
 
-INSERT INTO public.messages VALUES ('c43448da-a3b0-4ff0-ad72-0729acf0438a', '7a470dcc-4ad1-4cd3-b58a-c00c616b03eb', 1, '53d49150-50fc-4b89-8685-292c62b5ff77', 'New member', 'Sent', '/m/7a470dcc-4ad1-4cd3-b58a-c00c616b03eb/c43448da-a3b0-4ff0-ad72-0729acf0438a.jpg', '/m/7a470dcc-4ad1-4cd3-b58a-c00c616b03eb/c43448da-a3b0-4ff0-ad72-0729acf0438a_dev.png', 1.3333333333333333, '2027-01-08 02:34:35.092+00');
+INSERT INTO public.messages VALUES ('378c4b1a-4ff1-4cdf-b7a0-6ca31d186e63', '135d1105-d713-4e9b-83b8-b89678e31bdc', 1, 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'New member', 'Sent', '/m/135d1105-d713-4e9b-83b8-b89678e31bdc/378c4b1a-4ff1-4cdf-b7a0-6ca31d186e63.jpg', '/m/135d1105-d713-4e9b-83b8-b89678e31bdc/378c4b1a-4ff1-4cdf-b7a0-6ca31d186e63_dev.png', 1.3333333333333333, '2027-01-08 03:39:01.714+00');
 
 
-INSERT INTO public.questions VALUES ('b3358a13-f07e-47df-a090-9ef68bd782c3', '53d49150-50fc-4b89-8685-292c62b5ff77', '91f21ac9-de1b-426a-ab1e-726a0962f2c6', '/q/53d49150-50fc-4b89-8685-292c62b5ff77/b3358a13-f07e-47df-a090-9ef68bd782c3.jpg', 'Saved on the server', NULL, NULL, NULL, 'phone', NULL, 'explained', 0, '2027-01-08 02:34:34.976+00', '2027-01-08 02:34:35.027+00');
+INSERT INTO public.questions VALUES ('be32a33a-b1ca-44fd-bc94-e76c4302c3c1', 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', '0bd08581-0ec4-47fc-a880-d3b0af99047e', '/q/e60e0a78-7ed8-4774-a7a4-221e3ed918cc/be32a33a-b1ca-44fd-bc94-e76c4302c3c1.jpg', 'Saved on the server', NULL, NULL, NULL, 'phone', NULL, 'explained', 0, '2027-01-08 03:39:00.582+00', '2027-01-08 03:39:01.048+00');
 
 
-INSERT INTO public.receipts OVERRIDING SYSTEM VALUE VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', '0a630dbf-dd34-457c-8cb5-19a500d92404', 1);
-INSERT INTO public.receipts OVERRIDING SYSTEM VALUE VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', '0c6cc539-97a7-48d3-b30b-3f19ca5c3115', 2);
-INSERT INTO public.receipts OVERRIDING SYSTEM VALUE VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'e9efbb01-95aa-47cd-9ab3-29db0e36be2f', 3);
-INSERT INTO public.receipts OVERRIDING SYSTEM VALUE VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', '05393c78-394a-4307-91a3-eac3b6065eeb', 4);
-INSERT INTO public.receipts OVERRIDING SYSTEM VALUE VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', '3c9da277-6f86-4742-8dc5-ef6bf46628fb', 5);
-INSERT INTO public.receipts OVERRIDING SYSTEM VALUE VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'b2297a17-f861-48f7-b096-75357464fecb', 6);
+INSERT INTO public.receipts OVERRIDING SYSTEM VALUE VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'cbe6a79b-633e-481c-a7f3-6316fdd02ea8', 1);
+INSERT INTO public.receipts OVERRIDING SYSTEM VALUE VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', '0b221873-bb27-4ce6-bd6a-caec0aa4de98', 2);
+INSERT INTO public.receipts OVERRIDING SYSTEM VALUE VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', '4b7a1168-aa0b-4125-98a3-9dd19acf910c', 3);
+INSERT INTO public.receipts OVERRIDING SYSTEM VALUE VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', '82a256e9-7d2b-43b0-82ae-6ef8eda8e0ee', 4);
+INSERT INTO public.receipts OVERRIDING SYSTEM VALUE VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', '3484f909-c9e6-46bb-b5c0-0a7367923b1e', 5);
+INSERT INTO public.receipts OVERRIDING SYSTEM VALUE VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'bb970f3e-6ec6-4bfa-b671-f359565d60d5', 6);
 
 
-INSERT INTO public.reviews VALUES ('b3358a13-f07e-47df-a090-9ef68bd782c3', '53d49150-50fc-4b89-8685-292c62b5ff77', 'hint', '2027-01-08 02:34:34.92+00');
+INSERT INTO public.reviews VALUES ('be32a33a-b1ca-44fd-bc94-e76c4302c3c1', 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'hint', '2027-01-08 03:39:00.104+00');
 
 
-INSERT INTO public.room_members OVERRIDING SYSTEM VALUE VALUES ('7a470dcc-4ad1-4cd3-b58a-c00c616b03eb', '53d49150-50fc-4b89-8685-292c62b5ff77', '2027-01-08 02:34:35.049+00', 1, 0, 1, '2027-01-08 02:35:35.092+00');
+INSERT INTO public.room_members OVERRIDING SYSTEM VALUE VALUES ('135d1105-d713-4e9b-83b8-b89678e31bdc', 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', '2027-01-08 03:39:01.215+00', 1, 0, 1, '2027-01-08 03:40:01.714+00');
 
 
-INSERT INTO public.rooms VALUES ('7a470dcc-4ad1-4cd3-b58a-c00c616b03eb', 'PLVDA3', 'Algebra', '53d49150-50fc-4b89-8685-292c62b5ff77', '2027-01-08 02:34:35.048+00', 1);
+INSERT INTO public.rooms VALUES ('135d1105-d713-4e9b-83b8-b89678e31bdc', 'GBYRR6', 'Algebra', 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', '2027-01-08 03:39:01.205+00', 1);
 
 
-INSERT INTO public.sessions VALUES ('\x9823437231e52d324e0a7ef3ad07210ce45bd81b9ed524b7404297117f2d9ca9', '53d49150-50fc-4b89-8685-292c62b5ff77', '2027-04-08 02:34:34.902+00');
+INSERT INTO public.sessions VALUES ('\xc90fc646ccf4839946ae799aa624779b8fa29296066d2ae80dcf7a24a6a41499', 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', '2027-04-08 03:38:59.984+00');
 
 
-INSERT INTO public.tallies VALUES ('\xeab2f5ef795078f41697edf138bf508a6c8b096f4a9a0bbfb837cdecb062fc89', 1, '2027-01-08 03:34:34.865+00');
-INSERT INTO public.tallies VALUES ('\xb54a69d23c4f97f943f74a481237ee32e6877d212b268bce8e35df4dc6773ee3', 2, '2027-01-09 02:34:34.961+00');
-INSERT INTO public.tallies VALUES ('\xfbcee06244bd746384c8e74d6df25caf37f2f43c29b2169a6aa4a05e5cae6ceb', 0, '2027-01-08 02:49:35.115+00');
-INSERT INTO public.tallies VALUES ('\xe6d806d15fe3b1709ff61aa959c31e5ce3170f282947159743e8848163d248df', 0, '2027-01-08 02:49:35.185+00');
+INSERT INTO public.tallies VALUES ('\xeab2f5ef795078f41697edf138bf508a6c8b096f4a9a0bbfb837cdecb062fc89', 1, '2027-01-08 04:38:59.833+00');
+INSERT INTO public.tallies VALUES ('\x2e237d989bfdbcc146b3953bbc8cc37829c4de7975eecacd3cce6cc78d66444e', 2, '2027-01-09 03:39:00.388+00');
+INSERT INTO public.tallies VALUES ('\xb99091302b23735469a47bb45ceff0cfeb499dca11de0fea0c28505fef7625c1', 0, '2027-01-08 03:54:02.103+00');
+INSERT INTO public.tallies VALUES ('\x04f47654b784f48b448d42e6c255627fe8b963018fa3e29514c614b24c0dc99f', 0, '2027-01-08 03:54:02.373+00');
 
 
-INSERT INTO public.used_claim_codes VALUES ('\x2fc882a18de4c0c8009440d81b50cd53952c8d80cbe3fb882d6a404b380c5107', '67045383-1bb3-4abd-bed6-dfa2e4eab9d0');
+INSERT INTO public.used_claim_codes VALUES ('\x8ff1f430db59a8f88335dcdf3dd302eb610a7c4c8054d9c848a4ed1723e4d609', '25384da5-33d9-4ae3-af00-dec309fe7a14');
 
 
-INSERT INTO public.users VALUES ('53d49150-50fc-4b89-8685-292c62b5ff77', 'student@example.com', '$argon2id$v=19$m=19456,t=2,p=1$egjJtmRfSnw5T3+kO+sAcw$Z+N7PeXEcSDnsRHwUUJcfAmALc9wow44JvcI1+fZTp8', NULL, NULL, NULL, 'hint', 10, 1, 0, NULL, '2027-01-09 00:00:00+00', '2027-01-08 02:34:34.897+00');
+INSERT INTO public.users VALUES ('e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'student@example.com', '$argon2id$v=19$m=19456,t=2,p=1$/3/yZi2mCrEVU863/rJomg$D3USVYN7qUUWaZkViGVbZ1cr3R+wnv9tqqb+2BrsY4U', NULL, NULL, NULL, 'hint', 10, 1, 0, NULL, '2027-01-09 00:00:00+00', '2027-01-08 03:38:59.962+00');
 
 
-INSERT INTO public.words VALUES ('00853a1f-724d-4afb-b6b4-9298ebb9e725', '53d49150-50fc-4b89-8685-292c62b5ff77', 'derivative', 'derivative', 0);
+INSERT INTO public.words VALUES ('e39e6983-b557-44bb-8292-523273b2f8c1', 'e60e0a78-7ed8-4774-a7a4-221e3ed918cc', 'derivative', 'derivative', 0);
 
 
 SELECT pg_catalog.setval('public.attempts_id_seq', 1, true);

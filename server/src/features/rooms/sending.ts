@@ -1,4 +1,10 @@
-import { messageImagePath, MESSAGES_PER_MINUTE } from '@sqo/domain/messages';
+import { withCommas } from '@sqo/domain/fields';
+import {
+  MESSAGE_PHOTOS_PER_ACCOUNT,
+  messageImagePath,
+  MESSAGES_PER_MINUTE,
+  MESSAGES_PER_ROOM,
+} from '@sqo/domain/messages';
 import { calculatorCopyPath } from '@sqo/domain/photos';
 import { notAllowed, Refusal } from '@sqo/domain/refusals';
 import type { ArgsOf } from '@sqo/domain/sync';
@@ -14,10 +20,23 @@ import { copyOfUpload } from './photos';
 type NewMessage = ArgsOf<'message.send'>;
 
 interface Posting {
-  outcome: 'posted' | 'repeat' | 'refused' | 'flood';
+  outcome: 'posted' | 'repeat' | 'refused' | 'full' | 'flood';
 }
 
-const POST = `select post_message($1, $2, $3, $4, $5, $6, $7, ${MESSAGES_PER_MINUTE}) as outcome`;
+const POST = `select post_message($1, $2, $3, $4, $5, $6, $7, ${MESSAGES_PER_MINUTE}, ${MESSAGES_PER_ROOM}) as outcome`;
+
+async function requirePhotosFit({ tx, userId }: Writer): Promise<void> {
+  const oneTooMany = await tx
+    .selectFrom('messages')
+    .select('id')
+    .where('senderId', '=', userId)
+    .where('imagePath', 'is not', null)
+    .offset(MESSAGE_PHOTOS_PER_ACCOUNT)
+    .executeTakeFirst();
+  if (!oneTooMany) return;
+  const most = withCommas(MESSAGE_PHOTOS_PER_ACCOUNT);
+  throw new Refusal('over_limit', `An account holds ${most} photos in rooms. Delete some first.`);
+}
 
 export function sending(services: Services): WriteHandlers['message.send'] {
   const { clock, media, pool } = services;
@@ -42,6 +61,10 @@ export function sending(services: Services): WriteHandlers['message.send'] {
       : pool.query<Posting>({ name: 'post-message', text: POST, values }));
     const outcome = rows[0]?.outcome;
     if (outcome === 'refused') throw notAllowed();
+    if (outcome === 'full') {
+      const most = withCommas(MESSAGES_PER_ROOM);
+      throw new Refusal('over_limit', `A room holds ${most} messages. Start a new room.`);
+    }
     if (outcome === 'flood') {
       throw new Refusal('too_many', 'Too many messages. Try again in a minute.');
     }
@@ -49,6 +72,7 @@ export function sending(services: Services): WriteHandlers['message.send'] {
   }
 
   async function attachPhoto(writer: Writer, message: NewMessage): Promise<void> {
+    await requirePhotosFit(writer);
     const path = messageImagePath(message.roomId, message.id);
     const copy = copies.get(message);
     const size = copy && (await claimPhoto(services, writer, message.id, path));
