@@ -27,6 +27,8 @@ interface ListRowProps {
   action?: ReactNode;
   onPress?: () => void;
   onLongPress?: () => void;
+  /** As a finger lands, be it to press or to scroll. */
+  onTouch?: () => void;
   /** A `link` opens another screen, a `button` acts, and a `checkbox` or `radio` is a choice. */
   kind?: 'link' | 'button' | 'checkbox' | 'radio';
   selected?: boolean;
@@ -47,6 +49,7 @@ export function ListRow({
   action,
   onPress,
   onLongPress,
+  onTouch,
   kind = 'link',
   selected = false,
   danger,
@@ -98,8 +101,12 @@ export function ListRow({
       )}
     </>
   );
+  function noticeTouch(): false {
+    onTouch?.();
+    return false;
+  }
   return (
-    <View>
+    <View onStartShouldSetResponderCapture={noticeTouch}>
       <View style={!large && styles.withAction}>
         {onPress ? (
           <Touchable

@@ -1,4 +1,5 @@
 import type { Formula, TypesetFormula, Typesetter } from '@sqo/domain/formulas';
+import { punctuated, type Span } from '@sqo/domain/reading/blocks';
 import { useContext, useEffect, useMemo, useState } from 'react';
 import { createFormulaCache, type FormulaCache, keyOf, type Results } from './formulaCache';
 import { TypesetterContext } from './TypesetterContext';
@@ -32,4 +33,16 @@ export function useFormulas(formulas: readonly Formula[]): Typeset {
   }, [cache, formulas, known]);
 
   return (formula) => (known.has(keyOf(formula)) ? known : loaded)?.get(keyOf(formula));
+}
+
+/** For passages that are about to be shown. */
+export function useTypesetAhead(): (passages: (readonly Span[])[]) => void {
+  const cache = cacheOf(useContext(TypesetterContext));
+  return (passages) => {
+    const spans = passages.flatMap((passage) => punctuated(passage));
+    const formulas = spans.filter((span) => span.kind === 'math');
+    const known = cache.known(formulas);
+    const missing = formulas.filter((formula) => !known.has(keyOf(formula)));
+    if (missing.length) void cache.load(missing);
+  };
 }

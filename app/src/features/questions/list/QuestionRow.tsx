@@ -16,6 +16,7 @@ import { Text } from '../../../ui/Text';
 import { Thumbnail } from '../../../ui/Thumbnail';
 import { useAction } from '../../../ui/useAction';
 import { CourseLabel } from '../../courses/CourseLabel';
+import { useAnswerAhead } from '../../explanations/useAnswerAhead';
 import { PendingBadge } from '../../outbox/PendingBadge';
 import { useUnsent } from '../../outbox/useUnsent';
 import { StatusBadge } from '../StatusBadge';
@@ -43,6 +44,7 @@ export const QuestionRow = memo(function QuestionRow({
   const uri = usePicture(imagePath, 'thumbnail');
   const unsent = useUnsent(id);
   const retry = useAction(useAccount().retry);
+  const prepareAnswer = useAnswerAhead(id);
   const words =
     question.correctedText || question.typedText || question.readAs || question.recognisedText;
   const date = dayName(question.createdAt);
@@ -56,6 +58,7 @@ export const QuestionRow = memo(function QuestionRow({
       selected={selected}
       onPress={choosing ? toggle : () => navigation.navigate('Question', { id })}
       onLongPress={toggle}
+      onTouch={prepareAnswer}
       leading={<Thumbnail uri={uri ?? undefined} icon={uri === null ? icon : undefined} />}
       action={
         unsent?.failure &&
