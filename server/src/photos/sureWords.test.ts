@@ -18,6 +18,9 @@ test('a doubted word or number among sure ones is kept', () => {
 
 test('a garbled formula leaves one visible gap', () => {
   expect(read('Solve the equation ~(m—1)? ~—5m for m').text).toBe('Solve the equation … for m');
+  expect(read('Solve both of the equations', '~zy ~=45', '~2x2 ~—7x+3=0').text).toBe(
+    'Solve both of the equations\n…',
+  );
 });
 
 test('the scraps of a figure are left out', () => {

@@ -17,6 +17,7 @@ const LIKELY = 60;
 /** A word or a number with its punctuation. Among sure words it is mostly right, whatever its score. */
 const ORDINARY = /^[("“$]?(\p{L}[\p{Ll}'’-]+|\d[\d.,:/]*%?)[)"”.,:;?!]*$/u;
 const GAP = '…';
+const FORMULA = /^(?=.*\d).*[=+<>(]/;
 
 function lettersIn(words: Word[]): number {
   return words.reduce((sum, { text }) => sum + (text.match(/[\p{L}\d]/gu)?.length ?? 0), 0);
@@ -30,12 +31,22 @@ function isReadable(line: Word[]): boolean {
   return lettersIn(sureOf(line)) > Math.max(2, lettersIn(line) / 4);
 }
 
+function joined(parts: string[], separator: string): string {
+  return parts
+    .filter(Boolean)
+    .filter((part, i, kept) => part !== GAP || kept[i - 1] !== GAP)
+    .join(separator);
+}
+
 /** Marks what it leaves out, or the rest of a formula would pass for all of it. */
 function textOf(line: Word[]): string {
-  return line
-    .map(({ text, confidence }) => (confidence >= LIKELY || ORDINARY.test(text) ? text : GAP))
-    .filter((text, i, texts) => text !== GAP || texts[i - 1] !== GAP)
-    .join(' ');
+  if (!isReadable(line)) return FORMULA.test(line.map(({ text }) => text).join('')) ? GAP : '';
+  const isKept = ({ text, confidence }: Word): boolean =>
+    confidence >= LIKELY || ORDINARY.test(text);
+  return joined(
+    line.map((word) => (isKept(word) ? word.text : GAP)),
+    ' ',
+  );
 }
 
 export function readingOf(lines: Word[][]): Reading {
@@ -44,7 +55,7 @@ export function readingOf(lines: Word[][]): Reading {
   // A well-read sentence is print, however much noise an illustration beside it makes.
   const hasSentence = lettersIn(sure) > Math.max(40, 0.7 * lettersIn(readable.flat()));
   if (hasSentence || lettersIn(sure) > 0.4 * lettersIn(lines.flat())) {
-    return { text: readable.map(textOf).join('\n'), isFluent: true };
+    return { text: joined(lines.map(textOf), '\n'), isFluent: true };
   }
   const words = sure
     .map(({ text }) => text)
