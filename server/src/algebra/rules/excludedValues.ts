@@ -17,6 +17,7 @@ import { alike, distinct, tex } from '../math/tex';
 import { listed, say } from '../math/text';
 import type { Rule } from '../rule';
 import { onEquations } from './balance';
+import { hasBegun } from './substitution';
 
 /** Everything that is divided by. Of a fraction that divides, it is the numerator that counts. */
 function divisorsIn(line: Expr): Expr[] {
@@ -41,11 +42,13 @@ function factorings(divisors: Expr[]): Relation[] {
 export const noteExcludedValues: Rule = {
   gist: 'note the excluded values',
   apply: onEquations((line, unknown, { steps, task }) => {
-    const divisors = steps.length ? [] : divisorsIn(line).filter((each) => mentions(each, unknown));
+    const divisors = hasBegun(steps)
+      ? []
+      : divisorsIn(line).filter((each) => mentions(each, unknown));
     const excluded = exclusionsOf(divisors);
     if (!excluded.length) return null;
     return {
-      say: say`A denominator cannot be ${0}, so note first that ${listed(excluded)}.`,
+      say: say`A denominator cannot be ${0}${task.wishes.excluded ? '' : say`, so note first that ${listed(excluded)}`}.`,
       aside: factorings(divisors),
       conditions: task.wishes.excluded && excluded,
       to: line,

@@ -27,7 +27,8 @@ function equationThrough(p: Point, m: Fraction | null, { task }: Scene): Move[] 
   if (!m)
     return [
       {
-        say: say`Every point of a vertical line has the same ${X}.`,
+        say: say`Every point of a vertical line has the same ${X} as ${pointText(p)}.`,
+        hint: 'Which coordinate stays the same all along a vertical line?',
         to: equation(X, num(p.x)),
         effect: 'starts afresh',
       },

@@ -16,11 +16,12 @@ import { alike, distinct } from '../math/tex';
 import { formula, listed, say } from '../math/text';
 import type { Rule } from '../rule';
 import { facing, isolate, onEquations, takeAway } from './balance';
+import { hasBegun } from './substitution';
 
 export const logConditions: Rule = {
   gist: 'note what must be positive',
   apply: onEquations((line, unknown, { steps }) => {
-    const inside = steps.length
+    const inside = hasBegun(steps)
       ? []
       : nodesOf(line).flatMap((node) => (node.op === 'log' ? node.args : []));
     const conditions = distinct(inside.filter((each) => mentions(each, unknown))).map((each) =>

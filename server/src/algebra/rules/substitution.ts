@@ -1,6 +1,6 @@
 import { letter, mentions, substitute } from '../math/expr';
 import { listed, say } from '../math/text';
-import type { Rule } from '../rule';
+import type { Rule, Step } from '../rule';
 
 export const substituteValues: Rule = {
   gist: 'substitute',
@@ -18,3 +18,7 @@ export const wordsAsMath: Rule = {
   apply: (line, { task, steps }) =>
     task.setUp && !steps.length ? { ...task.setUp, to: line } : 'leave',
 };
+
+/** Whether there has been a step beyond writing the question down. */
+export const hasBegun = (steps: readonly Step[]): boolean =>
+  steps.some(({ rule }) => rule !== wordsAsMath);

@@ -80,7 +80,7 @@ const asOperand = (each: Expr): Expr =>
 /** An operation that is put in words, such as "subtract a from b". */
 function inWords(source: string, build: Operation): Wording {
   return wording(
-    `(?:find (?:answer if )?|evaluate |write |simplify )?${withOperands(source)}(?:(?:and )?(?:simplify|(?<=divide .*)find quotient and remainder) )?`,
+    `(?:find (?:answer if )?|evaluate |write |simplify )?${withOperands(source)}(?:(?:and )?(?:simplify|simplified|(?<=divide .*)find quotient and remainder) )?`,
     ({ all, wishes }) => {
       const [a, b = a] = [...all('a'), ...all('b')].map(asOperand);
       const start = a && b && build(a, b);

@@ -9,7 +9,7 @@ const VERB = [
   'factor|factored|factoring|find (?:factor|factored form|factoring) of',
   `(?:(?:write|factor) ${NOUNS})?(?:in factored form|as product(?: of ${FACTORS})?|into ${FACTORS}|over integer)`,
 ].join('|');
-const COMMON = '(?:out |by (?:(?:factoring|taking) out )?)?gcf (?:from |(?:out )?of |in )?';
+const COMMON = '(?:out |using |by (?:(?:factoring|taking) out )?)?gcf (?:from |(?:out )?of |in )?';
 const PATTERN = '(?:sum|difference|sum or difference) of (?:two )?(?:square|cube) ';
 const OR_PRIME =
   '(?:(?:or|if) (?:(?:find|write|say|so|that|is|if|not factorable|cannot be factored(?: using integer)?|prime|(?:poly|tri)nomial|expression) )+(?<=prime .*|factorable .*|say so ))?';

@@ -54,7 +54,7 @@ const reaching = ofFunction(({ name, input, rule, written }, { one, all }) => {
 });
 
 export const FUNCTION_WORDINGS = [
-  wording(`(?:evaluate function )?${RULE}${FIND}`, applying),
+  wording(`(?:evaluate function (?:${GIVEN}value )?)?${RULE}${FIND}`, applying),
   wording(`${RULE}(?<value><V> )`, applying),
   wording(`${FIND}${RULE}`, applying),
   wording(`(?:evaluate|find value of) ${RULE}${GIVEN}(?<input><Q> )`, applying),

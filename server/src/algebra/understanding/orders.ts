@@ -18,7 +18,7 @@ const VERB = [
   '(?:by )?rationalize(?: denominator(?: of| in)?)?',
   '(?:perform|do|carry out)(?: (?:operation|addition|subtraction|multiplication|division|calculation|or))+',
   '(?:find|evaluate) (?:(?:absolute )?value|sum|difference|product|quotient|answer) (?:of|to)',
-  'find quotient and remainder',
+  'find quotient and remainder|(?<=(?:multiply|expand) <E> )out',
   '(?:find |write )?(?:simplest|simplified|expanded) form of|in expanded form',
   '(?<=divide polynomial )by (?:mo|bi)nomial',
 ].join('|');

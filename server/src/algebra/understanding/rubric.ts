@@ -56,7 +56,7 @@ const ADVICE = phrase(
     'remove perfect square from (?:inside|under) (?:square root|radical)',
     '(?:with no|without|do not write) radical in denominator',
     'using repeating decimal|from (?:least|smallest) to (?:greatest|largest)|in space provided',
-    'if there (?:is|are) (?:more than one|multiple)|separate(?: multiple)?|(?:with |by )?comma(?: separated (?:list|find))?',
+    'if there (?:is|are) (?:more than one|multiple)|separate(?: multiple)?|(?:with |by )?comma(?: separated list)?',
     '(?:if (?:there (?:is|are) |(?:equation |system )?has )?)?no solution|say so|so find',
     'assume (?:no denominator (?:is|equal)|(?:denominator|variable) (?:are|is|represent) (?:not|non)) ?(?:equal to )?zero(?: real)?(?: number)?',
   )}\\. `,

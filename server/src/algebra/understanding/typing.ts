@@ -12,6 +12,7 @@ const UNKNOWN_BEFORE_MATH = /(solve for ([a-z]))(?= +(?:[(|]|[a-z](?![a-z])|-\d*
 const EQUATION_BEFORE_EQUATION = /= ?-?[\d./]+(?= +\d*[a-z](?![a-z])[^\s=,;]* ?=)/gi;
 /** Without spaces, `5-sqrt(2)` is set as prose, like "5-year". */
 const MINUS_BEFORE_NAME = /(?<=\d)-(?=sqrt|cbrt|log|abs)/gi;
+const POINT_BEFORE_POINT = /,[-\d./ ]+\)(?= *\([-\d./ ]+,)/g;
 const X_FOR_TIMES = /(?<=[\d)]) x (?=-?[\d(])/gi;
 /** Not the end of a sum, as in "x + 1 squared", which could be raised as a whole. */
 const FIRST_OPERAND = String.raw`(?<=(?<![-+*/×÷^\w.]|(?:[-+*/×÷]|plus|minus|times|by) )(?:[a-z]|[\d.]+))`;
@@ -57,6 +58,7 @@ export function asIfPrinted(text: string): string {
     .replace(VALUE_IN_WORDS, '=')
     .replace(MINUS_BEFORE_NAME, ' - ')
     .replace(ROOT_IN_WORDS, 'sqrt($1)')
+    .replace(POINT_BEFORE_POINT, '$&,')
     .replace(BY_ITSELF, 'isolate $1:')
     .replace(LOG_IN_WORDS, 'log_$1($2)')
     .replace(UNKNOWN_BEFORE_MATH, '$1:')

@@ -4,8 +4,9 @@ import { clause } from './wording';
 
 /** Words that never change what is asked. */
 const PADDING = [
-  'if any|(?:each|all|both) of|the|an?|this|these|each|every|all|any|both(?! side)|missing|your|its?|them',
-  'following|below|given(?: that)?|(?:as )?indicated|specified|shown|described',
+  'if (?:any|they exist)|hence or otherwise',
+  '(?:each|all|both) of|the|an?(?! value| solution| possible)|(?<=is )a|this|these|each|every|all|any|both(?! side)|missing|your|its?|them',
+  'following|below|given(?: that)?|(?:as )?indicated|specified|shown|proposed|described',
   'fully|completely|algebraically|simultaneously|exactly|mentally|then|also|now|(?<=by )first',
   '(?:be|make) sure (?:to|you)|remember to|you must|(?:expressed|written)(?= as| in)',
   'please|pl[sz]|thanks|thx|thank you',
@@ -13,7 +14,7 @@ const PADDING = [
 
 /** Each word, and what it stands for. Plurals are included. */
 const SYNONYMS = {
-  find: 'find out|determine|calculate|compute|(?:work|figure) out|write down|state|give|giving|identify|specify|obtain|list(?= [a-z])|what (?:is|are)|how much is',
+  find: 'find out|determine|calculate|compute|(?:work|figure) out|write down|state|give|giving|identify|specify|obtain|get(?= <L>)|list(?= excluded| restric)|what (?:is|are)|how much is',
   write:
     'writing|express(?:ing)?|re ?write|put|convert|change(?! subject)|turn|enter|type|leave|leaving|complete(?= equation)',
   using: '(?:by )?(?:using|applying)|use|apply|follow|via|by means of',
@@ -37,7 +38,8 @@ const SYNONYMS = {
     '(?:pass(?:es|ing)?|go(?:es|ing)?) (?:through|thru)|thru|contain(?:ing)?(?!s? only| positive| no)|join(?:ing)?|connecting|determined by',
   answer: '(?:final |exact )(?:answer|result)|result|ans',
   solution: 'solution set|set of solution|exact solution',
-  value: '(?:set of |range of |exact |numerical |possible |value or )+value',
+  value:
+    '(?:set of |range of |possible )+value(?=s? (?:of|for) <L>)|(?:exact|numerical|value or) value',
   variable: 'unknown(?: variable)?|letter|pronumeral',
   bracket: 'parenthes[ei]s',
   exponent: 'indices|index|expontent',

@@ -132,7 +132,7 @@ const FORM_NAMES: Record<Form, string> = {
   percent: 'as a percent',
   scientific: 'in scientific notation',
   interval: 'in interval notation',
-  'ordered pair': 'as a point',
+  'ordered pair': 'and list the values in order',
   power: 'as a single power',
   radical: 'in radical form',
 };
