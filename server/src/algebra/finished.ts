@@ -22,6 +22,7 @@ import { tex } from './math/tex';
 import type { Rule, Working } from './rule';
 import { round } from './rules/decimals';
 import { findExcludedValues, noteExcludedValues } from './rules/excludedValues';
+import { distribute } from './rules/expanding';
 import { isIrreducible } from './rules/factoring';
 import { describeSolutions } from './rules/inequalities';
 import { asPercent } from './rules/percentages';
@@ -60,6 +61,8 @@ function meetsWishes(task: Task, { steps, end }: Working): boolean {
   if (method && !steps.some((step) => step.method === method)) return false;
   if (numbers && (goal !== 'solve' || complex !== (numbers === 'complex'))) return false;
   if (excluded && !used(findExcludedValues) && !used(noteExcludedValues)) return false;
+  if (wishes.identity && goal === 'solve' && !steps.some(({ gist }) => gist === distribute.gist))
+    return false;
   if (wishes.identity && !has(start, 'letter', 'root', 'constant')) return false;
   const values = casesOf(end).map((each) => (each.op === 'relation' ? each.args[1] : each));
   if (template && !values.every((each) => fitsTemplate(each, template, start))) return false;

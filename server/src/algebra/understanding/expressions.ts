@@ -17,6 +17,7 @@ import {
 } from '../math/expr';
 import { say } from '../math/text';
 import { tidy } from '../math/tidy';
+import { isFractionalPower } from '../rules/powerForms';
 import { scientificOf } from '../rules/scientific';
 import type { Wishes } from '../task';
 import { describes, NOUNS, ORDERS } from './orders';
@@ -41,10 +42,17 @@ function verbFor(start: Expr, { form, places, template }: Wishes): string {
   return isOneNumber || has(start, 'letter', 'root') ? 'Simplify' : 'Work out';
 }
 
+/** "Write it in radical form, then simplify" asks for two results. */
+function goesBeyondForm(start: Expr, { form }: Wishes, orders: string): boolean {
+  if (form === 'power') return /write .*(?:evaluate|find)/.test(orders);
+  return form === 'radical' && isFractionalPower(start) && /simplify|evaluate|find/.test(orders);
+}
+
 function simplifying(written: Expr, wishes: Wishes, orders = ''): Request | null {
   const start = bare(written);
   const lacksPlaces = orders.includes('round') && wishes.places === undefined;
   if (!describes(orders, start) || lacksPlaces || contains(start, addsBarePercent)) return null;
+  if (goesBeyondForm(start, wishes, orders)) return null;
   if (/expand|distribute/.test(orders)) {
     return {
       goal: 'simplify',

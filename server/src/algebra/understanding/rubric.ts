@@ -8,7 +8,7 @@ const anyOf = (...words: string[]): string => `(?:(?:${words.join('|')}) )*`;
 const REMINDERS = [
   `(?<!^)(?:and )?check ${anyOf('answer|solution|work|for|to eliminate|extraneous|root|by substitution|by substituting|by multiplying|(?:in|into) original equation')}`,
   '(?:and )?(?:eliminate|reject|discard|(?<=solve .*)find) extraneous (?:solution|root) ',
-  `(?:and )?(?:show|explain|justify) ${anyOf('me|clear|algebraic|full|necessary')}(?:work|working|step|reasoning) ${anyOf('out|clearly|of working')}|step by step |with (?:step|work|working) `,
+  `(?:and )?(?:show|explain|justify) ${anyOf('me|clear|algebraic|full|necessary')}(?:work|working|step|reasoning) ${anyOf('out|clearly|of working')}|step by step |and explain $|with (?:step|work|working) `,
   `(?<=form (?:general|standard) )if ${LETTERS}are integer (?:to be found )?`,
   `(?:${PUT}with|write) remainder (?:as fraction|in fraction form) `,
   '(?:without|do not|no) (?:using )?calculator |by hand ',

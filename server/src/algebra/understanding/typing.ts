@@ -3,7 +3,7 @@ const CHAT = [
   String.raw`(?:i|u|i['’]?m|i am)(?= [a-z]{2})|you|we|me|someone|anyone`,
   '(?<=how )(?:can|could|would|should)|(?:can|could|would)(?= (?:you|u|someone|anyone) )',
   String.raw`(?:(?:don['’]?t|do not|can['’]?t) )(?:get|know|understand|figure out)|not sure|stuck(?: on)?`,
-  '(?:the )?steps(?: for)?|(?:my|the) (?:homework|book|question|problem) (?:says|is)|need|want|have|trying|help|how(?= (?:do|to|can|could|would|should|you|u) )|(?<=[a-z] )(?:do|to|with)|explain|(?:show|tell|teach|walk) me(?: through)?',
+  '(?:the )?(?:steps(?: for)?|answer for)|(?:my|the) (?:homework|book|question|problem) (?:says|is)|need|want|have|trying|help|how(?= (?:do|to|can|could|would|should|you|u) )|(?<=[a-z] )(?:do|to|with)|explain|(?:show|tell|teach|walk) me(?: through)?',
 ].join('|');
 /** What comes before the question proper. Its "i" and "u" would pass for letters. */
 export const SMALL_TALK = new RegExp(String.raw`^\s*(?:(?:${CHAT})[,:!.?]*\s+)+`, 'i');

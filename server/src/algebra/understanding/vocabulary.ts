@@ -5,7 +5,7 @@ import { clause } from './wording';
 /** Words that never change what is asked. */
 const PADDING = [
   'if (?:any|they exist)|hence or otherwise',
-  '(?:each|all|both) of|the|an?(?! value| solution| possible)|(?<=is )a|this|these|each|every|all|any|both(?! side)|missing|your|its?|them',
+  '(?:each|all|both) of|the|an?(?! value| solution| possible)|(?<=is )a|this(?: one(?! step))?|these|each|every|all|any|both(?! side)|missing|your|its?|them',
   'following|below|given(?: that)?|(?:as )?indicated|specified|shown|proposed|described',
   'fully|completely|algebraically|simultaneously|exactly|mentally|then|also|now|(?<=by )first',
   '(?:be|make) sure (?:to|you)|remember to|you must|(?:expressed|written)(?= as| in)',
@@ -31,7 +31,7 @@ const SYNONYMS = {
   combine: 'combining|collect(?:ing)?',
   remove: 'removing|open|clear(?:ing)?(?= bracket| parenth| fraction| decimal)',
   rationalize: 'rationali[sz](?:e|ing)',
-  factor: 'factori[sz]e|resolve into factor',
+  factor: 'factori[sz]e|take(?= out)|resolve into factor',
   factored: 'factori[sz]ed',
   factoring: 'factori[sz](?:ing|ation)',
   through:
@@ -41,6 +41,8 @@ const SYNONYMS = {
   value:
     '(?:set of |range of |possible )+value(?=s? (?:of|for) <L>)|(?:exact|numerical|value or) value',
   variable: 'unknown(?: variable)?|letter|pronumeral',
+  undefined: 'not defined',
+  calculation: 'computation',
   bracket: 'parenthes[ei]s',
   exponent: 'indices|index|expontent',
   radical: 'surd',
