@@ -93,7 +93,10 @@ function fairValues({ text, math, readings }: Side): Value[] {
   ]);
   spellings.delete(math);
   const all = [...readings, ...[...spellings].flatMap(readingsOf)];
-  return valuesOf(/sin|cos|tan|log/.test(math) ? [...all, ...all.map(byOtherConvention)] : all);
+  return valuesOf([
+    ...all,
+    ...all.filter((expr) => /sin|cos|tan|log/i.test(String(expr))).map(byOtherConvention),
+  ]);
 }
 
 /** Angles in degrees without their sign, and `log` for the natural logarithm. */

@@ -1,19 +1,24 @@
 import { holds } from '@sqo/domain/answers/conditions';
+import type { Point } from '@sqo/domain/answers/evaluate';
+import { lettersOf } from '@sqo/domain/answers/parse';
 import { sameExpression } from '@sqo/domain/answers/sampling';
 import { compareConditions, solutionsOf } from '../verify/solutions';
 import {
   bearingOn,
+  binding,
   degreeOf,
   factOf,
   holdsAt,
   isAssignment,
   pointsWhere,
+  shareSide,
   sharesLetter,
+  variety,
   type Claim,
   type Fact,
 } from './facts';
 import { DOUBTFUL, type Finding } from './findings';
-import { objectionTo } from './objections';
+import { brokenIdentity, objectionTo } from './objections';
 
 const LOOK_BACK = 8;
 /** About half a second of searching for roots. Equations past it stay unchecked. */
@@ -31,6 +36,7 @@ export class Derivation {
   private readonly lines: Fact[] = [];
   /** Equations that hold together now. */
   private standing: Fact[] = [];
+  private hasParts = false;
   private effortLeft = MAX_EFFORT;
 
   judge(claim: Claim): Finding | null {
@@ -48,20 +54,35 @@ export class Derivation {
     );
     if (effort > this.effortLeft) return this.loseTrack();
     this.effortLeft -= effort;
-    const points = known.length > 0 ? pointsWhere(known, fact.letters) : [];
-    const agreeing = points.filter((point) => holdsAt(fact, point)).length;
-    const isImplied = agreeing > 0 && agreeing === points.length;
-    const picksRoot = agreeing > 0 && (degreeOf(fact) ?? 1) === 1;
+    const bounds = binding(fact.letters, known);
+    const points = bounds.length > 0 ? pointsWhere(bounds, fact.letters) : [];
+    const agreeing = isMetByChance(fact, bounds, earlier)
+      ? []
+      : points.filter((at) => holdsAt(fact, at));
+    const isImplied = agreeing.length > 0 && agreeing.length === points.length;
+    const picksRoot = agreeing.length > 0 && mayPickRoot(fact, points);
     const source = earlier.slice(0, isImplied ? 1 : undefined).find((line) => leadsTo(line, fact));
     const [last] = this.lines;
     if (source?.isLoose) fact.isLoose = true;
+    if (source && degreeOf(fact) === 1)
+      fact.parent = degreeOf(source) === 1 ? source.parent : source;
+    fact.isForced = isImplied && !earlier.some(({ parent }) => parent);
     this.lines.unshift(fact);
     if (!isImplied) this.adopt(fact, known);
 
     if (claim.role === 'given' || earlier.some(({ math }) => math === fact.math)) return null;
-    if (source || isImplied || picksRoot)
+    // A wrong factoring may well keep one root of the right one.
+    const factorsAfterTrial = /\) ?\(/.test(claim.right.math) && bounds.some(isAssignment);
+    const isRewriting = factorsAfterTrial || (claim.isChained && !isImplied);
+    if ((source || isImplied || picksRoot) && !(isRewriting && brokenIdentity(claim, fact)))
       return { kind: source && source === last ? 'follows' : 'consequence' };
-    return objectionTo(claim, fact, { last, earlier, known, points });
+    return objectionTo(claim, fact, {
+      last,
+      earlier,
+      known: bounds,
+      points,
+      hasParts: this.hasParts,
+    });
   }
 
   /** Later lines may follow from one that was skipped, so none is held to those before it. */
@@ -81,15 +102,31 @@ export class Derivation {
       dropped.length === known.length ||
       pointsWhere([...known.filter((one) => !dropped.includes(one)), fact], [], 3).length > 0;
     const dropped = [[], ...rivals].find(fits) ?? known;
+    this.hasParts ||= fact.role === 'given' && dropped.length > 0;
     this.standing = [...this.standing.filter((one) => !dropped.includes(one)), fact];
   }
 }
 
-/** Roots of a polynomial are found at once; any others take a scan for each letter. */
+/** Once `x = 1` has been tried, every factoring with `x - 1` in it holds, right or wrong. */
+function isMetByChance(fact: Fact, known: Fact[], earlier: Fact[]): boolean {
+  const givesValue = [fact.left, fact.right].some((side) => side && lettersOf(side).length === 0);
+  const isRewritten = (degreeOf(fact) ?? 0) > 1 || earlier.some((line) => shareSide(line, fact));
+  const keepsKnownLetter = known.some(
+    (one) => isAssignment(one) && sharesLetter(one, fact.letters),
+  );
+  return !givesValue && isRewritten && keepsKnownLetter;
+}
+
+function mayPickRoot(fact: Fact, points: Point[]): boolean {
+  return fact.letters.length > 1 ? variety(points, fact.letters) <= 4 : (degreeOf(fact) ?? 1) === 1;
+}
+
+/** Roots of a polynomial of low degree are found at once; any others take a scan for each letter. */
 function effortOf({ math, letters }: Fact): number {
   if (/\\(?:sum|prod)/.test(math)) return Infinity;
   const needsScan = /sqrt|log|ln|sin|cos|tan|abs|\||\^[{(]?-?(?:\d*[a-z\\./])/i.test(math);
-  return math.length * (letters.length > 1 ? 4 * letters.length : 1) * (needsScan ? 25 : 1);
+  const weight = needsScan || /\^\{?(?:[6-9]|\d\d)/.test(math) ? 25 : 1;
+  return math.length * (letters.length > 1 ? 4 * letters.length : 1) * weight;
 }
 
 /** Squaring may add solutions and a factor has only some, but factoring keeps them all. */

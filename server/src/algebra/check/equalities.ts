@@ -48,7 +48,7 @@ export function* equalitiesIn(step: string): Generator<Equality> {
   const tokens = flatten(step).match(TOKEN) ?? [];
   let last: (Extent & { side: Side }) | undefined;
   for (const [at, token] of tokens.entries()) {
-    const isWorded = token.trim() === '«is»';
+    const isWorded = token.trim() === '«is»' && isNumber(tokens[at - 1]);
     if (!isWorded && !/^ ?[=≈]$/.test(token)) continue;
     const from = edge(tokens, at, -1) + 1;
     // The `k=1` under a sum and the `X=2` of `P(X=2)` claim nothing.
@@ -154,10 +154,9 @@ function rightExtent(tokens: string[], start: number, to: number): Extent {
     depth += nesting(tokens[end - 1]);
     if (depth !== 0) continue;
     if (isSign(tokens[end]) && isWord(tokens[end + 1])) return { start, end, isFragment: true };
-    const isRemark =
-      tokens[end] === ' (' &&
-      (isWord(tokens[end + 1]) || !tokens.slice(end, to).join('').includes(')'));
-    if (isRemark || startsAfresh(tokens, end))
+    if (tokens[end] === ' (' && !tokens.slice(end, to).join('').includes(')'))
+      return { start, end, isFragment: false };
+    if ((tokens[end] === ' (' && isWord(tokens[end + 1])) || startsAfresh(tokens, end))
       return { start, end, isFragment: splitsAmount(tokens, end) };
   }
   return { start, end: to, isFragment: false };
@@ -169,7 +168,6 @@ function statesResult(tokens: string[], left: Extent, right: Extent): boolean {
   const result = tokens.slice(right.start, right.end).join('');
   return (
     OPENS_CLAUSE.test(opener) &&
-    isNumber(tokens[left.end - 1]) &&
     left.end - left.start > 2 &&
     /^ ?-?[\d.,]+(?: «(?!more|less|times)\w+»)?$/.test(result)
   );

@@ -47,6 +47,15 @@ export function loneExpression(line: string): Side | null {
   return side?.readings.length && side.units.length === 0 ? side : null;
 }
 
+/** Where `x` is to be solved for, `x_1` and `x_2` are its values. */
+export function withRootsUnnumbered(step: string, exercise: Exercise | null): string {
+  const letter = exercise?.kind === 'solve' && lettersIn(exercise.condition).join();
+  return step.replace(
+    /(?<![-+*/·\w}] ?(?<![a-z]{2} )|\\(?:cdot|times) )([a-z])(?:_\d|_\{\d(?:[,/]\d)?\}|[₁-₄])(?= ?(?:=|≈|\\approx))/g,
+    (numbered, name: string) => (name === letter ? name : numbered),
+  );
+}
+
 export function exerciseOf(question: string): Exercise | null {
   const formulas: string[] = [];
   let prose = '';

@@ -21,6 +21,9 @@ const ENDS_OPEN = /(?:[-+*/=(]|\\(?:times|div|cdot))\s*$|\d ?$/;
 const STARTS_OPEN = /^\s*(?:[=+^_]|\\(?:times|div|cdot|approx))/;
 const BREAK_WITHIN_FORMULA = /¶(?=[=≈+]|\\times|\\cdot\b)|(?<=[=≈+])¶/g;
 const X_FOR_TIMES = /(?<=[\d%)»]) [xX] (?=\(?-?\.?\d|\\frac)|(?<=[\d%)»] ?)[xX](?= ?\.?\d)/g;
+/** The unit of "$5$ m", or the Spanish "and" of "$x=2$ y $x=3$". */
+const LETTER_AFTER_FORMULA = /^ ([a-wyzA-Z])(?![\w(]| ?[-=+*])/;
+const PART_LABEL = /(?<=^|\s)\((?:[a-e]|i{1,3})\)(?= (?![-+*/=])| ?$)|(?<=^|\n)[a-e]\)(?= )/g;
 const WORD = '«[^«»]*»';
 
 /**
@@ -56,12 +59,14 @@ function fromProse(prose: string, startsLine: boolean): string {
     : /(\n)[ \t]*(?:[*•>#]+|\d+[.)]) /g;
   const plain = withPlainSymbols(prose)
     .replace(bullets, '$1')
+    .replace(PART_LABEL, `${STOP}part${STOP}`)
     .replace(/(?<![\w)])\*\*|\*\*(?![\d(])|\\?[$€£¥₹`]/g, '')
     .replace(IMPLIES, `${STOP}implies${STOP}`)
     .replace(/[<>!]=|-+>|==/g, '<')
     .replace(/\.{3}/g, '…')
     .replace(/(?<=\b(?:oz|lbs?|ft|sq|in|mins?|hrs?|mi|gal))\.(?= ?[-+*/=x)\\]| [a-z])/g, '');
-  return withWordsMarked(plain, false).replace(
+  const marked = withWordsMarked(plain, false);
+  return (startsLine ? marked : marked.replace(LETTER_AFTER_FORMULA, ' «$1»')).replace(
     /\n|;|(?<=»)[.!]|\.(?!\d)|(?<![\d)] ?):|(?<! ):(?!\d)/g,
     STOP,
   );
@@ -75,7 +80,7 @@ function fromTex(tex: string): string {
     ),
   );
   return plain
-    .replace(/\\[$]|\\(?:nonumber|notag)|\\tag\{[^{}]*\}/g, '')
+    .replace(/\\[$]|[€£¥₹]|\\(?:pounds|euro|nonumber|notag)|\\tag\{[^{}]*\}/g, '')
     .replace(LAYOUT, STOP)
     .replace(/\\\\(?:\[\w+\])?\s*&\s*(?:\\q?quad\s*)+(?=-[^=]*(?:\\\\|$))/g, ' ')
     .replace(/,? ?\\\\(?:\[\w+\])?/g, STOP)

@@ -1,20 +1,20 @@
-import { evaluate, type Point } from '@sqo/domain/answers/evaluate';
-import { sameExpression } from '@sqo/domain/answers/sampling';
-import { solutionsOf } from '../verify/solutions';
-import { judgeArithmetic, type Outcome } from './arithmetic';
+import type { Point } from '@sqo/domain/answers/evaluate';
+import { isRoundedAt, isUncertain, isVariantOf, outcomeAt } from './excuses';
 import {
-  degreeOf,
+  THOROUGH,
   holdsAt,
   isAssignment,
-  isNearMiss,
   pointsWhere,
+  rootsOf,
   sharesLetter,
   variety,
   type Claim,
   type Fact,
 } from './facts';
 import type { Finding } from './findings';
-import { shown, shownNumber, type Side } from './sides';
+import { isNearMiss } from './nearMiss';
+import { shown } from './sides';
+import { intendedSource } from './sources';
 
 /** What came before an equation. */
 interface Background {
@@ -24,6 +24,8 @@ interface Background {
   /** Equations that still hold and bear on its letters, and some points that satisfy them. */
   known: Fact[];
   points: Point[];
+  /** The question's equations cannot all hold, so they belong to separate problems. */
+  hasParts: boolean;
 }
 
 interface Conflict {
@@ -33,15 +35,10 @@ interface Conflict {
   against: Fact[];
 }
 
-/** How many starting points a search takes before a line is called wrong. */
-const THOROUGH = 14;
-
 /** An equation that follows from nothing is a slip only where it cannot be a new premise. */
 export function objectionTo(claim: Claim, fact: Fact, background: Background): Finding {
   const conflict =
-    brokenIdentity(claim, fact) ??
-    brokenStep(claim, fact, background) ??
-    contradiction(claim, fact, background);
+    brokenIdentity(claim, fact) ?? brokenStep(fact, background) ?? contradiction(fact, background);
   const { earlier, known, points } = background;
   if (!conflict) {
     const isOpen = known.every(isAssignment) || variety(points, fact.letters) > 2;
@@ -49,23 +46,18 @@ export function objectionTo(claim: Claim, fact: Fact, background: Background): F
     return { kind: isNew ? 'premise' : 'doubtful' };
   }
   const outcomes = [...conflict.points, ...earlier.flatMap(rootsOf)].map((point) =>
-    outcomeAt(claim, point),
+    outcomeAt(point, claim),
   );
   if (outcomes.includes('right') && isAssignment(fact)) return { kind: 'consequence' };
   const isExcused =
     outcomes.some((outcome) => outcome === 'right' || outcome === 'doubtful') ||
+    conflict.points.some((point) => isRoundedAt(point, fact, claim.context)) ||
     [claim.left, claim.right].some(isUncertain) ||
-    conflict.against.some(({ isLoose }) => isLoose);
+    conflict.against.some((line) => line.isLoose || isVariantOf(line, fact, claim.context));
   return isExcused ? { kind: 'doubtful' } : { kind: 'wrong', detail: conflict.detail };
 }
 
-function rootsOf(line: Fact): Point[] {
-  return line.letters.length === 1
-    ? solutionsOf([[line]], {}, 'complex')
-    : pointsWhere([line], [], THOROUGH);
-}
-
-function brokenIdentity(claim: Claim, fact: Fact): Conflict | null {
+export function brokenIdentity(claim: Claim, fact: Fact): Conflict | null {
   const { left, right, role, isApproximate } = claim;
   if (isApproximate) return null;
   const points = pointsWhere([], fact.letters);
@@ -74,7 +66,8 @@ function brokenIdentity(claim: Claim, fact: Fact): Conflict | null {
   );
   // `3x + 2 = 3x + 5` is an equation with no solution: neither side was worked out from the other.
   const [a, b] = [left, right].map(({ math }) => math.replace(/[-+\d.\s]+/g, '#'));
-  if (role !== 'rewritten' && !(areExpressions && a !== b && isNearMiss(fact, points))) return null;
+  const mayBeWorkedOut = areExpressions && (a !== b || claim.isChained);
+  if (role !== 'rewritten' && !(mayBeWorkedOut && isNearMiss(fact, points))) return null;
   return {
     detail: `${shown(left.math)} is not equal to ${shown(right.math)}`,
     points: points.slice(0, 1),
@@ -82,44 +75,20 @@ function brokenIdentity(claim: Claim, fact: Fact): Conflict | null {
   };
 }
 
-function brokenStep(claim: Claim, fact: Fact, background: Background): Conflict | null {
-  const source = claim.role !== 'supposed' && intendedSource(claim, fact, background);
+function brokenStep(fact: Fact, { earlier, last }: Background): Conflict | null {
+  const source = intendedSource(fact, earlier, last);
   if (!source) return null;
   const detail = `${shown(fact.math)} does not follow from ${shown(source.math)}`;
   return { detail, points: rootsOf(source), against: [source] };
 }
 
-/** The earlier line that an equation was plainly meant to follow from. */
-function intendedSource({ role }: Claim, fact: Fact, background: Background): Fact | undefined {
-  const { last, earlier, known } = background;
-  const [previous, parent] = earlier;
-  if (!previous) return undefined;
-  // "x - 2 = 0 or x + 3 = 0" lists two cases, where "2x = 10, or x = 5" says one thing twice.
-  const hasOneRoot = earlier.length > 1 && earlier.every((line) => degreeOf(line) === 1);
-  const goesOn =
-    (isAssignment(fact) || hasOneRoot) && !isAssignment(previous) && !shareSide(previous, fact);
-  const isSibling =
-    role === 'listed' ? !goesOn : role === 'alternative' && shareSide(previous, fact);
-  if (fact.letters.length > 1) {
-    if (isSibling || role === 'stated') return undefined;
-    const isAtHand = (line: Fact): boolean =>
-      line === last || (known.includes(line) && !shareSide(line, fact));
-    return earlier.find((line) => isAtHand(line) && isNearMiss(fact, rootsOf(line)));
-  }
-  if (isSibling) {
-    const listsRoots = isAssignment(fact) && parent && variety(rootsOf(parent), fact.letters) > 1;
-    return listsRoots ? parent : undefined;
-  }
-  return !isAssignment(previous) && rootsOf(previous).length > 0 ? previous : undefined;
-}
-
-function shareSide(a: Fact, b: Fact): boolean {
-  return a.math.split(' = ').some((side) => b.math.split(' = ').includes(side));
-}
-
 /** An equation drawn from a system that the system's solutions do not satisfy. */
-function contradiction(claim: Claim, fact: Fact, { known, points }: Background): Conflict | null {
-  if (claim.role !== 'derived' || points.length < 4 || mayReuseLetters(fact, known)) return null;
+function contradiction(fact: Fact, background: Background): Conflict | null {
+  const { known, points, hasParts } = background;
+  const isDrawn =
+    fact.role === 'derived' ||
+    (fact.role !== 'supposed' && known.every(({ role }) => role === 'given'));
+  if (!isDrawn || hasParts || points.length < 4 || mayReuseLetters(fact, background)) return null;
   const isDetermined = known.length >= new Set(known.flatMap(({ letters }) => letters)).size;
   const isPinned = isDetermined && variety(points, fact.letters) <= 2;
   if (!isPinned && !isNearMiss(fact, points)) return null;
@@ -131,36 +100,16 @@ function contradiction(claim: Claim, fact: Fact, { known, points }: Background):
 }
 
 /** Letters serve again in the next case, the next problem, or a formula applied a second time. */
-function mayReuseLetters(fact: Fact, known: Fact[]): boolean {
+function mayReuseLetters(fact: Fact, { earlier, known }: Background): boolean {
+  const isFirstUse = earlier.length === 0 && known.filter((one) => !isAssignment(one)).length === 1;
   const defined = [fact, ...known]
     .map(({ left }) => left)
     .filter((left) => typeof left === 'string' && left !== 'y');
   return (
     [fact, ...known].every(({ letters }) => letters.length === 1) ||
-    new Set(defined).size < defined.length ||
+    (new Set(defined).size < defined.length && !isFirstUse) ||
     (isAssignment(fact) &&
       known.some((one) => isAssignment(one) && sharesLetter(one, fact.letters))) ||
     known.some(({ math }) => /(?<![a-z\d])[a-z]\(\w+\)/i.test(math))
   );
-}
-
-function isUncertain({ isFragment, math, readings: [first, ...others] }: Side): boolean {
-  const mayHoldUnit = /(?:\.\d+|10\^\{-?\d+\}) [msg]\b|[\d}] [LNJWVKM]\b/.test(math);
-  const isAmbiguous = others.some((other) => first !== undefined && !sameExpression(first, other));
-  return isFragment || mayHoldUnit || isAmbiguous;
-}
-
-/** Judges the equation at a point as arithmetic, where it may hold a rounded number or a unit. */
-function outcomeAt(claim: Claim, point: Point): Outcome | null {
-  const substituted = (side: Side): Side => {
-    const amount = evaluate(side.readings[0] ?? 0, point, 'real')?.re;
-    if (side.letters.length === 0 || amount === undefined) return side;
-    const math = `${shownNumber(amount)}+0`;
-    return { ...side, text: math, math, readings: [Number(amount.toPrecision(8))] };
-  };
-  const mayBeRounded =
-    claim.isApproximate || /\d[.,]\d|[«%]/.test(claim.left.text + claim.right.text);
-  return mayBeRounded
-    ? judgeArithmetic(substituted(claim.left), substituted(claim.right), claim)
-    : null;
 }

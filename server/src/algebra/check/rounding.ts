@@ -6,7 +6,7 @@ import type { Side } from './sides';
 const NUMBER =
   /^-?(\d*)(?:\.(\d+))? ?(?:\\?%|\^\{?\\circ\}?|(?:\\times|\\cdot|\*) ?10\^[{(]?-?\d+[})]?|e[-+]?\d+)?$/;
 /** Long calculations drift by this much when their middle results are rounded. */
-const DRIFT = 0.005;
+export const DRIFT = 0.005;
 const DRIFT_OF_ESTIMATE = 0.03;
 
 export function isPlainNumber({ math }: Side): boolean {

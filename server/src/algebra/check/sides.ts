@@ -27,9 +27,14 @@ const WORDED_SIGNS: Record<string, string> = {
 };
 /** `f(x)` and `P(2)`, which are unknowns of their own and no products. */
 const CALL = /(?<![a-zA-Z\\])([a-zA-Z])(?:_\{?\w\}?|\^\{-1\}|')?\((?!\1\))-?[^-+()]+\)/g;
-/** Other names that look like products: `f(x + 1)`, `v2`, the segment `AB`. */
+/** The length `AB`, an angle and a change `\Delta T` are each one unknown. */
+const LONG_NAME =
+  /(?:m?\\angle ?[A-Z]{1,3}|\\Delta ?[a-zA-Z]|(?<![a-zA-Z\\]|_\{)[A-Z]{2,3})(?![a-zA-Z_(])/g;
+const STARTS_CLAUSE =
+  /^(?:and|or|so|but|when|where|which|while|with|then|if|only|is|are|as|at|by|for|from|into|to|in (?:the|this|equation)|we|gives?|since|because|et|ou|und|oder|y|o|или|и|或)(?: |$)/;
+/** Other names that look like products: `f(x + 1)`, `v2`, the figure `ABCD`. */
 const NAMES_SOMETHING =
-  /(?<![a-z\\])(?:[fg](?:_\{?\w\}?|\^\{-1\})?\(|[a-df-z]\d|[a-z]\[[a-z]\])|^\\?%|[A-Z]{2}|\\(?:phi|sigma|tau|mu)\(/;
+  /(?<![a-z\\])(?:[fg](?:_\{?\w\}?|\^\{-1\})?\(|[a-df-z]\d|[a-z]\[[a-z]\])|\[\w\]\[|^\\?%|[A-Z]{2}|[A-Z]_\{\d{4,}\}\d|\\(?:phi|sigma|tau|mu)\(/;
 
 export function withoutWords(text: string): string {
   return text
@@ -49,6 +54,7 @@ export function readingsOf(written: string): Expr[] {
     return [];
   const math = written
     .replace(CALL, (call, name: string) => `${name}_{${numberFor(call)}}`)
+    .replace(LONG_NAME, (name) => `S_{${numberFor(name)}}`)
     .replace(/\\pm/g, '+')
     .replace(/\\cancel/g, '')
     .replace(/\^\{\\circ\}|\^\\circ/g, (degrees) =>
@@ -78,7 +84,26 @@ export function readSide(texts: string[], isFragment = false): Side {
   const math = withoutWords(text);
   const readings = texts.map(withoutWords).flatMap(readingsOf);
   const units = [...text.toLowerCase().matchAll(/«([^«»]*)»/g)].map(([, word = '']) => word);
-  return { text, math, units, readings, letters: lettersOf(...readings.slice(0, 1)), isFragment };
+  const letters = lettersOf(...readings.slice(0, 1));
+  // A typed Greek letter passes for a word, and is dropped with the units.
+  return {
+    text,
+    math,
+    units,
+    readings,
+    letters,
+    isFragment: isFragment || /«[Δγ-λν-ω]/.test(text),
+  };
+}
+
+/** Whether the words after the side may be its unit, and not just the rest of the sentence. */
+export function hasUnit({ units }: Side): boolean {
+  return units.length > 0 && !STARTS_CLAUSE.test(units.join(' '));
+}
+
+/** The `g` of `2.5 g` may be a unit written as a letter. */
+export function mayHoldUnit(math: string): boolean {
+  return /(?:\.\d+|10\^\{-?\d+\}) [msg]\b|[\d}] [LNJWVKM]\b/.test(math);
 }
 
 /** Math in plain text, for a badge or a prompt. */

@@ -130,6 +130,61 @@ describe('algebra', () => {
     expect(verdicts(question, steps)).toBe(expected);
   });
 
+  test.each<[string, string, string[], string]>([
+    ['a given function', 'f(x)=x^2+2. Find f(f(1)).', ['f(1) = 3', 'f(f(1)) = f(3) = 12'], 'cm'],
+    ['a function that a step defines', '', ["g'(t) = 4t - 1", "g'(2) = 9"], 'um'],
+    ['an inverse', 'Take $h(3)=8$.', ['$h^{-1}(8)=3$', '$h^{-1}(8)=5$'], 'cm'],
+    ['a letter before a bracket', '', ['$y = kx$', '20 = k(5), so k = 15'], 'um'],
+    ['an exponent', 'Sketch x^2+2x+y^2=3', ['So (x+1)^3+y^2=4'], 'm'],
+    ['a factoring that keeps one root', 'Solve x^2+x-2=0', ['0 = x^2+x-2 = (x+3)(x-1)'], 'm'],
+    ['a factoring after a trial', '', ['Try x=1.', 'x^3-7x+6 = (x-1)(x^2+x-5)'], 'um'],
+    ['a link of a chain', '', ['w = 12k/8 = 3k/4'], 'm'],
+    ['the second case', 'Solve |x+1|=6', ['x+1=6 or x+1=-5'], 'm'],
+    ['a value said twice', 'Solve n/4=6', ['So n=4*6, or n=28'], 'm'],
+    ['the second of two values', 'Solve a+b=9, a-b=1', ['So a=5 and b=3'], 'm'],
+    ['a value that prose follows', 'Solve 4t=6', ['So $t=2$ and we are done.'], 'm'],
+    ['a formula', '', ['$A=P(1+r)^n$, $P=900$, $r=0.02$, $n=4$', '$A=900(1.2)^4$'], 'um'],
+    ['a length', '', ['$PQ^2=169$', 'So $PQ=14$.'], 'um'],
+    ['a result with its unit in prose', '', ['$T=40+273=303$ K'], 'm'],
+    ['numbered roots', 'Löse x^2-3x-10=0', ['$x_1=5$ und $x_2=-3$'], 'm'],
+    ['roots in Spanish', 'Resuelve x^2=4x', ['$x=0$ o $x-4=0$', '$x=0$ y $x=5$'], 'cm'],
+    [
+      'an inequality that a step sets up',
+      '',
+      ['5+4n ≤ 33', 'Subtract 5: 4n ≤ 28', 'So n ≤ 8'],
+      'ucm',
+    ],
+  ])('finds a slip in %s', (_, question, steps, expected) => {
+    expect(verdicts(question, steps)).toBe(expected);
+  });
+
+  test.each<[string, string, string[]]>([
+    ['a parallel line', 'Find the parallel to y=5x+2 through (0,9).', ['So y=5x+9.']],
+    ['a graph built in stages', '', ['y=(x+1)^2', 'Multiply by 4: y=4(x+1)^2']],
+    ['a changed formula', 'The radius is doubled.', ['$A=3r^2$', 'So $A=3(2r)^2$.']],
+    ['two parts', 'Solve (a) $4x=20$ (b) $x+2=9$', ['(a) $x=5$', '(b) $x=7$']],
+    ['two systems', '(a) $x+y=5$, $x-y=3$ (b) $x+y=2$, $x-y=8$', ['Adding gives $2x=8$.']],
+    ['a point on trial', 'Does (2,5) solve x+y=7 and x-y=1?', ['Substitute x=2 and y=5.']],
+    ['a choice on trial', 'Which solves 2x+1=9? A) 3 B) 4', ['Option A, x=3, gives 7.']],
+    ['a test that a function fails', 'Is x-1 a factor of p(x)=x^2+4?', ['That takes p(1)=0.']],
+    ['a function in pieces', 'f(x)=2x for x<1, and 7 elsewhere.', ['f(4)=7']],
+    ['a function of degrees', tex`Take $h(t)=4\sin t$.`, ['$h(30)=2$']],
+    ['a form to aim for', 'Factor x^2+8x+15', ['x^2+8x+15 = (x+p)(x+q)']],
+    ['rounding that was asked for', 'Give c to the nearest metre.', ['c^2=90', 'So c=9.']],
+    ['22/7 for π', '', [tex`$C=2\pi r$, $r=14$`, tex`So $C=2\times\frac{22}{7}\times14$.`]],
+    ['a letter used again', '', ['x-4=0, so it is 4.', 'Then 2x-6=0.']],
+    ['a derivative set to zero', 'f(x)=x^2-4x', ["f'(x)=2x-4", 'Solve f(x)=0.', "Solve f'(x)=0."]],
+    ['ends listed with roots', '', ['x^2=4, so x=2.', 'We compare x=0, x=2 and x=5.']],
+    ['a count rounded down', '', ['4n ≤ 30', 'Divide by 4: n ≤ 7']],
+    ['two inequalities at once', '', ['$x-1>0$ and $9-3x>0$', 'So $x>1$ and $x<3$.']],
+  ])('finds no slip in %s', (_, question, steps) => {
+    expect(verdicts(question, steps)).not.toContain('m');
+  });
+
+  test('does not vouch for a column of inequalities whose last line it could not confirm', () => {
+    expect(verdicts('', [tex`$$3n+1<13 \\ 3n<12 \\ n<9$$`])).toBe('u');
+  });
+
   test('says which line a step was held against', () => {
     const { steps } = checkSolution({ question: 'Solve 2x+3=11', steps: ['2x=8', 'x=6'] });
     expect(steps.map(({ detail }) => detail)).toEqual([
@@ -168,6 +223,7 @@ test.each([
   `${'('.repeat(4000)}1${')'.repeat(4000)}=2`,
   `$${tex`\frac{1}{`.repeat(500)}2${'}'.repeat(500)}=3$`,
   'x='.repeat(4000),
+  `$f(x)=${'x+'.repeat(90)}1$, $${'f('.repeat(20)}2${')'.repeat(20)}=3$`,
 ])('leaves unchecked what would take too long (%#)', (step) => {
   expect(checkStep(step).verdict).toBe('unchecked');
 });

@@ -2,14 +2,15 @@ import { splitOutside } from '@sqo/domain/answers/brackets';
 import type { Expr } from '@sqo/domain/answers/parse';
 import { Derivation, isIdentity } from './derivation';
 import { equalitiesIn, type Equality } from './equalities';
-import { loneExpression, type Exercise } from './exercise';
+import { loneExpression, withRootsUnnumbered, type Exercise } from './exercise';
 import type { Claim } from './facts';
 import { DOUBTFUL, type Finding } from './findings';
-import { findingsOfInequalities } from './inequalities';
+import { Functions } from './functions';
+import { Inequalities } from './inequalities';
 import { isPlainNumber } from './rounding';
 import { readSide, type Side } from './sides';
 import { findingOfArithmetic, mayWorkOut } from './sums';
-import { isDenied, roleAfter, type Role } from './wording';
+import { concludes, isDenied, roleOf, type Role } from './wording';
 
 /** Work past this many steps and equals signs stays unchecked, which bounds the time taken. */
 const MAX_ITEMS = 200;
@@ -17,46 +18,54 @@ const MAX_ITEMS = 200;
 /** Reads the steps of one solution in order. */
 export class Working {
   private readonly derivation = new Derivation();
+  private readonly functions = new Functions();
+  private readonly inequalities: Inequalities;
   private itemsLeft = MAX_ITEMS;
   /** What a step that starts with its equals sign continues. */
   private lastSide: Side | null;
   /** What the latest chain of equalities started with. */
   private subject = '';
   private role: Role = 'stated';
-  /** Whether code could read the equation before, so that the next one can be held to it. */
+  /** Whether the equation before was read and is still open, so that the next one can be held to it. */
   private isOnTrack = true;
 
   constructor(
     private readonly question: string,
     private readonly exercise: Exercise | null,
   ) {
-    for (const { left, right, isApproximate } of this.within(equalitiesIn(question))) {
+    for (const equality of this.within(equalitiesIn(question))) {
+      const { left, right, isApproximate } = this.functions.read(equality);
+      this.functions.learnValue(equality);
       if (left) this.derivation.judge({ left, right, role: 'given', isApproximate, context: '' });
     }
+    this.inequalities = new Inequalities(exercise);
     this.lastSide = exercise?.kind === 'rewrite' ? exercise.expression : null;
   }
 
   findingsOf(step: string, isLast: boolean): Finding[] {
     if (this.itemsLeft-- <= 0) return [];
     const { exercise } = this;
-    const equalities = [...this.within(equalitiesIn(step))];
+    const equalities = [...this.within(equalitiesIn(withRootsUnnumbered(step, exercise)))].map(
+      (equality) => this.functions.read(equality),
+    );
     const findings = equalities.flatMap((equality, at) => {
-      if (!equality.isChained) this.role = roleAfter(equality.lead, this.role);
+      if (!equality.isChained)
+        this.role = roleOf(equality, { role: this.role, subject: this.subject }, this.question);
       const goesOn = equalities[at + 1]?.isChained ?? false;
       const found = [
         this.judgeRestatement(equality, step),
         ...byCoordinate(equality).map((one) => this.judgeEquality(one, goesOn, step)),
       ];
       this.lastSide = equality.right;
+      if (concludes(equality.tail)) this.isOnTrack = false;
       const end = equalities.find((_, index) => index >= at && !equalities[index + 1]?.isChained);
       const isWithdrawn = isDenied(equality.lead, `${end?.right.text}${end?.tail}`);
       return found.map((finding) =>
         isWithdrawn && finding?.kind === 'wrong' ? DOUBTFUL : finding,
       );
     });
-    if (exercise?.kind === 'solve') {
-      findings.push(...findingsOfInequalities(step, exercise.condition, exercise.math));
-    } else if (exercise && equalities.length === 0) {
+    findings.push(...this.inequalities.findingsOf(step));
+    if (exercise?.kind === 'rewrite' && equalities.length === 0) {
       findings.push(this.judgeNewForm(exercise.expression, step, isLast));
     }
     return findings.filter((finding) => finding !== null);
@@ -99,13 +108,16 @@ export class Working {
       this.exercise?.kind === 'rewrite' && this.role !== 'supposed'
         ? this.exercise.expression
         : null;
-    const role = asked && isIdentity({ left, right: asked }) ? 'rewritten' : this.role;
+    const role =
+      asked && hasNoNewLetter(right, asked) && isIdentity({ left, right: asked })
+        ? 'rewritten'
+        : this.role;
     // A finished result is seldom what a further equals sign continues.
     const isFinished = isChained && isPlainNumber(left) && !/cdot|times/.test(right.math);
     const isFragment = left.isFragment || isFinished;
     const context = `${this.question}\n${step}`;
     return this.judge(
-      { left: { ...left, isFragment }, right, role, isApproximate, context },
+      { left: { ...left, isFragment }, right, role, isApproximate, isChained, context },
       goesOn,
     );
   }
@@ -114,7 +126,7 @@ export class Working {
   private judgeNewForm(asked: Side, step: string, isLast: boolean): Finding | null {
     const whole = loneExpression(step);
     const right = whole ?? loneExpression(step.slice(step.lastIndexOf(':') + 1));
-    if (!right) return null;
+    if (!right || !hasNoNewLetter(right, asked)) return null;
     const claim: Claim = {
       left: asked,
       right,
@@ -149,6 +161,11 @@ export class Working {
     });
     return finding;
   }
+}
+
+/** `(x + a)(x + b)` is a form to aim for, and no rewriting. */
+function hasNoNewLetter(side: Side, asked: Side): boolean {
+  return side.letters.every((letter) => asked.letters.includes(letter));
 }
 
 /** Two equal points have equal coordinates. */
