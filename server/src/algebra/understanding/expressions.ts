@@ -45,7 +45,9 @@ function verbFor(start: Expr, { form, places, template }: Wishes): string {
 /** "Write it in radical form, then simplify" asks for two results. */
 function goesBeyondForm(start: Expr, { form }: Wishes, orders: string): boolean {
   if (form === 'power') return /write .*(?:evaluate|find)/.test(orders);
-  return form === 'radical' && isFractionalPower(start) && /simplify|evaluate|find/.test(orders);
+  return (
+    form === 'radical' && isFractionalPower(tidy(start)) && /simplify|evaluate|find/.test(orders)
+  );
 }
 
 function simplifying(written: Expr, wishes: Wishes, orders = ''): Request | null {
