@@ -36,7 +36,7 @@ module.exports = {
     forbid(
       'algebra-imports-only-domain',
       { path: '^server/src/algebra/', pathNot: tests },
-      { path: '^(server/src|typeset)/', pathNot: '^server/src/algebra/' },
+      { path: '^(server/src|typeset)/', pathNot: '^server/src/(algebra/|childProcess)' },
     ),
   ],
   options: {

@@ -1,6 +1,4 @@
-import { createRequire } from 'node:module';
-import { fileURLToPath, pathToFileURL } from 'node:url';
-import workerpool from 'workerpool';
+import { childProcess, TimeoutError } from '../childProcess';
 import { UNCHECKED } from './check/findings';
 import type { Hinted } from './check/hint';
 import type { Solution, SolutionChecks } from './check/solution';
@@ -23,17 +21,11 @@ export interface Algebra {
 
 /** A last resort. Limits on size keep real work hundreds of times below it, on a busy machine too. */
 const TIME_LIMIT_MS = 10_000;
-/** Ctrl-C ends the child too, and the pool would wait for ever for it to exit a second time. */
-const EXIT_WAIT_MS = 1500;
+const START_LIMIT_MS = 120_000;
 
 /** Does the math in a child process, so that it never holds up the server's other requests. */
 export function createAlgebra(timeLimitMs = TIME_LIMIT_MS): Algebra {
-  const tsx = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
-  const pool = workerpool.pool(fileURLToPath(new URL('worker.ts', import.meta.url)), {
-    maxWorkers: 1,
-    workerType: 'process',
-    forkOpts: { execArgv: ['--import', tsx] },
-  });
+  const child = childProcess<Jobs>(new URL('worker.ts', import.meta.url));
 
   async function run<Name extends keyof Jobs>(
     name: Name,
@@ -41,14 +33,12 @@ export function createAlgebra(timeLimitMs = TIME_LIMIT_MS): Algebra {
     ifTooSlow: ReturnType<Jobs[Name]>,
   ): Promise<ReturnType<Jobs[Name]>> {
     // The clock starts when a job leaves the queue, so `ready` goes first and absorbs any start-up.
-    const ready = pool.exec('ready', []);
-    const job = pool
-      .exec<(...all: unknown[]) => ReturnType<Jobs[Name]>>(name, args)
-      .timeout(timeLimitMs);
+    const ready = child.run('ready', [], START_LIMIT_MS);
+    const job = child.run(name, args, timeLimitMs);
     try {
       return (await Promise.all([ready, job]))[1];
     } catch (error) {
-      if (error instanceof workerpool.Promise.TimeoutError) return ifTooSlow;
+      if (error instanceof TimeoutError) return ifTooSlow;
       throw error;
     }
   }
@@ -62,6 +52,6 @@ export function createAlgebra(timeLimitMs = TIME_LIMIT_MS): Algebra {
       }),
     hintSpoils: (hinted) => run('hintSpoils', [hinted], true),
     warm: () => run('ready', [], undefined),
-    close: async () => void (await Promise.allSettled([pool.terminate(true, EXIT_WAIT_MS)])),
+    close: child.close,
   };
 }
