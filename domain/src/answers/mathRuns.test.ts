@@ -19,6 +19,7 @@ test.each([
   ['x+y=3\n-x+y=1', '\\(x+y=3\\)\n\\(-x+y=1\\)'],
   ['Is y=2x a line (or not)?', tex`Is \(y=2x\) a line (or not)?`],
   ['the line through (1, 2) and (3,-4)', tex`the line through \((1, 2)\) and \((3,-4)\)`],
+  ['5-sqrt(5)', tex`\(5-\sqrt{5}\)`],
   ['-2x<6', tex`\(-2x<6\)`],
   ['|x - 1| >= 3', tex`\(|x - 1| \ge 3\)`],
   [

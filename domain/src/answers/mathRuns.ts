@@ -21,7 +21,7 @@ const LOOKS_LIKE_MATH = [
   String.raw`\b(?:1[5-9]|20)\d\d[-–](?:1[5-9]|20)\d\d\b(?!\s*[-+*/=])`,
   String.raw`°[CF]\b`,
   String.raw`\b(?:m/s|w/o|n/a|i/o|b/c)\b`,
-  String.raw`(?<=\d)(?:st|nd|rd|th|[ap]m|[kcm]m|[km]g|ml|oz|lbs?|ft|min|mph|hrs?|-[a-z]{3,})\b`,
+  String.raw`(?<=\d)(?:st|nd|rd|th|[ap]m|[kcm]m|[km]g|ml|oz|lbs?|ft|min|mph|hrs?|-(?!(?:${MATH_NAMES})\b)[a-z]{3,})\b`,
 ].join('|');
 const TOKEN = new RegExp(
   String.raw`(${LOOKS_LIKE_MATH})|\d+(?:[.,]\d+)*|(?<!\w)\.\d+|[a-zà-öø-ÿ]+(?:['’][a-z]+)?|[^ \t\u00a0\u3000]`,

@@ -8,6 +8,7 @@ const tex = String.raw;
 
 test.each([
   ['sqrt(50)', tex`\sqrt{50}`],
+  ['log_5 125', tex`\log_{5} 125`],
   ['Sqrt 50', tex`\sqrt{50}`],
   ['5√2/2', tex`\frac{5\sqrt{2}}{2}`],
   ['cbrt(x+1)', tex`\sqrt[3]{x+1}`],

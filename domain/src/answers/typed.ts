@@ -72,7 +72,7 @@ function withNumbersMarked(text: string): string {
   const apart = (list: string): string => list.replace(/,/g, ', ');
   const marked = text
     .replace(/(?<![\d)])[([{]\s*-?[\d./]+,[\d./]+\s*[)\]}]/g, apart)
-    .replace(/(?<![\d.]|\d,)[1-9]\d{0,2}(?:[, ]\d{3})+(?!,?\d)/g, (number, at: number) =>
+    .replace(/(?<![\d._]|\d,)[1-9]\d{0,2}(?:[, ]\d{3})+(?!,?\d)/g, (number, at: number) =>
       // `2 100/300` is a mixed number.
       number.includes(' ') && text[at + number.length] === '/'
         ? number

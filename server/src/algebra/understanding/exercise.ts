@@ -7,8 +7,6 @@ const LONGEST_QUESTION = 700;
 const DEEPEST_BRACKETS = 12;
 
 const TYPESET_AXIS = /(?:\$|\\\() ?([xy]) ?(?:\$|\\\))(?=[- ]intercept|- and |-value)/g;
-/** TeX gives `\log_5 125` a base of one digit, while `5 125` could be taken for thousands. */
-const BARE_SUBSCRIPT = /_(\d) (?=\d)/g;
 const SPACED_DECIMALS = /(?<=\d\.\d{3}(?: \d{3})*) (?=\d{1,3}(?![\d/]|\.\d))/g;
 const BARE_OVERLINE = /(?<=\\overline) ?(\d)/g;
 const SHORT_PRECISION = /(?<=\bto \d) ?(?:(d\.? ?p)|s\.? ?f|sig\.? figs?)\b/gi;
@@ -48,7 +46,6 @@ export function exerciseIn(question: string): string {
     .replace(TYPESET_AXIS, '$1')
     .replace(BARE_OVERLINE, '{$1}')
     .replace(SPACED_DECIMALS, '')
-    .replace(BARE_SUBSCRIPT, '_{$1} ')
     .replace(SHORT_PRECISION, (_, places?: string) =>
       places ? ' decimal places' : ' significant figures',
     )

@@ -10,8 +10,6 @@ export const SMALL_TALK = new RegExp(String.raw`^\s*(?:(?:${CHAT})[,:!.?]*\s+)+`
 
 const UNKNOWN_BEFORE_MATH = /(solve for ([a-z]))(?= +(?:[(|]|[a-z](?![a-z])|-\d*\2))/i;
 const EQUATION_BEFORE_EQUATION = /= ?-?[\d./]+(?= +\d*[a-z](?![a-z])[^\s=,;]* ?=)/gi;
-/** Without spaces, `5-sqrt(2)` is set as prose, like "5-year". */
-const MINUS_BEFORE_NAME = /(?<=\d)-(?=sqrt|cbrt|log|abs)/gi;
 const POINT_BEFORE_POINT = /,[-\d./ ]+\)(?= *\([-\d./ ]+,)/g;
 const X_FOR_TIMES = /(?<=[\d)]) x (?=-?[\d(])/gi;
 /** Not the end of a sum, as in "x + 1 squared", which could be raised as a whole. */
@@ -56,7 +54,6 @@ export function asIfPrinted(text: string): string {
     .replace(POWER_IN_WORDS, (_, squared?: string) => (squared ? '^2' : '^3'))
     .replace(TO_THE_POWER, '^$1')
     .replace(VALUE_IN_WORDS, '=')
-    .replace(MINUS_BEFORE_NAME, ' - ')
     .replace(ROOT_IN_WORDS, 'sqrt($1)')
     .replace(POINT_BEFORE_POINT, '$&,')
     .replace(BY_ITSELF, 'isolate $1:')
