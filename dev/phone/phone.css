@@ -61,6 +61,5 @@ button:focus-visible,
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
   content-visibility: hidden;
 }

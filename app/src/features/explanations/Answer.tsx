@@ -1,5 +1,5 @@
 import type { AnswerStyle, Explanation } from '@sqo/domain/explanations';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
 import { Panel } from '../../ui/Panel';
@@ -36,6 +36,8 @@ export function Answer({ explanation, outdated }: AnswerProps): ReactElement {
   const [tab, setTab] = useState(explanation.style);
   const [stepsShown, setStepsShown] = useState(1);
   const [view, setView] = useState<AnswerView>('reading');
+  // The small print comes a frame after the answer, and so does not hold it up.
+  const settled = useDeferredValue(true, false);
   const panel = view === 'calculator' ? view : tab;
   const part = explanation.caveats.includes('photo_not_read') ? 'typed' : 'reading';
   return (
@@ -75,8 +77,8 @@ export function Answer({ explanation, outdated }: AnswerProps): ReactElement {
       </Stack>
       {working.length > 0 && <Working working={working} discreet={tab === 'hint'} />}
       <Divider />
-      <Origin explanation={explanation} />
-      <ReviewStatus id={id} />
+      {settled && <Origin explanation={explanation} />}
+      {settled && <ReviewStatus id={id} />}
     </Stack>
   );
 }
