@@ -17,6 +17,7 @@ module.exports = {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    setupFiles: ['<rootDir>/test/noNavigator.ts'],
     testMatch: ['<rootDir>/test/*.test.tsx'],
     transform: {
       '\\.(m?js|tsx?)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }],
