@@ -23,7 +23,7 @@ const parsed = new WeakSet<AccountStore>();
 export function DueRow(): ReactElement | null {
   const { store } = useAccount();
   const [ready, setReady] = useState(
-    () => parsed.has(store) || store.getState().tables.explanations.size <= COUNTED_WITHIN_A_FRAME,
+    () => parsed.has(store) || store.getState().tables.questions.size <= COUNTED_WITHIN_A_FRAME,
   );
   useEffect(() => {
     void slicesDone().then(() => {
