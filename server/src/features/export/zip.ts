@@ -17,7 +17,9 @@ export function zipOf(entries: AsyncIterable<ZipEntry>): Readable {
     for await (const { name, content } of entries) {
       const source = Readable.from(content, { objectMode: false });
       const options = { compress: !Buffer.isBuffer(content) };
-      zip.addReadStreamLazy(name, options, (provide) => provide(null, source));
+      // The library keeps each callback until the zip ends, so it must not keep the content.
+      const unsent = [source];
+      zip.addReadStreamLazy(name, options, (provide) => provide(null, unsent.pop() as Readable));
       await finished(source);
       if (output.destroyed) return;
     }
