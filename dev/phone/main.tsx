@@ -4,7 +4,7 @@ import { applyLook } from '../look';
 import { setOffline, switches } from '../switches';
 import { notices } from './notifications';
 import { browserPlatform } from './platform';
-import { turnWheelSideways } from './sidewaysWheel';
+import { offerSidewaysWheel } from './sidewaysWheel';
 
 const address = new URLSearchParams(location.search);
 const name = address.get('name') ?? 'a';
@@ -18,9 +18,7 @@ window.phone = {
 };
 
 applyLook();
-// Scrolling has to wait for this listener, so a touch screen is spared it.
-if (matchMedia('(pointer: fine)').matches)
-  addEventListener('wheel', turnWheelSideways, { passive: false });
+addEventListener('pointerover', offerSidewaysWheel);
 createRoot(document.getElementById('root') as HTMLElement).render(
   <App platform={window.phone.platform} />,
 );
