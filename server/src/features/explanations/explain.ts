@@ -1,11 +1,12 @@
 import type { AnswerStyle } from '@sqo/domain/explanations';
 import { notAllowed, Refusal } from '@sqo/domain/refusals';
+import { createTurns } from '../../http/turns';
 import type { Services } from '../../services';
 import type { ExplanationProvider } from '../../tutor/provider';
 import { createAlarm, type Alarm } from './alarm';
 import { storedAnswer, type Sections } from './answers';
 import { QUEUE_CHANGED } from './queue';
-import { reserve, type Begun, type Tap } from './reserve';
+import { reserve } from './reserve';
 
 /** Explains one of the user's questions and waits for the answer. Rejects with a `Refusal`. */
 export type Explain = (userId: string, questionId: string, style: AnswerStyle) => Promise<Sections>;
@@ -19,24 +20,13 @@ export function createExplain(
   stopped: AbortSignal,
 ): Explain {
   const { db, bus } = services;
-  const lastTaps = new Map<string, Promise<unknown>>();
+  /** One user's taps take turns, so that a burst of them cannot hold up everyone's algebra. */
+  const inTurn = createTurns(1);
   const waiting = new Map<Alarm, number>();
   stopped.addEventListener('abort', () => waiting.forEach((_, alarm) => alarm.ring()));
   bus.on(QUEUE_CHANGED, ({ attemptId }) => {
     for (const [alarm, awaited] of waiting) if (awaited === attemptId) alarm.ring();
   });
-
-  /** One user's taps take turns, so that a burst of them cannot hold up everyone's algebra. */
-  async function reserveInTurn(tap: Tap): Promise<Begun> {
-    const before = Promise.allSettled([lastTaps.get(tap.userId)]);
-    const mine = before.then(() => reserve(services, provider, tap));
-    lastTaps.set(tap.userId, mine);
-    try {
-      return await mine;
-    } finally {
-      if (lastTaps.get(tap.userId) === mine) lastTaps.delete(tap.userId);
-    }
-  }
 
   async function hasSucceeded(attemptId: number): Promise<boolean> {
     const { stage, failure } = await db
@@ -67,7 +57,9 @@ export function createExplain(
   }
 
   return async (userId, questionId, style) => {
-    const { attemptId } = await reserveInTurn({ userId, questionId, style });
+    const { attemptId } = await inTurn(userId, () =>
+      reserve(services, provider, { userId, questionId, style }),
+    );
     if (attemptId) await success(attemptId);
     const answer = await storedAnswer(db, questionId);
     if (!answer) throw notAllowed();

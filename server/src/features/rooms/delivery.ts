@@ -1,6 +1,7 @@
 import type { SentMessage } from '@sqo/domain/messages';
 import { sql } from 'kysely';
 import type { Tx } from '../../db/connection';
+import { createTurns } from '../../http/turns';
 import type { Services } from '../../services';
 import type { Topic } from '../../sync/bus';
 import { memberIds } from './access';
@@ -26,7 +27,7 @@ export async function announceChange(tx: Tx, roomId: string): Promise<void> {
 
 /** Passes each room's news, in order, to the sockets of whoever is a member at that moment. */
 export function deliverNews({ bus, db, pool, sockets }: Services): () => void {
-  const underWay = new Map<string, Promise<void>>();
+  const inTurn = createTurns(1);
 
   async function deliver({ roomId, messageId }: News): Promise<void> {
     if (!messageId) {
@@ -42,10 +43,5 @@ export function deliverNews({ bus, db, pool, sockets }: Services): () => void {
     }
   }
 
-  return bus.on(ROOM, (news) => {
-    const next = (): Promise<void> => deliver(news);
-    const turn = underWay.get(news.roomId)?.then(next, next) ?? next();
-    underWay.set(news.roomId, turn);
-    return turn.finally(() => underWay.get(news.roomId) === turn && underWay.delete(news.roomId));
-  });
+  return bus.on(ROOM, (news) => inTurn(news.roomId, () => deliver(news)));
 }
