@@ -5,7 +5,6 @@ import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactElement } from 'react';
 import { newestFirst } from '../../data/searchIndex';
-import type { AccountState } from '../../data/state';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAccountState } from '../../session/contexts';
 import { Button } from '../../ui/Button';
@@ -24,7 +23,7 @@ import { FailedWrite } from '../outbox/FailedWrite';
 import { MissingRecord } from '../outbox/MissingRecord';
 import { SyncLine } from '../outbox/SyncLine';
 import { QuestionRow } from '../questions/list/QuestionRow';
-import { useStateInFocus } from '../../session/useStateInFocus';
+import { useTablesInFocus } from '../../session/useTablesInFocus';
 import { CourseProgress } from '../study/CourseProgress';
 import { CourseDialog } from './CourseDialog';
 import { DeleteCourseDialog } from './DeleteCourseDialog';
@@ -33,16 +32,12 @@ import { useCourse } from './useCourses';
 
 const HOW_TO_FILL = 'Add a question here, or move some in from the Questions tab.';
 
-function filed({
-  tables: { questions, notes },
-}: AccountState): Pick<AccountState['tables'], 'questions' | 'notes'> {
-  return { questions, notes };
-}
+const FILED = ['questions', 'notes'] as const;
 
 export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): ReactElement {
   const courseId = route.params.id;
   const course = useCourse(courseId);
-  const tables = useStateInFocus(filed);
+  const tables = useTablesInFocus(FILED);
   const questions = useRowsOfCourse(tables.questions, courseId, newestFirst);
   const notes = useRowsOfCourse(tables.notes, courseId, latestNoteFirst);
   const paged = usePaged(questions);

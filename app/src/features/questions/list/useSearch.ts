@@ -1,9 +1,8 @@
 import type { Note } from '@sqo/domain/courses';
 import type { Question } from '@sqo/domain/questions';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { createSearch, type Filters, type Searched } from '../../../data/search';
-import type { AccountState } from '../../../data/state';
-import { useStateInFocus } from '../../../session/useStateInFocus';
+import { createSearch, type Filters } from '../../../data/search';
+import { useTablesInFocus } from '../../../session/useTablesInFocus';
 
 interface Searching {
   query: string;
@@ -19,12 +18,10 @@ interface Searching {
   found: (Question | Note)[];
 }
 
-function searched({ tables: { questions, explanations, courses, notes } }: AccountState): Searched {
-  return { questions, explanations, courses, notes };
-}
+const SEARCHED = ['questions', 'explanations', 'courses', 'notes'] as const;
 
 export function useSearch(): Searching {
-  const tables = useStateInFocus(searched);
+  const tables = useTablesInFocus(SEARCHED);
   const [search, setSearch] = useState(createSearch);
   useEffect(() => void search.prepare(tables), [search, tables]);
 

@@ -4,7 +4,6 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isUnread, shownMessages } from '../../../data/chatViews';
-import type { AccountState } from '../../../data/state';
 import { useAccount } from '../../../session/contexts';
 import { Divider } from '../../../ui/Divider';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -13,7 +12,7 @@ import { Stack } from '../../../ui/Stack';
 import { BAR_TEXT_SCALE, MaxTextScale } from '../../../ui/textScale';
 import { radius, space, useTheme } from '../../../ui/theme';
 import { useAction } from '../../../ui/useAction';
-import { useStateInFocus } from '../../../session/useStateInFocus';
+import { useTablesInFocus } from '../../../session/useTablesInFocus';
 import { linesOf } from './lines';
 import { MessageLine } from './MessageLine';
 import { MessageMenu, type Choice } from './MessageMenu';
@@ -23,17 +22,13 @@ import { useReading } from './useReading';
 /** With more unread messages than this, the room opens at the first of them. */
 const A_SCREENFUL = 8;
 
-function conversation({
-  tables: { messages, blocks },
-}: AccountState): Pick<AccountState['tables'], 'messages' | 'blocks'> {
-  return { messages, blocks };
-}
+const CONVERSATION = ['messages', 'blocks'] as const;
 
 export function MessageList({ room, channel }: { room: Room; channel: Channel }): ReactElement {
   const { chat, userId } = useAccount();
   const { colors } = useTheme();
   const list = useRef<LegendListRef>(null);
-  const { messages, blocks } = useStateInFocus(conversation);
+  const { messages, blocks } = useTablesInFocus(CONVERSATION);
   const shown = useMemo(
     () => shownMessages({ messages, blocks }, room.id),
     [messages, blocks, room.id],
